@@ -1,0 +1,81 @@
+const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+const i18next = require('eslint-plugin-i18next');
+const globals = require('globals');
+
+/** A folder of `src/` may import from those after it, and from none before it. */
+const LAYERS = 'app debug components hooks widgets store services db domain types constants locales'.split(' ');
+
+const ONLY_IN = { '@react-native-async-storage/*': 'db', '@notifee/*': 'services' };
+const NOT_IN_DOMAIN = ['react', 'react-native', 'expo', 'expo-*', 'zustand'];
+
+const layerRule = (layer, index) => ({
+  files: [`src/${layer}/**`],
+  rules: {
+    'no-restricted-imports': [
+      'error',
+      {
+        patterns: [
+          ...LAYERS.slice(0, index).flatMap((above) => [`@/${above}`, `@/${above}/*`]),
+          ...Object.keys(ONLY_IN).filter((name) => ONLY_IN[name] !== layer),
+          ...(layer === 'domain' ? NOT_IN_DOMAIN : []),
+          ...(layer === 'constants' ? [] : ['../*']),
+        ],
+      },
+    ],
+  },
+});
+
+const message = 'Hermes does not have it.';
+const MISSING_IN_HERMES = [
+  ...['PluralRules', 'Segmenter', 'RelativeTimeFormat', 'ListFormat', 'DisplayNames', 'Locale'].map((property) => ({
+    object: 'Intl',
+    property,
+    message,
+  })),
+  { object: 'Object', property: 'groupBy', message },
+  { object: 'Map', property: 'groupBy', message },
+  { object: 'crypto', property: 'randomUUID', message },
+  { property: 'toSorted', message },
+];
+
+const SHOWN_ATTRIBUTES = [
+  'aria-label',
+  'accessibilityLabel',
+  'accessibilityHint',
+  'label',
+  'title',
+  'subtitle',
+  'body',
+];
+
+module.exports = defineConfig([
+  { ignores: ['dist/', 'build/', '.expo/', 'ios/', 'android/', 'test-results/'] },
+  expo,
+  ...LAYERS.map(layerRule),
+  {
+    files: ['src/**'],
+    ignores: ['src/**/*.web.*'],
+    rules: { 'no-restricted-properties': ['error', ...MISSING_IN_HERMES] },
+  },
+  {
+    files: ['src/**/*.tsx'],
+    ignores: ['src/debug/**'],
+    plugins: { i18next },
+    rules: {
+      'i18next/no-literal-string': [
+        'error',
+        { mode: 'jsx-text-only', 'jsx-attributes': { include: SHOWN_ATTRIBUTES } },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: `JSXAttribute[name.name=/^(${SHOWN_ATTRIBUTES.join('|')}|placeholder)$/] > Literal[value=/[A-Za-z]/]`,
+          message: 'Words that are shown or spoken go through i18next.',
+        },
+      ],
+    },
+  },
+  { files: ['*.js', 'scripts/**', 'plugins/**', 'tests/**', 'bench/**'], languageOptions: { globals: globals.node } },
+  { files: ['tests/unit/**', 'tests/support/**'], languageOptions: { globals: globals.jest } },
+]);

@@ -1,0 +1,2 @@
+import '@/locales';
+import 'expo-router/entry';

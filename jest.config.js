@@ -1,0 +1,23 @@
+const UNTRANSPILED = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@notifee',
+  '@shopify/flash-list',
+  '@gorhom',
+  'standard-navigation',
+];
+
+const project = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/tests/unit/**/*.test.{ts,tsx}'],
+  // Long seeded runs of code with no platform in it would only repeat themselves under a second preset.
+  testPathIgnorePatterns: platform === 'ios' ? [] : ['\\.once\\.test\\.'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/support/mocks.js'],
+  transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join('|')})`],
+});
+
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000 };
