@@ -1,0 +1,34 @@
+import { CATEGORY_COLOURS } from '@/constants/theme';
+import type { Category } from '@/types/records';
+
+import type { Context } from './data';
+import { newId } from './ids';
+import { profileOf } from './profile';
+import { edited, userStamp } from './versions';
+
+/** The category of that name, made if there is none. */
+export function categoryNamed({ data, now }: Context, name: string): Category {
+  const { categories } = profileOf(data);
+  const order = (categories.at(-1)?.order ?? -1) + 1;
+  return (
+    categories.find((category) => category.name.toLowerCase() === name.toLowerCase()) ?? {
+      type: 'category',
+      id: newId(),
+      updatedAt: userStamp(now.at),
+      deleted: false,
+      name,
+      colour: CATEGORY_COLOURS[order % CATEGORY_COLOURS.length],
+      order,
+    }
+  );
+}
+
+/** Tasks keep the id of a deleted category and show none, so deleting one touches no task. */
+export const changeCategory = (
+  { data, now }: Context,
+  id: string,
+  changes: Partial<Pick<Category, 'name' | 'deleted'>>,
+): Category[] =>
+  profileOf(data)
+    .categories.filter((category) => category.id === id)
+    .map((category) => edited<Category>(category, changes, now.at));
