@@ -1,0 +1,100 @@
+import { tally, type Totals } from '@/domain/totals';
+import { NEW_DEVICE, type DeviceState } from '@/types/device';
+import type { AnyRecord, Group } from '@/types/records';
+import type { Day } from '@/types/time';
+
+import { dayOfPage, KEY, openKey, type Page } from './layout';
+import { Session } from './session';
+import type { KeyValues } from './values';
+
+export interface History {
+  groups: Group[];
+  /** Everything that closed on or after this day has now been read. */
+  from: Day;
+  hasOlder: boolean;
+}
+
+export interface Snapshot extends History {
+  totals: Totals;
+  device: DeviceState;
+}
+
+export interface Changes {
+  records: AnyRecord[];
+  /** Ask from here next time. */
+  seq: number;
+}
+
+const recordsOf = (page: Page): Group[] => page.map(({ records }) => records);
+
+async function readPages(session: Session, keys: string[]): Promise<Page> {
+  await session.read(keys);
+  return keys.flatMap((key) => session.page(key, true));
+}
+
+async function readDays(session: Session, from: Day, before?: Day): Promise<History> {
+  const { oldestDay, newestDay } = session.head;
+  const listed = newestDay !== null && newestDay >= from ? Object.keys(await session.directory()) : [];
+  const keys = listed.filter((key) => dayOfPage(key) >= from && !(before && dayOfPage(key) >= before));
+  return { groups: recordsOf(await readPages(session, keys)), from, hasOlder: oldestDay !== null && oldestDay < from };
+}
+
+async function readFromPast(session: Session, ids: string[]): Promise<Group[]> {
+  const found = await session.findInPast(ids);
+  const pages = await readPages(session, [...new Set(found.values())]);
+  return recordsOf(pages.filter(({ id }) => found.has(id)));
+}
+
+/** The open groups, those that closed on or after `from`, and any others in `alsoIds`. */
+export async function readSnapshot(storage: KeyValues, from: Day, alsoIds: Iterable<string>): Promise<Snapshot> {
+  const session = await Session.begin(storage, [KEY.device]);
+  const open = await readPages(session, Object.keys(session.head.open));
+  const totals = session.head.pastTotals;
+  const missing = new Set(alsoIds);
+  for (const { id, records } of open) {
+    tally(totals, records, 1);
+    missing.delete(id);
+  }
+  const history = await readDays(session, from);
+  return {
+    ...history,
+    groups: [...recordsOf(open), ...history.groups, ...(await readFromPast(session, [...missing]))],
+    totals,
+    device: { ...NEW_DEVICE, ...session.value<DeviceState>(KEY.device) },
+  };
+}
+
+/** Whole days before `before`: back to a given day, or as many as it takes to hold a given number of groups. */
+export async function readHistory(storage: KeyValues, before: Day, reach: Day | number): Promise<History> {
+  const session = await Session.begin(storage);
+  if (typeof reach === 'string') return readDays(session, reach, before);
+  const directory = await session.directory();
+  let from = before;
+  let count = 0;
+  for (const key of Object.keys(directory).sort().reverse()) {
+    if (dayOfPage(key) >= before) continue;
+    from = dayOfPage(key);
+    count += directory[key][0];
+    if (count >= reach) break;
+  }
+  return readDays(session, from, before);
+}
+
+export async function readGroups(storage: KeyValues, ids: string[]): Promise<Group[]> {
+  const keys = [...new Set(ids.map(openKey))];
+  const session = await Session.begin(storage, keys);
+  const missing = new Set(ids);
+  const open = keys.flatMap((key) => session.page(key)).filter(({ id }) => missing.delete(id));
+  return [...recordsOf(open), ...(await readFromPast(session, [...missing]))];
+}
+
+/** Every group changed by a write after `since`, whole. From 0 that is everything, deleted records included. */
+export async function readChanges(storage: KeyValues, since: number, ownOnly: boolean): Promise<Changes> {
+  const session = await Session.begin(storage);
+  const { seq, open } = session.head;
+  if (seq <= since) return { records: [], seq };
+  const past = Object.entries(await session.directory()).map(([key, [, pageSeq]]) => [key, pageSeq] as const);
+  const keys = [...Object.entries(open), ...past].filter(([, pageSeq]) => pageSeq > since).map(([key]) => key);
+  const groups = (await readPages(session, keys)).filter((group) => (ownOnly ? group.ownSeq : group.seq) > since);
+  return { records: recordsOf(groups).flat(), seq };
+}

@@ -1,0 +1,106 @@
+import { emptyTotals } from '@/domain/totals';
+
+import { FORMAT, KEY, PREFIX, whereKey, type Directory, type Head, type Page, type Whereabouts } from './layout';
+import { DamagedValue, decode, encode, NewerFormat, readTexts, type KeyValues } from './values';
+
+export const emptyHead = (): Head => ({
+  seq: 0,
+  open: {},
+  pastTotals: emptyTotals(),
+  oldestDay: null,
+  newestDay: null,
+});
+
+export function refuseNewer(format: string | null): void {
+  if (format && /^\d+$/.test(format) && Number(format) > FORMAT) throw new NewerFormat();
+}
+
+/** One piece of work on the storage: each key is read at most once, and all that changed is written in one call. */
+export class Session {
+  head: Head = emptyHead();
+  private readonly texts: Record<string, string | null> = {};
+  private readonly values = new Map<string, unknown>();
+  private readonly places = new Map<string, Map<string, string>>();
+  private readonly changed = new Set<string>();
+
+  private constructor(private readonly storage: KeyValues) {}
+
+  static async begin(storage: KeyValues, keys: string[] = []): Promise<Session> {
+    const session = new Session(storage);
+    await session.read([KEY.format, KEY.head, ...keys]);
+    const format = session.texts[KEY.format] ?? null;
+    refuseNewer(format);
+    const head = session.value<Head>(KEY.head);
+    if (format !== (head ? String(FORMAT) : null)) throw new DamagedValue();
+    if (head) session.head = head;
+    return session;
+  }
+
+  async read(keys: string[]): Promise<void> {
+    const unread = [...new Set(keys)].filter((key) => !(key in this.texts));
+    Object.assign(this.texts, await readTexts(this.storage, unread));
+  }
+
+  value<T>(key: string): T | undefined {
+    const text = this.texts[key];
+    if (!this.values.has(key) && typeof text === 'string') this.values.set(key, decode(text));
+    return this.values.get(key) as T | undefined;
+  }
+
+  set(key: string, value: unknown): void {
+    this.values.set(key, value);
+    this.changed.add(key);
+  }
+
+  /** A page that the head or the directory lists has to be there. */
+  page(key: string, listed = key in this.head.open): Page {
+    const page = this.value<Page>(key);
+    if (!page && listed) throw new DamagedValue();
+    return page ?? [];
+  }
+
+  async directory(): Promise<Directory> {
+    if (this.head.newestDay === null) return this.value<Directory>(KEY.pages) ?? {};
+    await this.read([KEY.pages]);
+    const directory = this.value<Directory>(KEY.pages);
+    if (!directory) throw new DamagedValue();
+    return directory;
+  }
+
+  private placesNear(groupId: string): Map<string, string> {
+    const key = whereKey(groupId);
+    let places = this.places.get(key);
+    if (!places) this.places.set(key, (places = new Map(this.value<Whereabouts>(key))));
+    return places;
+  }
+
+  /** Reads the `past/` pages that hold these groups, and returns the page key of each group that has one. */
+  async findInPast(groupIds: string[]): Promise<Map<string, string>> {
+    const found = new Map<string, string>();
+    if (this.head.newestDay === null) return found;
+    await this.read(groupIds.map(whereKey));
+    for (const id of groupIds) {
+      const key = this.placesNear(id).get(id);
+      if (key) found.set(id, key);
+    }
+    await this.read([...found.values()]);
+    return found;
+  }
+
+  /** The group's `where/` key must have been read. */
+  setPlace(groupId: string, pageKey: string | null): void {
+    const places = this.placesNear(groupId);
+    if (pageKey) places.set(groupId, pageKey);
+    else places.delete(groupId);
+    this.changed.add(whereKey(groupId));
+  }
+
+  async write(): Promise<void> {
+    if (this.changed.size === 0) return;
+    const texts: Record<string, string> = { [KEY.format]: String(FORMAT), [KEY.head]: encode(this.head) };
+    for (const key of this.changed) {
+      texts[key] = encode(key.startsWith(PREFIX.where) ? [...(this.places.get(key) ?? [])] : this.values.get(key));
+    }
+    await this.storage.setMany(texts);
+  }
+}
