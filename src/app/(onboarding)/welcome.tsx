@@ -1,0 +1,111 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { CompanionArt } from '@/components/companion/CompanionArt';
+import { TargetChoice } from '@/components/onboarding/TargetChoice';
+import { PageDots, WelcomeCard } from '@/components/onboarding/WelcomeCard';
+import { Petals } from '@/components/rewards/Petals';
+import { Art } from '@/components/ui/Art';
+import { Button } from '@/components/ui/Button';
+import { Field } from '@/components/ui/Field';
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { SPOT_ART } from '@/constants/art';
+import { TEXT_LIMITS } from '@/constants/limits';
+import { SIZE, SPACE } from '@/constants/theme';
+import { finishOnboarding } from '@/domain/profile';
+import { isProblem, readName } from '@/domain/text';
+import { perform } from '@/store/app';
+import { hintFor } from '@/store/textHints';
+import type { BloomTarget } from '@/types/records';
+
+const PAGES = ['welcome', 'companion', 'bloom'] as const;
+const SPROUT = { id: 'blossom', stage: 'baby', outfitId: null } as const;
+
+export default function Welcome(): ReactElement {
+  const { t } = useTranslation();
+  const [index, setIndex] = useState(0);
+  const [text, setText] = useState<string>(t('onboarding.suggestedName'));
+  const [hint, setHint] = useState<string | null>(null);
+  const [target, setTarget] = useState<BloomTarget>(5);
+  const page = PAGES[index];
+
+  function advance(): void {
+    const name = readName(text, TEXT_LIMITS.nickname);
+    if (page === 'welcome') return setIndex(1);
+    if (isProblem(name)) return setHint(hintFor(name));
+    setHint(null);
+    if (page === 'companion') return setIndex(2);
+    perform((context) => finishOnboarding(context, name, target));
+  }
+
+  const pictures = {
+    welcome: (size: number) => <Art source={SPOT_ART.steps} size={size} />,
+    companion: (size: number) => <CompanionArt look={SPROUT} mood="glad" size={size} />,
+    bloom: (size: number) => <Petals size={size * 0.9} petals={target} filled={target} />,
+  };
+  const header = (
+    <View style={styles.header}>
+      {index > 0 && (
+        <IconButton testID="back" icon="chevron-back" label={t('common.back')} onPress={() => setIndex(index - 1)} />
+      )}
+    </View>
+  );
+  const dock = (
+    <View style={styles.dock}>
+      <PageDots
+        page={index}
+        pages={PAGES.length}
+        label={t('onboarding.page', { page: index + 1, pages: PAGES.length })}
+      />
+      <Button
+        testID={page === 'bloom' ? 'onboarding-done' : 'onboarding-next'}
+        label={t(page === 'bloom' ? 'onboarding.begin' : 'onboarding.next')}
+        onPress={advance}
+      />
+    </View>
+  );
+
+  return (
+    <Screen header={header} dock={dock}>
+      <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0} contentContainerStyle={styles.page}>
+        <WelcomeCard picture={pictures[page]} title={t(`onboarding.${page}.title`)} body={t(`onboarding.${page}.body`)}>
+          {page === 'companion' && (
+            <>
+              <Text variant="label" tone="accent" centred>
+                {t('onboarding.nameLabel')}
+              </Text>
+              <Field
+                testID="companion-name"
+                label={t('onboarding.nameLabel')}
+                value={text}
+                hint={hint}
+                selectTextOnFocus
+                onChangeText={setText}
+                onReturn={advance}
+                style={styles.name}
+              />
+            </>
+          )}
+          {page === 'bloom' && (
+            <>
+              <TargetChoice target={target} onChange={setTarget} />
+              <Text variant="detail" tone="muted" centred>
+                {t('onboarding.changeLater')}
+              </Text>
+            </>
+          )}
+        </WelcomeCard>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { height: SIZE.target, marginTop: SPACE.xs, paddingHorizontal: SPACE.xs },
+  page: { flexGrow: 1 },
+  name: { textAlign: 'center' },
+  dock: { gap: SPACE.l, paddingHorizontal: SPACE.xl, paddingVertical: SPACE.l },
+});

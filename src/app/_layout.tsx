@@ -1,0 +1,89 @@
+import { Stack, type ErrorBoundaryProps } from 'expo-router';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { Apology } from '@/components/shell/Apology';
+import { Background } from '@/components/shell/Background';
+import { Themed } from '@/components/shell/Themed';
+import { KeyboardProvider } from '@/components/ui/keyboard';
+import { useRollover } from '@/hooks/useRollover';
+import { useStartUp } from '@/hooks/useStartUp';
+import { useColours } from '@/hooks/useTheme';
+import { useEngine, useSetting } from '@/store/app';
+import { wakeApp } from '@/store/locale';
+
+const BACKGROUND_AFTER_MS = 400;
+
+export const unstable_settings = { anchor: '(tabs)' };
+
+function Routes(): ReactElement {
+  const onboarded = useSetting('onboarded');
+  const { ground } = useColours();
+  const [settled, setSettled] = useState(false);
+  useRollover();
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(true), BACKGROUND_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <>
+      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: ground } }}>
+        <Stack.Protected guard={onboarded}>
+          <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="(modals)/task/[id]" />
+          <Stack.Screen name="(modals)/settings" />
+          <Stack.Screen name="(modals)/shop" />
+          <Stack.Screen name="(modals)/insights" />
+          <Stack.Screen name="(modals)/plus" options={{ animation: 'slide_from_bottom' }} />
+        </Stack.Protected>
+        <Stack.Protected guard={!onboarded}>
+          <Stack.Screen name="(onboarding)/welcome" options={{ animation: 'fade' }} />
+        </Stack.Protected>
+      </Stack>
+      {settled && <Background />}
+    </>
+  );
+}
+
+function Opened(): ReactElement {
+  const { t } = useTranslation();
+  const status = useEngine((state) => state.status);
+  if (status === 'ready') return <Routes />;
+  return status === 'newerFormat' ? (
+    <Apology title={t('common.trouble.newerTitle')} body={t('common.trouble.newerBody')} />
+  ) : (
+    <Apology
+      title={t('common.trouble.unreadableTitle')}
+      body={t('common.trouble.unreadableBody')}
+      action={{ label: t('common.tryAgain'), run: wakeApp }}
+    />
+  );
+}
+
+export default function RootLayout(): ReactElement | null {
+  if (!useStartUp()) return null;
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <Themed>
+          <Opened />
+        </Themed>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Themed>
+      <Apology
+        title={t('common.trouble.crashTitle')}
+        body={t('common.trouble.crashBody')}
+        action={{ label: t('common.tryAgain'), run: retry }}
+      />
+    </Themed>
+  );
+}

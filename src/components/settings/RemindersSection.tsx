@@ -1,0 +1,3 @@
+export function RemindersSection(): null {
+  return null;
+}

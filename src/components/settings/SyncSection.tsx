@@ -1,0 +1,3 @@
+export function SyncSection(): null {
+  return null;
+}

@@ -1,0 +1,15 @@
+import { useBilling } from '@/hooks/useBilling';
+import { useFocusEnd } from '@/hooks/useFocusEnd';
+import { useReminders } from '@/hooks/useReminders';
+import { useSync } from '@/hooks/useSync';
+import { useWidgets } from '@/hooks/useWidgets';
+
+/** Keeps the world outside the screens in step. It is mounted once the data is open and the first screen is drawn. */
+export function Background(): null {
+  useBilling();
+  useFocusEnd();
+  useReminders();
+  useWidgets();
+  useSync();
+  return null;
+}

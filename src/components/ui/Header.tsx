@@ -1,0 +1,64 @@
+import { router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SIZE, SPACE } from '@/constants/theme';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+/** A screen that was opened by a link has nothing behind it. */
+export const goBack = (): void => (router.canGoBack() ? router.back() : router.replace('/'));
+
+interface Props {
+  title?: string;
+  /** The way out of a pushed screen, or of a modal. */
+  leave?: 'back' | 'close';
+  /** At the far end. */
+  children?: ReactNode;
+}
+
+export function Header({ title, leave, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={[styles.header, leave && styles.withButton]}>
+      {leave && (
+        <IconButton
+          testID="back"
+          icon={leave === 'back' ? 'chevron-back' : 'close'}
+          tone="text"
+          size={26}
+          label={t(`common.${leave}`)}
+          onPress={goBack}
+        />
+      )}
+      <View style={styles.title}>
+        {title && (
+          <Text role="heading" variant={leave ? 'heading' : 'title'} maxFontSizeMultiplier={1.3}>
+            {title}
+          </Text>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACE.xs,
+    minHeight: SIZE.target + SPACE.m,
+    paddingTop: SPACE.s,
+    paddingBottom: SPACE.xs,
+    paddingLeft: SPACE.l,
+    paddingRight: SPACE.s,
+    zIndex: 1,
+  },
+  withButton: { paddingLeft: SPACE.xs },
+  title: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,45 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { isProblem, readName } from '@/domain/text';
+import { hintFor } from '@/store/textHints';
+
+import { Button } from './Button';
+import { Dialog } from './Dialog';
+import { Field } from './Field';
+
+interface Props {
+  title: string;
+  initial: string;
+  limit: number;
+  onSave(name: string): void;
+  onClose(): void;
+}
+
+export function NameDialog({ title, initial, limit, onSave, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [text, setText] = useState(initial);
+  const [hint, setHint] = useState<string | null>(null);
+
+  function save(): void {
+    const name = readName(text, limit);
+    if (isProblem(name)) return setHint(hintFor(name));
+    onSave(name);
+    onClose();
+  }
+
+  return (
+    <Dialog title={title} onClose={onClose}>
+      <Field
+        testID="name-field"
+        autoFocus
+        label={title}
+        value={text}
+        hint={hint}
+        onChangeText={setText}
+        onReturn={save}
+      />
+      <Button testID="confirm" label={t('common.save')} onPress={save} />
+    </Dialog>
+  );
+}

@@ -1,0 +1,65 @@
+import { useIsFocused, useNavigation } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SIZE, SPACE } from '@/constants/theme';
+import { themedStyles } from '@/hooks/useTheme';
+
+import { KeyboardAvoidingView, KeyboardAwareScrollView } from './keyboard';
+import { StorageTrouble } from './StorageTrouble';
+import { Toast } from './Toast';
+
+interface Props {
+  testID?: string;
+  /** Stays at the top. */
+  header?: ReactNode;
+  /** Stays at the bottom, above the keyboard. The toast never covers it. */
+  dock?: ReactNode;
+  children: ReactNode;
+}
+
+/** The frame of every screen: safe areas, a readable width, the keyboard and the toast. */
+export function Screen({ testID, header, dock, children }: Props): ReactElement {
+  const styles = useStyles();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const aboveTabs = useNavigation().getState()?.type === 'tab';
+  const inset = aboveTabs ? 0 : bottom;
+  return (
+    <View
+      testID={testID}
+      role="main"
+      style={[styles.screen, { paddingTop: top, paddingBottom: inset, paddingLeft: left, paddingRight: right }]}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.column}>
+        {header}
+        <StorageTrouble />
+        <View style={styles.body}>
+          {children}
+          <FocusedToast />
+        </View>
+        {dock}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+function FocusedToast(): ReactElement | null {
+  return useIsFocused() ? <Toast /> : null;
+}
+
+/** A screen's scrolling content: a padded column of cards, with room at its end for the toast. */
+export function Scroll({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <KeyboardAwareScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={useStyles().scroll}>
+      {children}
+    </KeyboardAwareScrollView>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  screen: { flex: 1, backgroundColor: colours.ground },
+  column: { flex: 1, width: '100%', maxWidth: SIZE.content, alignSelf: 'center' },
+  body: { flex: 1 },
+  scroll: { flexGrow: 1, padding: SPACE.l, paddingTop: SPACE.xs, paddingBottom: 80, gap: SPACE.m },
+}));

@@ -1,0 +1,81 @@
+import BottomSheet, { BottomSheetScrollView, type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { RADIUS, SIZE, SPACE } from '@/constants/theme';
+import { themedStyles } from '@/hooks/useTheme';
+
+import { Overlay } from './Overlay';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  onClose(): void;
+  children: ReactNode;
+}
+
+const RISE = { duration: 180 };
+
+// The library's own handle and ground carry English labels and slider roles.
+function Handle(): ReactElement {
+  return <View style={useStyles().handle} />;
+}
+
+function Ground({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={[style, useStyles().ground]} />;
+}
+
+/** Open for as long as it is mounted. Text is typed in a `Dialog`, which stays clear of the keyboard. */
+export function Sheet({ title, subtitle, onClose, children }: Props): ReactElement {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Overlay title={title} onClose={onClose}>
+      <View style={styles.column}>
+        <BottomSheet
+          enablePanDownToClose
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          animationConfigs={RISE}
+          topInset={top + SPACE.xxl}
+          handleComponent={Handle}
+          backgroundComponent={Ground}
+          onClose={onClose}
+        >
+          <BottomSheetScrollView>
+            <View style={[styles.content, { paddingBottom: bottom + SPACE.l }]}>
+              <View>
+                <Text role="heading" aria-level={2} variant="heading">
+                  {title}
+                </Text>
+                {subtitle && (
+                  <Text variant="detail" tone="muted" numberOfLines={2}>
+                    {subtitle}
+                  </Text>
+                )}
+              </View>
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </View>
+    </Overlay>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  column: { flex: 1, width: '100%', maxWidth: SIZE.content, alignSelf: 'center', pointerEvents: 'box-none' },
+  ground: { backgroundColor: colours.card, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 5,
+    marginVertical: SPACE.m,
+    borderRadius: RADIUS.round,
+    backgroundColor: colours.line,
+  },
+  content: { paddingHorizontal: SPACE.l, gap: SPACE.s },
+}));

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { RADIUS, SPACE } from '@/constants/theme';
+import { themedStyles } from '@/hooks/useTheme';
+import { engine, useEngine } from '@/store/app';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+/** Stays up for as long as changes cannot be saved, and until the user has read that data was set aside. */
+export function StorageTrouble(): ReactElement | null {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const trouble = useEngine(({ saveFailing, setAside }) =>
+    saveFailing ? 'saveFailing' : setAside ? 'setAside' : null,
+  );
+  if (!trouble) return null;
+  return (
+    <View testID="storage-trouble" role="alert" aria-live="polite" style={styles.banner}>
+      <Text variant="detail" tone="honey" style={styles.words}>
+        {t(`common.trouble.${trouble}`)}
+      </Text>
+      {trouble === 'saveFailing' ? (
+        <IconButton icon="refresh" tone="honey" label={t('common.tryAgain')} onPress={engine.flush} />
+      ) : (
+        <IconButton
+          icon="close"
+          tone="honey"
+          label={t('common.close')}
+          onPress={() => engine.store.setState({ setAside: false })}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: SPACE.l,
+    marginBottom: SPACE.s,
+    paddingLeft: SPACE.m,
+    borderRadius: RADIUS.m,
+    backgroundColor: colours.honeySoft,
+  },
+  words: { flex: 1, paddingVertical: SPACE.s },
+}));

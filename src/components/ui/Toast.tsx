@@ -1,0 +1,78 @@
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, Platform, View } from 'react-native';
+
+import { RADIUS, SIZE, SPACE } from '@/constants/theme';
+import { themedStyles } from '@/hooks/useTheme';
+import { clearNotice, useNotice } from '@/store/notice';
+
+import { Press } from './Press';
+import { Text } from './Text';
+
+/** Floats just above whatever follows it, and takes no room. */
+export function Toast(): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const notice = useNotice((state) => state.notice);
+  const paid = notice?.paid;
+  const amounts = paid && [`+${t('common.xp', { count: paid.xp })}`, `+${t('common.coins', { count: paid.coins })}`];
+  const spoken = notice && [notice.text, ...(amounts ?? [])].join(' ');
+
+  // Android and browsers speak the live region below. iOS has none.
+  useEffect(() => {
+    if (spoken && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibilityWithOptions(spoken, { queue: true });
+  }, [notice, spoken]);
+
+  function undo(): void {
+    const current = useNotice.getState().notice;
+    clearNotice();
+    current?.undo?.();
+  }
+
+  return (
+    <View aria-live="polite" collapsable={false} style={styles.anchor}>
+      {notice && (
+        <View testID="toast" style={styles.toast}>
+          <View style={styles.words}>
+            <Text variant="label">{notice.text}</Text>
+            {amounts && (
+              <Text variant="label" tone="lilac">
+                {amounts[0]}
+                {'   '}
+                <Text variant="label" tone="honey">
+                  {amounts[1]}
+                </Text>
+              </Text>
+            )}
+          </View>
+          {notice.undo && (
+            <Press testID="undo" onPress={undo} style={styles.undo}>
+              <Text variant="strong" tone="accent">
+                {t('common.undo')}
+              </Text>
+            </Press>
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  anchor: { position: 'absolute', left: SPACE.l, right: SPACE.l, bottom: SPACE.s, pointerEvents: 'box-none' },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: SIZE.button,
+    paddingLeft: SPACE.l,
+    borderRadius: RADIUS.l,
+    borderWidth: 1.5,
+    borderColor: colours.petal,
+    backgroundColor: colours.card,
+    boxShadow: `0 4px 16px ${colours.shadow}`,
+    // What lies under the message can still be tapped.
+    pointerEvents: 'box-none',
+  },
+  words: { flex: 1, paddingVertical: SPACE.s, paddingRight: SPACE.s, pointerEvents: 'none' },
+  undo: { alignSelf: 'stretch', justifyContent: 'center', paddingHorizontal: SPACE.l },
+}));

@@ -1,0 +1,3 @@
+export function BillingSwitches(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DebugPanel(): null {
+  return null;
+}

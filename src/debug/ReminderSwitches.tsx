@@ -1,0 +1,3 @@
+export function ReminderSwitches(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SyncSwitches(): null {
+  return null;
+}

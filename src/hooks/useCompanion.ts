@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+
+import { OUTFITS, type CompanionId, type OutfitId, type Stage } from '@/constants/catalogue';
+import { stageOf } from '@/domain/growth';
+import { useEngine, usePlus, useProfile } from '@/store/app';
+
+export interface CompanionLook {
+  id: CompanionId;
+  stage: Stage;
+  /** What it wears now. A rare outfit stays stored without Plus, unworn. */
+  outfitId: OutfitId | null;
+  name: string;
+  /** Its name, kind and stage, for screen readers. */
+  label: string;
+}
+
+export const useXp = (id: CompanionId): number => useEngine(({ data }) => data.totals.xp[id] ?? 0);
+
+export function useCompanion(id: CompanionId): CompanionLook {
+  const { t } = useTranslation();
+  const plus = usePlus();
+  const stage = useEngine(({ data }) => stageOf(data.totals.xp[id] ?? 0));
+  const stored = useProfile(({ companions }) => companions[id]);
+  const outfit = OUTFITS.find((candidate) => candidate.id === stored?.outfitId && (plus || !candidate.rare));
+  const kind = t(`common.kinds.${id}`);
+  const name = stored?.nickname || kind;
+  const label = t('common.companionLabel', { name, kind, stage: t(`common.stages.${stage}`) });
+  return { id, stage, outfitId: outfit?.id ?? null, name, label };
+}

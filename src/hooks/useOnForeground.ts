@@ -1,0 +1,10 @@
+import { useEffect, useEffectEvent } from 'react';
+import { AppState } from 'react-native';
+
+export function useOnForeground(listener: () => void): void {
+  const onForeground = useEffectEvent(listener);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) => state === 'active' && onForeground());
+    return () => subscription.remove();
+  }, []);
+}

@@ -1,0 +1,35 @@
+import { Nunito_500Medium } from '@expo-google-fonts/nunito/500Medium';
+import { Nunito_700Bold } from '@expo-google-fonts/nunito/700Bold';
+import { Nunito_800ExtraBold } from '@expo-google-fonts/nunito/800ExtraBold';
+import { loadAsync } from 'expo-font';
+import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+import { useEffect, useState } from 'react';
+import { Platform } from 'react-native';
+
+import { useSetting } from '@/store/app';
+import { followLocale, useFormat, wakeApp } from '@/store/locale';
+
+import { useOnForeground } from './useOnForeground';
+
+void preventAutoHideAsync();
+
+// Both begin as soon as this file is loaded, ahead of the first render. A browser swaps fonts in as they arrive.
+const fonts = loadAsync({ Nunito_500Medium, Nunito_700Bold, Nunito_800ExtraBold }).catch(() => {});
+const started = Promise.allSettled([wakeApp(), Platform.OS !== 'web' && fonts]);
+
+/** False while the splash is up. From then on it keeps the language in step. */
+export function useStartUp(): boolean {
+  const [ready, setReady] = useState(false);
+  const choice = useSetting('language');
+  const tag = useFormat((format) => format.tag);
+
+  useEffect(() => void started.then(() => setReady(true)), []);
+  useEffect(() => void (ready && hide()), [ready]);
+  useEffect(() => void followLocale(), [choice]);
+  useOnForeground(followLocale);
+  useEffect(() => {
+    if (Platform.OS === 'web') document.documentElement.lang = tag;
+  }, [tag]);
+
+  return ready;
+}
