@@ -7,6 +7,7 @@ import { BLOOM_TARGETS, PRIORITIES, REMINDER_OFFSETS, SNOOZE_KINDS, THEME_CHOICE
 import type { AnyRecord } from '@/types/records';
 
 import { monthDayOf, monthLengthOf } from './calendar';
+import { PROFILE } from './groups';
 import { rewardId } from './ids';
 import { exceeds, isProblem, readName } from './text';
 
@@ -20,6 +21,9 @@ const name = (limit: number) =>
   );
 
 const id = v.pipe(v.string(), v.regex(/^[\w:-]{1,80}$/));
+/** Ids with a colon are the app's own, and so is the profile's. */
+const isItemId = (text: string): boolean => !text.includes(':') && text !== PROFILE && text !== 'writeOff';
+const itemId = v.pipe(id, v.check(isItemId));
 const instant = whole(0, END_OF_YEAR_9999);
 const amount = whole(0, 1e9);
 const weekday = whole(0, 6);
@@ -64,7 +68,7 @@ const anyRecord = v.variant('type', [
   }),
   record('reward', {
     source: v.picklist(['task', 'step', 'focus']),
-    ownerId: id,
+    ownerId: itemId,
     xp: amount,
     coins: amount,
     keptCoins: amount,
@@ -72,7 +76,7 @@ const anyRecord = v.variant('type', [
     day,
     at: instant,
   }),
-  record('step', { taskId: id, title: name(TEXT_LIMITS.step), order: amount }),
+  record('step', { taskId: itemId, title: name(TEXT_LIMITS.step), order: amount }),
   record('focus', {
     taskId: v.nullable(id),
     plannedMin: amount,
@@ -106,7 +110,8 @@ function isConsistent(checked: AnyRecord): boolean {
     case 'reward':
       return (
         checked.keptCoins <= checked.coins &&
-        (checked.source === 'step' ? checked.id.startsWith(rewardId('')) : checked.id === rewardId(checked.ownerId))
+        checked.id.startsWith(rewardId('')) &&
+        (checked.source === 'step') !== (checked.id === rewardId(checked.ownerId))
       );
     case 'setting':
       return checked.id === `setting:${checked.name}`;
@@ -117,8 +122,10 @@ function isConsistent(checked: AnyRecord): boolean {
       return checked.id === `${checked.type}:${checked.decorationId}`;
     case 'writeOff':
       return checked.id === 'writeOff';
+    case 'step':
+      return isItemId(checked.id) && checked.id !== checked.taskId;
     default:
-      return !checked.id.includes(':');
+      return isItemId(checked.id);
   }
 }
 

@@ -4,7 +4,7 @@ import { createDatabase, type Database } from '@/db/database';
 import { tabs, type Unsaved } from '@/db/tabs';
 import { NewerFormat, type KeyValues } from '@/db/values';
 import { NO_DATA, withRecords, withStoredGroups, type Data } from '@/domain/data';
-import { closingDay } from '@/domain/groups';
+import { closingDay, mergeGroup } from '@/domain/groups';
 import { NEW_DEVICE, type DeviceState } from '@/types/device';
 import type { AnyRecord } from '@/types/records';
 import type { Day } from '@/types/time';
@@ -32,6 +32,8 @@ export interface Engine extends Pick<Database, 'changes' | 'readValue' | 'writeV
   flush(): Promise<boolean>;
   /** Merges records from a backup or from sync in one atomic write, and returns how many were newer. */
   merge(records: AnyRecord[], options?: { fromCloud?: boolean }): Promise<number>;
+  /** Every record, deleted ones included, with whatever is still waiting to be saved. */
+  everything(): Promise<AnyRecord[]>;
   /** Reads history back to a day, or by about a number of tasks. */
   loadHistory(reach: Day | number): Promise<void>;
   /** Brings these tasks into memory if they are stored. */
@@ -186,6 +188,9 @@ export function createEngine(storage: KeyValues, today: () => Day): Engine {
         if ([...getState().data.groups.values()].some((group) => (closingDay(group) ?? day) < day))
           await db.archive(day);
       }),
+
+    everything: () =>
+      enqueue(async () => [...mergeGroup((await db.changes(0, false)).records, [...unsavedRecords.values()])]),
 
     changes: (since, ownOnly) => enqueue(() => db.changes(since, ownOnly)),
     readValue: <T>(name: string) => enqueue(() => db.readValue<T>(name)),

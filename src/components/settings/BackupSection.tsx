@@ -1,3 +1,58 @@
-export function BackupSection(): null {
-  return null;
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Row';
+import { bringBack, exportBackup, restoreBackup, type BackupJob, type Outcome, type Progress } from '@/store/backup';
+import { showNotice } from '@/store/notice';
+
+import { BackupOutcome, describeOutcome } from './BackupOutcome';
+import { BackupProgress } from './BackupProgress';
+
+export function BackupSection(): ReactElement {
+  const { t } = useTranslation();
+  const [progress, setProgress] = useState<Progress | null>(null);
+  const [outcome, setOutcome] = useState<Outcome | null>(null);
+  const shown = useRef(false);
+  useEffect(() => {
+    shown.current = true;
+    return () => void (shown.current = false);
+  }, []);
+
+  async function run(job: BackupJob): Promise<void> {
+    setOutcome(null);
+    const result = await job(setProgress);
+    setProgress(null);
+    setOutcome(result);
+    if (!result) return;
+    // Long work can outlast the screen.
+    if (shown.current) AccessibilityInfo.announceForAccessibility(describeOutcome(t, result));
+    else showNotice({ text: describeOutcome(t, result) });
+  }
+
+  return (
+    <Card title={t('backup.title')}>
+      <Row
+        testID="backup-export"
+        icon="share-outline"
+        tint="leaf"
+        title={t('backup.export')}
+        subtitle={t('backup.exportHint')}
+        disabled={progress !== null}
+        onPress={() => run(exportBackup)}
+      />
+      <Row
+        testID="backup-import"
+        icon="folder-open-outline"
+        tint="lilac"
+        title={t('backup.restore')}
+        subtitle={t('backup.restoreHint')}
+        disabled={progress !== null}
+        onPress={() => run(restoreBackup)}
+      />
+      {progress && <BackupProgress {...progress} />}
+      {outcome && <BackupOutcome outcome={outcome} onBringBack={(tasks) => run(bringBack(tasks))} />}
+    </Card>
+  );
 }

@@ -1,0 +1,78 @@
+import type { TFunction } from 'i18next';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { RADIUS, SPACE } from '@/constants/theme';
+import { MAX_BACKUP_MB } from '@/domain/backupFormat';
+import { themedStyles } from '@/hooks/useTheme';
+import type { Outcome } from '@/store/backup';
+import type { Task } from '@/types/records';
+
+const TITLES_SHOWN = 3;
+
+export function describeOutcome(t: TFunction, outcome: Outcome): string {
+  switch (outcome.kind) {
+    case 'exported':
+      return t('backup.exported', { name: outcome.name });
+    case 'restored':
+    case 'broughtBack':
+      return t(`backup.${outcome.kind}`, { count: outcome.tasks });
+    case 'refused':
+      return t(`backup.refused.${outcome.fault.cause}`, {
+        limit: MAX_BACKUP_MB,
+        entry: 0,
+        field: '',
+        ...outcome.fault,
+      });
+    default:
+      return t(`backup.${outcome.kind}`);
+  }
+}
+
+interface Props {
+  outcome: Outcome;
+  onBringBack(tasks: Task[]): void;
+}
+
+/** How a backup or a restore went, with the offer to bring back tasks that were deleted since. */
+export function BackupOutcome({ outcome, onBringBack }: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [declined, setDeclined] = useState(false);
+  const { kind } = outcome;
+  const deleted = 'deleted' in outcome && !declined ? outcome.deleted : [];
+  const wentWrong = kind === 'refused' || kind === 'saveFailed' || kind === 'exportFailed';
+  return (
+    <View
+      testID={kind === 'exported' || kind === 'exportFailed' ? 'backup-export-result' : 'backup-result'}
+      style={[styles.box, wentWrong && styles.wentWrong]}
+    >
+      <Text role="alert" variant="detail">
+        {describeOutcome(t, outcome)}
+      </Text>
+      {deleted.length > 0 && (
+        <>
+          <Text variant="detail">{t('backup.deletedSince', { count: deleted.length })}</Text>
+          {deleted.slice(0, TITLES_SHOWN).map(({ id, title }) => (
+            <Text key={id} variant="strong" numberOfLines={2}>
+              {title}
+            </Text>
+          ))}
+          {deleted.length > TITLES_SHOWN && (
+            <Text variant="detail">{t('backup.andMore', { count: deleted.length - TITLES_SHOWN })}</Text>
+          )}
+          <Button testID="confirm" kind="leaf" label={t('backup.bringBack')} onPress={() => onBringBack(deleted)} />
+          <Button testID="cancel" kind="quiet" label={t('backup.leaveDeleted')} onPress={() => setDeclined(true)} />
+        </>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  box: { gap: SPACE.s, padding: SPACE.m, borderRadius: RADIUS.m, backgroundColor: colours.leafSoft },
+  wentWrong: { backgroundColor: colours.honeySoft },
+}));

@@ -1,0 +1,28 @@
+import type { AnyRecord, Task } from '@/types/records';
+import type { Instant } from '@/types/time';
+
+import { rewardId, successorId } from './ids';
+import { edited, isNewer, isUserMade } from './versions';
+
+export const isLiveTask = (record: AnyRecord): record is Task => record.type === 'task' && !record.deleted;
+
+/**
+ * The deleted versions of tasks that a backup still has. A repeat that was skipped, or a next copy that the app took
+ * back, is left out: bringing it back would make the routine stand twice.
+ */
+export function deletedSince(backup: AnyRecord[], known: AnyRecord[]): Task[] {
+  const versions = new Map(known.map((record) => [record.id, record]));
+  const wasSkipped = ({ id, repeat }: Task): boolean => {
+    const next = repeat && versions.get(successorId(id));
+    return Boolean(next && (!next.deleted || isUserMade(next))) && versions.get(rewardId(id))?.deleted !== false;
+  };
+  const deleted = backup.filter(isLiveTask).flatMap((task) => {
+    const here = versions.get(task.id);
+    if (here?.type !== 'task' || !here.deleted) return [];
+    return isUserMade(here) && isNewer(here, task) && !wasSkipped(here) ? [here] : [];
+  });
+  return [...new Set(deleted)];
+}
+
+export const undeleted = (tasks: Task[], at: Instant): Task[] =>
+  tasks.map((task) => edited<Task>(task, { deleted: false }, at));

@@ -1,0 +1,26 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+export interface ChosenFile {
+  size: number;
+  text(): Promise<string>;
+  /** Removes the copy that the picker made. */
+  release(): void;
+}
+
+/** Hands the file to the share sheet. It stays in the cache, since the app that takes it may read it later. */
+export async function offerFile(name: string, text: string): Promise<void> {
+  const file = new File(Paths.cache, name);
+  file.create({ overwrite: true });
+  file.write(text);
+  await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
+}
+
+/** Null when the user cancels. Any type can be picked, since Android's providers often know JSON as plain bytes. */
+export async function chooseFile(): Promise<ChosenFile | null> {
+  const { assets } = await getDocumentAsync({ copyToCacheDirectory: true });
+  if (!assets) return null;
+  const file = new File(assets[0].uri);
+  return { size: file.size, text: () => file.text(), release: () => file.delete() };
+}

@@ -1,0 +1,31 @@
+import { getDocumentAsync } from 'expo-document-picker';
+
+import { RefusedBackup } from '@/domain/backupFormat';
+
+import type { ChosenFile } from './backupFile';
+
+/** A browser does not say when a download has been read. */
+const KEEP_DOWNLOAD_MS = 60_000;
+
+export async function offerFile(name: string, text: string): Promise<void> {
+  const href = URL.createObjectURL(new Blob([text], { type: 'application/json' }));
+  Object.assign(document.createElement('a'), { href, download: name }).click();
+  setTimeout(() => URL.revokeObjectURL(href), KEEP_DOWNLOAD_MS);
+}
+
+export async function chooseFile(): Promise<ChosenFile | null> {
+  const { file, uri } = (await getDocumentAsync({ base64: false })).assets?.[0] ?? {};
+  if (!file || !uri) return null;
+  return {
+    size: file.size,
+    release: () => URL.revokeObjectURL(uri),
+    async text() {
+      const bytes = await file.arrayBuffer();
+      try {
+        return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+      } catch {
+        throw new RefusedBackup({ cause: 'notUtf8' });
+      }
+    },
+  };
+}

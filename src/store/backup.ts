@@ -1,0 +1,82 @@
+import { backupText, MAX_BACKUP_BYTES, readBackup, RefusedBackup, type BackupFault } from '@/domain/backupFormat';
+import { deletedSince, isLiveTask, undeleted } from '@/domain/restoring';
+import { chooseFile, offerFile, type ChosenFile } from '@/services/backupFile';
+import type { Task } from '@/types/records';
+
+import { engine } from './app';
+import { readNow } from './clock';
+
+export interface Progress {
+  stage: 'gathering' | 'reading' | 'checking' | 'saving';
+  /** From 0 to 1, for a stage that can tell. */
+  fraction?: number;
+}
+
+export type Outcome =
+  | { kind: 'exported'; name: string }
+  | { kind: 'restored' | 'nothingNew'; tasks: number; deleted: Task[] }
+  | { kind: 'broughtBack'; tasks: number }
+  | { kind: 'refused'; fault: BackupFault }
+  | { kind: 'exportFailed' | 'saveFailed' };
+
+/** Never rejects. Null when the user called it off. */
+export type BackupJob = (report: (progress: Progress) => void) => Promise<Outcome | null>;
+
+const letScreenDraw = (): Promise<void> => new Promise((resolve) => setTimeout(resolve));
+
+export const exportBackup: BackupJob = async (report) => {
+  report({ stage: 'gathering' });
+  const { at, day } = readNow();
+  const name = `gentle-do-list-${day}.json`;
+  try {
+    await offerFile(name, backupText(await engine.everything(), at));
+    return { kind: 'exported', name };
+  } catch {
+    return { kind: 'exportFailed' };
+  }
+};
+
+async function restoreText(text: string, report: Parameters<BackupJob>[0]): Promise<Outcome> {
+  const known = await engine.everything();
+  const records = await readBackup(text, known, (fraction) => {
+    report({ stage: 'checking', fraction });
+    return letScreenDraw();
+  });
+  report({ stage: 'saving' });
+  const kind = (await engine.merge(records)) > 0 ? 'restored' : 'nothingNew';
+  return { kind, tasks: records.filter(isLiveTask).length, deleted: deletedSince(records, known) };
+}
+
+async function textOf(file: ChosenFile): Promise<string> {
+  try {
+    if (file.size > MAX_BACKUP_BYTES) throw new RefusedBackup({ cause: 'tooLarge' });
+    return await file.text();
+  } finally {
+    file.release();
+  }
+}
+
+export const restoreBackup: BackupJob = async (report) => {
+  let otherwise: Outcome = { kind: 'refused', fault: { cause: 'unreadable' } };
+  try {
+    const file = await chooseFile();
+    if (!file) return null;
+    report({ stage: 'reading' });
+    const text = await textOf(file);
+    otherwise = { kind: 'saveFailed' };
+    return await restoreText(text, report);
+  } catch (error) {
+    return error instanceof RefusedBackup ? { kind: 'refused', fault: error.fault } : otherwise;
+  }
+};
+
+/** These tasks may be in the past and not in memory, so they are merged rather than committed. */
+export const bringBack =
+  (tasks: Task[]): BackupJob =>
+  (report) => {
+    report({ stage: 'saving' });
+    return engine.merge(undeleted(tasks, readNow().at)).then(
+      () => ({ kind: 'broughtBack', tasks: tasks.length }),
+      () => ({ kind: 'saveFailed' }),
+    );
+  };
