@@ -1,3 +1,90 @@
-export function SyncSection(): null {
-  return null;
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Dialog } from '@/components/ui/Dialog';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { ToggleRow } from '@/components/ui/ToggleRow';
+import type { Cloud } from '@/services/sync/types';
+import { useClock } from '@/store/clock';
+import { useFormat } from '@/store/locale';
+import { showNotice } from '@/store/notice';
+import { cloud, useShownSync, useSyncState } from '@/store/sync';
+
+const LOOKS = {
+  ok: { icon: 'cloud-done-outline', tint: 'leaf' },
+  pending: { icon: 'cloud-upload-outline', tint: 'honey' },
+  off: { icon: 'cloud-offline-outline', tint: 'lilac' },
+} as const;
+
+const HINTS = { consent: 'sync.otherAccount', update: 'sync.needsUpdate', time: 'sync.willRetry' } as const;
+
+function Note({ children }: { children: string }): ReactElement {
+  return (
+    <Text variant="detail" tone="muted">
+      {children}
+    </Text>
+  );
+}
+
+function DriveSwitch({ optIn, on }: { optIn: NonNullable<Cloud['optIn']>; on: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const sync = useShownSync((shown) => shown.sync);
+  const change = (wanted: boolean): void =>
+    void (wanted ? optIn.turnOn() : optIn.turnOff()).then(sync.run, () => showNotice({ text: t('sync.driveTrouble') }));
+  return (
+    <ToggleRow
+      testID="sync-drive"
+      icon="logo-google"
+      title={t('sync.drive')}
+      subtitle={t('sync.driveHint')}
+      on={on}
+      onChange={change}
+    />
+  );
+}
+
+function AccountQuestion(): ReactElement {
+  const { t } = useTranslation();
+  const sync = useShownSync((shown) => shown.sync);
+  const [asking, setAsking] = useState(false);
+  return (
+    <>
+      <Button testID="sync-use-account" kind="soft" label={t('sync.useAccount')} onPress={() => setAsking(true)} />
+      {asking && (
+        <Dialog
+          title={t('sync.askTitle')}
+          body={t('sync.askBody')}
+          cancelLabel={t('sync.notNow')}
+          onClose={() => setAsking(false)}
+        >
+          <Button testID="confirm" label={t('sync.askConfirm')} onPress={() => void sync.acceptCloud()} />
+        </Dialog>
+      )}
+    </>
+  );
+}
+
+export function SyncSection(): ReactElement {
+  const { t } = useTranslation();
+  const { status, needs, syncedAt } = useSyncState();
+  const format = useFormat();
+  const now = useClock();
+  return (
+    <Card title={t('sync.title')}>
+      <Row
+        testID="sync-status"
+        {...LOOKS[status]}
+        title={t(`sync.status.${status}`)}
+        subtitle={t(status === 'ok' ? 'sync.inStep' : 'sync.staysHere')}
+      />
+      {status === 'pending' && <Note>{t(HINTS[needs ?? 'time'])}</Note>}
+      {status === 'off' && cloud?.name === 'icloud' && <Note>{t('sync.icloudHint')}</Note>}
+      {syncedAt !== null && <Note>{t('sync.lastSync', { when: format.instant(syncedAt, now) })}</Note>}
+      {needs === 'consent' && <AccountQuestion />}
+      {cloud?.optIn && <DriveSwitch optIn={cloud.optIn} on={status !== 'off'} />}
+    </Card>
+  );
 }

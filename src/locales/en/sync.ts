@@ -1,1 +1,20 @@
-export const sync = {} as const;
+export const sync = {
+  title: 'Sync',
+  status: { ok: 'Synced', pending: 'Pending', off: 'Off' },
+  staysHere: 'Sync off — data stays on this device',
+  inStep: 'Your list is in your private cloud.',
+  lastSync: 'Last synced: {{when}}',
+  willRetry: 'Your changes are kept here, and we’ll keep trying.',
+  needsUpdate: 'Another device has a newer version of the app. Update this one to see its changes.',
+  icloudHint: 'To sync, turn on iCloud Drive for this app in your device’s settings.',
+  drive: 'Sync with Google Drive',
+  driveHint: 'Uses a hidden folder in your own Drive, which only this app can open.',
+  driveTrouble: 'Google didn’t answer, so nothing was changed. You can try again any time.',
+  otherAccount:
+    'This looks like a different cloud account, or one that was emptied. Nothing is shared until you say so.',
+  useAccount: 'Sync with this account',
+  askTitle: 'Sync with this account?',
+  askBody: 'The list on this device will be copied to this account, and any list already there will be added here.',
+  askConfirm: 'Combine and sync',
+  notNow: 'Not now',
+} as const;

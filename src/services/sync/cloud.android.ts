@@ -1,0 +1,31 @@
+import { GoogleSignin } from '@react-native-google-signin/google-signin';
+import Constants from 'expo-constants';
+
+import { driveFolder } from './drive';
+import { folderStore } from './folderStore';
+import type { Cloud } from './types';
+
+const APP_FOLDER_SCOPE = 'https://www.googleapis.com/auth/drive.appdata';
+
+async function currentToken(): Promise<string | null> {
+  if (!GoogleSignin.hasPreviousSignIn()) return null;
+  const { data } = await GoogleSignin.signInSilently();
+  return data ? (await GoogleSignin.getTokens()).accessToken : null;
+}
+
+/** Being signed in is the opt-in. A build whose publisher registered no OAuth client has no cloud. */
+export function platformCloud(): Cloud | null {
+  if (!Constants.expoConfig?.extra?.driveSync) return null;
+  GoogleSignin.configure({ scopes: [APP_FOLDER_SCOPE] });
+  return {
+    name: 'drive',
+    store: folderStore(driveFolder({ get: currentToken, forget: GoogleSignin.clearCachedAccessToken })),
+    optIn: {
+      async turnOn() {
+        await GoogleSignin.hasPlayServices({ showPlayServicesUpdateDialog: true });
+        await GoogleSignin.signIn();
+      },
+      turnOff: async () => void (await GoogleSignin.signOut()),
+    },
+  };
+}

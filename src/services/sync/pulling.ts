@@ -1,0 +1,68 @@
+import { mergeGroup } from '@/domain/groups';
+import { checkRecord } from '@/domain/schema';
+import type { AnyRecord } from '@/types/records';
+
+import { decodePiece, gapsIn, piecesAmong } from './pieces';
+import type { Cursor, Folder, Pull } from './types';
+
+/** One bad file should not hide the rest, and a cloud that refuses should not be asked for every file. */
+const FAILURES_PER_PULL = 2;
+
+/** Reads the pieces that the cursor has not. `tooNew` remembers those that are no use to download again. */
+export async function pull(folder: Folder, since: Cursor, tooNew: Set<string>): Promise<Pull | null> {
+  const listed = piecesAmong(await folder.list());
+  if (Object.keys(since.heard).length > 0 && !listed.some(({ writer }) => writer in since.heard)) return null;
+
+  const before = new Set(since.read);
+  const cursor: Cursor = { writer: since.writer, read: [], heard: { ...since.heard }, spoilt: [] };
+  const hear = (writer: string, last: number): void => {
+    cursor.heard[writer] = Math.max(last, cursor.heard[writer] ?? 0);
+  };
+  const records: AnyRecord[] = [];
+  const unread: string[] = [];
+  let failures = 0;
+
+  for (const piece of listed) {
+    const { name, writer } = piece;
+    hear(writer, piece.to);
+    if (before.has(name)) {
+      cursor.read.push(name);
+      continue;
+    }
+    let text: string | null = null;
+    try {
+      if (!tooNew.has(name) && failures < FAILURES_PER_PULL) text = await folder.read(name);
+    } catch {
+      failures++;
+    }
+    const contents = text === null ? null : decodePiece(piece, text);
+    if (contents === 'newer') tooNew.add(name);
+    if (contents && typeof contents === 'object') {
+      for (const [other, last] of Object.entries(contents.after)) hear(other, last);
+      for (const checked of contents.records.map(checkRecord)) {
+        if ('record' in checked) records.push(checked.record);
+        else tooNew.add(name);
+      }
+      if (!tooNew.has(name)) {
+        cursor.read.push(name);
+        continue;
+      }
+    }
+    (contents === 'damaged' && writer === since.writer ? cursor.spoilt : unread).push(name);
+  }
+
+  const absentOf = (writer: string): string[] =>
+    gapsIn(
+      listed.filter((piece) => piece.writer === writer && !cursor.spoilt.includes(piece.name)),
+      cursor.heard[writer] ?? 0,
+    ).map(([from]) => `${writer}.${from}`);
+
+  return {
+    records: [...mergeGroup([], records)],
+    cursor,
+    unread,
+    absent: Object.keys(cursor.heard).flatMap(absentOf),
+    lost: absentOf(since.writer),
+    newer: unread.some((name) => tooNew.has(name)),
+  };
+}

@@ -1,0 +1,120 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { SyncStatus, SyncStore } from '@/services/sync/types';
+import type { Instant } from '@/types/time';
+
+import type { Engine } from './engine';
+import { createMirror, type Outcome } from './mirror';
+import { createRounds } from './rounds';
+
+export interface SyncState {
+  status: SyncStatus;
+  /** Why it is pending, when the user can do something about it. */
+  needs: 'consent' | 'update' | null;
+  syncedAt: Instant | null;
+}
+
+export interface Sync {
+  state: StoreApi<SyncState>;
+  /** One round with the copy on the device, and then one with the cloud. None of these calls rejects. */
+  run(): Promise<void>;
+  runLocal(): Promise<void>;
+  /** Runs now, and by itself from then on until `pause`. */
+  resume(): Promise<void>;
+  /** Runs a last round, for an app that is leaving the screen. */
+  pause(): Promise<void>;
+  /** The user's yes to merging with a cloud that is not the one from before. */
+  acceptCloud(): Promise<void>;
+}
+
+interface Stores {
+  local: SyncStore | null;
+  cloud: { name: string; store: SyncStore } | null;
+}
+
+const LOOK_FOR_NEWS_MS = 60_000;
+/** A round that takes longer has not reached the cloud, as far as the user can tell. */
+const PATIENCE_MS = 5000;
+
+const NEEDS: Partial<Record<Outcome, SyncState['needs']>> = { otherAccount: 'consent', newer: 'update' };
+
+export function createSync(engine: Engine, { local, cloud }: Stores, now: () => Instant = Date.now): Sync {
+  const state = createStore<SyncState>(() => ({ status: 'off', needs: null, syncedAt: null }));
+  const localMirror = local && createMirror(engine, local, { name: 'local', isCloud: false, now });
+  const cloudMirror = cloud && createMirror(engine, cloud.store, { name: cloud.name, isCloud: true, now });
+
+  async function localRound(): Promise<boolean> {
+    const outcome = (await localMirror?.run()) ?? 'level';
+    // The folder on the device is nobody else's, so an emptied one is simply filled again.
+    if (outcome === 'otherAccount') await localMirror?.forget();
+    return outcome === 'level';
+  }
+
+  async function cloudRound(): Promise<boolean> {
+    if (!cloud || !cloudMirror) return true;
+    const showPending = (): void => state.setState({ status: 'pending' });
+    const patience = setTimeout(showPending, PATIENCE_MS);
+    try {
+      state.setState({ syncedAt: await cloudMirror.levelAt() });
+      const status = await cloud.store.status();
+      if (status !== 'ok') {
+        state.setState({ status, needs: null });
+        return status === 'off';
+      }
+      if (state.getState().status === 'off') showPending();
+      const outcome = await cloudMirror.run();
+      const syncedAt = await cloudMirror.levelAt();
+      state.setState({ status: outcome === 'level' ? 'ok' : 'pending', needs: NEEDS[outcome] ?? null, syncedAt });
+      // The cloud did answer, so waiting for one piece is no reason to keep changes back.
+      return true;
+    } catch {
+      showPending();
+      return false;
+    } finally {
+      clearTimeout(patience);
+    }
+  }
+
+  const localRounds = createRounds(localRound);
+  const cloudRounds = createRounds(cloudRound, cloud ? LOOK_FOR_NEWS_MS : undefined);
+
+  function soon(): void {
+    if (local) localRounds.soon();
+    if (cloud) cloudRounds.soon();
+  }
+
+  function heal(): void {
+    void Promise.allSettled([localMirror?.readAgain(), cloudMirror?.readAgain()]).then(soon);
+  }
+
+  async function run(): Promise<void> {
+    await localRounds.now();
+    await cloudRounds.now();
+  }
+
+  function runAnd(automatic: boolean): Promise<void> {
+    localRounds.setAutomatic(automatic);
+    cloudRounds.setAutomatic(automatic);
+    return run();
+  }
+
+  if (engine.store.getState().setAside) heal();
+  engine.store.subscribe((current, previous) => {
+    if (current.setAside && !previous.setAside) heal();
+    if (current.data !== previous.data) soon();
+  });
+
+  return {
+    state,
+    run,
+    runLocal: localRounds.now,
+    resume: () => runAnd(true),
+    pause: () => runAnd(false),
+    async acceptCloud() {
+      if (state.getState().needs !== 'consent') return;
+      state.setState({ needs: null });
+      await cloudMirror?.forget().catch(() => {});
+      await cloudRounds.now();
+    },
+  };
+}
