@@ -3,7 +3,7 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { AnyRecord, Group } from '@/types/records';
 import type { Day } from '@/types/time';
 
-import { PREFIX } from './layout';
+import { KEY, PREFIX } from './layout';
 import { readChanges, readGroups, readHistory, readSnapshot } from './reading';
 import type { Changes, History, Snapshot } from './reading';
 import { repair } from './repair';
@@ -19,6 +19,7 @@ export interface Database {
   changes(since: number, ownOnly: boolean): Promise<Changes>;
   save(records: AnyRecord[], options: SaveOptions): Promise<Saved>;
   archive(today: Day): Promise<void>;
+  dismissSetAside(): Promise<void>;
   /** A service's own notes on this device, such as how far sync has come. Null when unset or unreadable. */
   readValue<T>(name: string): Promise<T | null>;
   writeValue(name: string, value: unknown): Promise<void>;
@@ -48,6 +49,12 @@ export function createDatabase(storage: KeyValues, onSetAside: () => void): Data
       if (saved.accepted > 0 || options.device) tabs.announceWrite();
       return saved;
     },
+    dismissSetAside: () =>
+      run(async () => {
+        const session = await Session.begin(storage);
+        session.set(KEY.head, { ...session.head, setAside: false });
+        await session.write();
+      }),
     readValue: <T>(name: string) =>
       run(async () => (await Session.begin(storage, [PREFIX.value + name])).value<T>(PREFIX.value + name) ?? null),
     writeValue: (name, value) =>

@@ -18,6 +18,7 @@ const shardOf = (groupId: string, shards: number): number => (crc32(groupId) >>>
 
 export const openKey = (groupId: string): string => PREFIX.open + shardOf(groupId, OPEN_SHARDS);
 export const whereKey = (groupId: string): string => PREFIX.where + shardOf(groupId, WHERE_SHARDS);
+export const allWhereKeys = (): string[] => Array.from({ length: WHERE_SHARDS }, (_, shard) => PREFIX.where + shard);
 export const pastKey = (day: Day, part: number): string => `${PREFIX.past}${day}.${part}`;
 export const dayOfPage = (key: string): Day => key.slice(PREFIX.past.length, key.lastIndexOf('.'));
 
@@ -34,6 +35,8 @@ export interface StoredGroup {
 export type Page = StoredGroup[];
 
 export interface Head {
+  /** The same as the `format` key, so that newer data is still refused when one of the two is damaged. */
+  format: number;
   seq: number;
   /** Each `open/` key in use, with its highest `seq`. */
   open: Record<string, number>;
@@ -41,6 +44,8 @@ export interface Head {
   pastTotals: Totals;
   oldestDay: Day | null;
   newestDay: Day | null;
+  /** Some of the user's data was set aside, and they have not yet dismissed the message. */
+  setAside: boolean;
 }
 
 /** The value of `pages`: each `past/` key with its number of groups and its highest `seq`. */

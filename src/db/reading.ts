@@ -1,3 +1,4 @@
+import { groupIdOf } from '@/domain/groups';
 import { tally, type Totals } from '@/domain/totals';
 import { NEW_DEVICE, type DeviceState } from '@/types/device';
 import type { AnyRecord, Group } from '@/types/records';
@@ -17,6 +18,7 @@ export interface History {
 export interface Snapshot extends History {
   totals: Totals;
   device: DeviceState;
+  setAside: boolean;
 }
 
 export interface Changes {
@@ -56,10 +58,12 @@ export async function readSnapshot(storage: KeyValues, from: Day, alsoIds: Itera
     missing.delete(id);
   }
   const history = await readDays(session, from);
+  for (const [record] of history.groups) missing.delete(groupIdOf(record));
   return {
     ...history,
     groups: [...recordsOf(open), ...history.groups, ...(await readFromPast(session, [...missing]))],
     totals,
+    setAside: session.head.setAside,
     device: { ...NEW_DEVICE, ...session.value<DeviceState>(KEY.device) },
   };
 }

@@ -2,11 +2,11 @@ import { newId } from '@/domain/ids';
 import { tally } from '@/domain/totals';
 import { NEW_DEVICE } from '@/types/device';
 
-import { dayOfPage, FORMAT, highestSeq, KEY, PREFIX, whereKey } from './layout';
+import { allWhereKeys, dayOfPage, FORMAT, highestSeq, KEY, PREFIX, whereKey } from './layout';
 import type { Directory, Head, Page, Whereabouts } from './layout';
 import { coverDay } from './saving';
 import { emptyHead, refuseNewer } from './session';
-import { DamagedValue, decode, encode, readTexts, type KeyValues } from './values';
+import { DamagedValue, decode, encode, NewerFormat, readTexts, type KeyValues } from './values';
 
 const isPage = (key: string): boolean => key.startsWith(PREFIX.open) || key.startsWith(PREFIX.past);
 
@@ -34,12 +34,13 @@ export async function repair(storage: KeyValues): Promise<boolean> {
   }
 
   const oldHead = values.get(KEY.head) as Head | undefined;
+  if (oldHead && oldHead.format > FORMAT) throw new NewerFormat();
   const listed = Object.keys({ ...oldHead?.open, ...(values.get(KEY.pages) as Directory | undefined) });
   lost ||= listed.some((key) => !values.has(key));
 
-  const head = { ...emptyHead(), seq: oldHead?.seq ?? 0 };
+  const head = { ...emptyHead(), seq: oldHead?.seq ?? 0, setAside: lost || Boolean(oldHead?.setAside) };
   const directory: Directory = {};
-  const places = new Map(keys.filter((key) => key.startsWith(PREFIX.where)).map((key) => [key, [] as Whereabouts]));
+  const places = new Map(allWhereKeys().map((key) => [key, [] as Whereabouts]));
   for (const key of [...values.keys()].filter(isPage)) {
     const page = values.get(key) as Page;
     head.seq = Math.max(head.seq, highestSeq(page));
@@ -51,9 +52,7 @@ export async function repair(storage: KeyValues): Promise<boolean> {
     coverDay(head, dayOfPage(key));
     for (const { id, records } of page) {
       tally(head.pastTotals, records, 1);
-      const near = places.get(whereKey(id)) ?? [];
-      near.push([id, key]);
-      places.set(whereKey(id), near);
+      places.get(whereKey(id))?.push([id, key]);
     }
   }
   for (const [key, near] of places) writes[key] = encode(near);

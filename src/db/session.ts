@@ -1,14 +1,26 @@
 import { emptyTotals } from '@/domain/totals';
 
-import { FORMAT, KEY, PREFIX, whereKey, type Directory, type Head, type Page, type Whereabouts } from './layout';
+import {
+  allWhereKeys,
+  FORMAT,
+  KEY,
+  PREFIX,
+  whereKey,
+  type Directory,
+  type Head,
+  type Page,
+  type Whereabouts,
+} from './layout';
 import { DamagedValue, decode, encode, NewerFormat, readTexts, type KeyValues } from './values';
 
 export const emptyHead = (): Head => ({
+  format: FORMAT,
   seq: 0,
   open: {},
   pastTotals: emptyTotals(),
   oldestDay: null,
   newestDay: null,
+  setAside: false,
 });
 
 export function refuseNewer(format: string | null): void {
@@ -18,6 +30,7 @@ export function refuseNewer(format: string | null): void {
 /** One piece of work on the storage: each key is read at most once, and all that changed is written in one call. */
 export class Session {
   head: Head = emptyHead();
+  private hadPast = false;
   private readonly texts: Record<string, string | null> = {};
   private readonly values = new Map<string, unknown>();
   private readonly places = new Map<string, Map<string, string>>();
@@ -31,8 +44,10 @@ export class Session {
     const format = session.texts[KEY.format] ?? null;
     refuseNewer(format);
     const head = session.value<Head>(KEY.head);
+    if (head && head.format > FORMAT) throw new NewerFormat();
     if (format !== (head ? String(FORMAT) : null)) throw new DamagedValue();
     if (head) session.head = head;
+    session.hadPast = session.head.newestDay !== null;
     return session;
   }
 
@@ -67,10 +82,13 @@ export class Session {
     return directory;
   }
 
+  /** Every `where/` key exists once there is a past. A missing one would let a group be stored, and paid, twice. */
   private placesNear(groupId: string): Map<string, string> {
     const key = whereKey(groupId);
+    const stored = this.value<Whereabouts>(key);
+    if (!stored && this.hadPast) throw new DamagedValue();
     let places = this.places.get(key);
-    if (!places) this.places.set(key, (places = new Map(this.value<Whereabouts>(key))));
+    if (!places) this.places.set(key, (places = new Map(stored)));
     return places;
   }
 
@@ -97,6 +115,7 @@ export class Session {
 
   async write(): Promise<void> {
     if (this.changed.size === 0) return;
+    if (!this.hadPast && this.head.newestDay !== null) for (const key of allWhereKeys()) this.changed.add(key);
     const texts: Record<string, string> = { [KEY.format]: String(FORMAT), [KEY.head]: encode(this.head) };
     for (const key of this.changed) {
       texts[key] = encode(key.startsWith(PREFIX.where) ? [...(this.places.get(key) ?? [])] : this.values.get(key));

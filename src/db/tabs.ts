@@ -13,7 +13,9 @@ export interface Tabs {
   onOtherWrite(listener: () => void): void;
   /** A closing tab cannot wait for a write, so it leaves what is unsaved for the next start. */
   leaveOnClose(unsaved: () => Unsaved): void;
-  collectLeftovers(save: (unsaved: Unsaved) => Promise<unknown>): Promise<void>;
+  /** What closed tabs left, oldest first. It stays where it is until `dropLeftovers` says that it has been saved. */
+  collectLeftovers(): Unsaved[];
+  dropLeftovers(): void;
 }
 
 export const tabs: Tabs = {
@@ -21,5 +23,6 @@ export const tabs: Tabs = {
   announceWrite: () => {},
   onOtherWrite: () => {},
   leaveOnClose: () => {},
-  collectLeftovers: async () => {},
+  collectLeftovers: () => [],
+  dropLeftovers: () => {},
 };

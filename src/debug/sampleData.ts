@@ -15,6 +15,8 @@ export interface SampleOptions {
   now: Moment;
 }
 
+export const SAMPLE_SIZES = { S: { open: 20, done: 30 }, L: { open: 500, done: 10_000 } };
+
 const HISTORY_DAYS = 3 * 365;
 
 const CATEGORIES = ['Home', 'Work', 'Health', 'Errands', 'Friends'];

@@ -1,10 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createDatabase, type Database } from '@/db/database';
-import { tabs, type Unsaved } from '@/db/tabs';
+import { Outbox } from '@/db/outbox';
+import { tabs } from '@/db/tabs';
 import { NewerFormat, type KeyValues } from '@/db/values';
 import { NO_DATA, withRecords, withStoredGroups, type Data } from '@/domain/data';
-import { closingDay, mergeGroup } from '@/domain/groups';
+import { closingDay, groupIdOf, mergeGroup } from '@/domain/groups';
 import { NEW_DEVICE, type DeviceState } from '@/types/device';
 import type { AnyRecord } from '@/types/records';
 import type { Day } from '@/types/time';
@@ -18,7 +19,7 @@ export interface EngineState {
   hasOlder: boolean;
   /** Changes are waiting in memory because the storage refuses them. */
   saveFailing: boolean;
-  /** Some stored data could not be read, and was set aside. */
+  /** Some stored data could not be read, and was set aside. It stays on across starts until it is set to false. */
   setAside: boolean;
 }
 
@@ -44,6 +45,7 @@ export interface Engine extends Pick<Database, 'changes' | 'readValue' | 'writeV
 
 const FIRST_RETRY_MS = 500;
 const LAST_RETRY_MS = 30_000;
+const STALLED_MS = 10_000;
 
 export function createEngine(storage: KeyValues, today: () => Day): Engine {
   const store = createStore<EngineState>(() => ({
@@ -56,20 +58,15 @@ export function createEngine(storage: KeyValues, today: () => Day): Engine {
     setAside: false,
   }));
   const { getState, setState } = store;
-  const db = createDatabase(storage, () => {
-    setState({ setAside: true });
-    if (getState().status === 'ready') reloadSoon();
-  });
+  const db = createDatabase(storage, healFromMemory);
+  const outbox = new Outbox();
 
   let queue: Promise<unknown> = Promise.resolve();
   let opening: Promise<boolean> | undefined;
-  let unsavedDevice: Partial<DeviceState> | undefined;
-  const unsavedRecords = new Map<string, AnyRecord>();
   let retry: ReturnType<typeof setTimeout> | undefined;
   let retryMs = FIRST_RETRY_MS;
+  /** The storage may hold something that memory does not. */
   let stale = false;
-
-  const unsaved = (): Unsaved => ({ records: [...unsavedRecords.values()], device: unsavedDevice });
 
   function enqueue<T>(work: () => Promise<T>): Promise<T> {
     const result = queue.then(work);
@@ -79,41 +76,48 @@ export function createEngine(storage: KeyValues, today: () => Day): Engine {
 
   async function reload(): Promise<void> {
     const before = getState();
-    const snapshot = await db.snapshot(before.historyFrom || today(), [...before.data.groups.keys()]);
-    const stored = withStoredGroups({ ...NO_DATA, totals: snapshot.totals }, snapshot.groups);
+    const ids = [...before.data.groups.keys(), ...outbox.contents().records.map(groupIdOf)];
     stale = false;
+    const snapshot = await db.snapshot(before.historyFrom || today(), ids);
+    const stored = withStoredGroups({ ...NO_DATA, totals: snapshot.totals }, snapshot.groups);
+    const unsaved = outbox.contents();
     setState({
       status: 'ready',
-      data: withRecords(stored, unsavedRecords.values()),
-      device: { ...snapshot.device, ...unsavedDevice },
+      data: withRecords(stored, unsaved.records),
+      device: { ...snapshot.device, ...unsaved.device },
       historyFrom: snapshot.from,
       hasOlder: snapshot.hasOlder,
+      setAside: getState().setAside || (before.status !== 'ready' && snapshot.setAside),
     });
   }
 
   async function writeUnsaved(): Promise<void> {
-    const { records, device } = unsaved();
-    if (records.length === 0 && !device) return;
-    const { knewMore } = await db.save(records, { device });
-    for (const record of records) if (unsavedRecords.get(record.id) === record) unsavedRecords.delete(record.id);
-    if (unsavedDevice === device) unsavedDevice = undefined;
-    stale ||= knewMore;
+    if (outbox.isEmpty()) return;
+    const unsaved = outbox.contents();
+    const stalled = setTimeout(() => setState({ saveFailing: true }), STALLED_MS);
+    const saved = await db.save(unsaved.records, { device: unsaved.device }).finally(() => clearTimeout(stalled));
+    outbox.remove(unsaved);
+    if (outbox.isEmpty()) tabs.dropLeftovers();
+    stale ||= saved.knewMore;
   }
 
   /** Brings the storage and memory level, and keeps trying until they are. */
   const flush = (): Promise<boolean> =>
     enqueue(async () => {
       clearTimeout(retry);
+      let saveFailing = false;
       try {
         await writeUnsaved();
-        if (stale) await reload();
+        if (stale && getState().status !== 'unreadable') await reload();
         retryMs = FIRST_RETRY_MS;
       } catch (error) {
+        // A write that is reported as failed may still have landed.
+        stale = true;
+        saveFailing = !outbox.isEmpty();
         if (error instanceof NewerFormat) setState({ status: 'newerFormat' });
         else retry = setTimeout(flush, retryMs);
         retryMs = Math.min(2 * retryMs, LAST_RETRY_MS);
       }
-      const saveFailing = retryMs > FIRST_RETRY_MS && (unsavedRecords.size > 0 || unsavedDevice !== undefined);
       if (saveFailing !== getState().saveFailing) setState({ saveFailing });
       return !saveFailing;
     });
@@ -123,8 +127,21 @@ export function createEngine(storage: KeyValues, today: () => Day): Engine {
     void flush();
   }
 
-  tabs.onOtherWrite(() => getState().status === 'ready' && reloadSoon());
-  tabs.leaveOnClose(unsaved);
+  /** What was set aside may still be whole in memory, and saving it again changes nothing that was not lost. */
+  function healFromMemory(): void {
+    const { status, data, device } = getState();
+    setState({ setAside: true });
+    if (status !== 'ready') return;
+    outbox.add({ records: [...data.groups.values()].flat(), device });
+    reloadSoon();
+  }
+
+  tabs.onOtherWrite(() => opening && reloadSoon());
+  tabs.leaveOnClose(() => outbox.contents());
+  store.subscribe(({ setAside }, before) => {
+    // Should this write fail, the message only shows once more.
+    if (before.setAside && !setAside) enqueue(db.dismissSetAside).catch(() => {});
+  });
 
   return {
     store,
@@ -133,9 +150,9 @@ export function createEngine(storage: KeyValues, today: () => Day): Engine {
     open: () =>
       (opening ??= enqueue(async () => {
         try {
-          // A leftover that cannot be saved yet stays where it is for the next start.
-          await tabs.collectLeftovers(({ records, device }) => db.save(records, { device })).catch(() => {});
+          for (const leftover of tabs.collectLeftovers()) outbox.add(leftover);
           await reload();
+          if (!outbox.isEmpty()) void flush();
           return true;
         } catch (error) {
           opening = undefined;
@@ -147,8 +164,7 @@ export function createEngine(storage: KeyValues, today: () => Day): Engine {
     commit(records, device) {
       const state = getState();
       if (state.status !== 'ready' || (records.length === 0 && !device)) return;
-      for (const record of records) unsavedRecords.set(record.id, record);
-      if (device) unsavedDevice = { ...unsavedDevice, ...device };
+      outbox.add({ records, device });
       setState({
         data: records.length > 0 ? withRecords(state.data, records) : state.data,
         device: device ? { ...state.device, ...device } : state.device,
@@ -156,15 +172,15 @@ export function createEngine(storage: KeyValues, today: () => Day): Engine {
       void flush();
     },
 
-    async merge(records, options) {
-      const accepted = await enqueue(async () => {
-        const saved = await db.save(records, { ...options, archiveBefore: today() });
-        stale ||= saved.accepted > 0;
-        return saved.accepted;
-      });
-      await flush();
-      return accepted;
-    },
+    merge: (records, options) =>
+      enqueue(async () => {
+        const { accepted } = await db.save(records, { ...options, archiveBefore: today() }).catch((error: unknown) => {
+          stale = true;
+          throw error;
+        });
+        stale ||= accepted > 0;
+        return accepted;
+      }).finally(flush),
 
     loadHistory: (reach) =>
       enqueue(async () => {
@@ -190,7 +206,7 @@ export function createEngine(storage: KeyValues, today: () => Day): Engine {
       }),
 
     everything: () =>
-      enqueue(async () => [...mergeGroup((await db.changes(0, false)).records, [...unsavedRecords.values()])]),
+      enqueue(async () => [...mergeGroup((await db.changes(0, false)).records, outbox.contents().records)]),
 
     changes: (since, ownOnly) => enqueue(() => db.changes(since, ownOnly)),
     readValue: <T>(name: string) => enqueue(() => db.readValue<T>(name)),

@@ -1,11 +1,18 @@
+import { encode } from '@/db/values';
+import { sampleRecords } from '@/debug/sampleData';
 import { finish, reopen, wholeTask } from '@/domain/finishing';
 import { successorId } from '@/domain/ids';
 import { finishedList } from '@/domain/lists';
 import { addTasks } from '@/domain/tasks';
 
-import { startDevice } from '../support/device';
+import { memoryStorage, startDevice } from '../support/device';
+import { DAY, faultyStorage, refuse, restartOn } from '../support/faults';
 
-const DAY = 86_400_000;
+const stateOf = (device) => device.engine.store.getState();
+const add = (device, title) => device.perform(addTasks, [title], device.now.day, null)[0];
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.clearAllTimers());
 
 async function deviceWithHistory(days, perDay) {
   const device = await startDevice();
@@ -53,4 +60,111 @@ test('a task in the past can be found and reopened, and is counted once', async 
 
 test('derived ids are part of the stored format and never change', () => {
   expect(successorId('a')).toBe('64396337-3636-5135-b432-346439623535');
+});
+
+test('one finish writes a few kilobytes, and a start reads the same, whatever the history', async () => {
+  const costs = [];
+  for (const done of [30, 10_000]) {
+    const storage = faultyStorage();
+    const device = await startDevice({ storage });
+    const records = sampleRecords({ open: 20, done, seed: 1, now: device.now });
+    await device.engine.merge(records);
+    const cost = { read: 0, written: 0, writes: 0 };
+    storage.onRead = async (keys) => keys.forEach((key) => (cost.read += storage.values.get(key)?.length ?? 0));
+    storage.onWrite = (entries, write) => {
+      cost.written += Object.values(entries).join('').length;
+      cost.writes++;
+      return write();
+    };
+    await device.restart();
+    device.perform(finish, wholeTask(records.find(({ type }) => type === 'task').id));
+    await device.engine.flush();
+    costs.push(cost);
+  }
+  const [small, large] = costs;
+  expect(large.writes).toBe(1);
+  expect(large.written).toBeLessThan(Math.min(5000, 1.2 * small.written));
+  expect(large.read).toBeLessThan(1.2 * small.read);
+});
+
+test('on a full disk the user is told, work goes on in memory, and all is saved once there is room', async () => {
+  const storage = faultyStorage();
+  const device = await startDevice({ storage });
+  let room = 2000;
+  storage.onWrite = (entries, write) =>
+    JSON.stringify({ ...Object.fromEntries(storage.values), ...entries }).length > room ? refuse() : write();
+  const saved = [];
+  for (let index = 0; index < 10; index++) {
+    device.perform(finish, wholeTask(add(device, `Task ${index}`).id));
+    saved.push(await device.engine.flush());
+  }
+  expect([saved[0], saved[9]]).toEqual([true, false]);
+  expect(stateOf(device)).toMatchObject({ saveFailing: true, data: { totals: { coins: 50 } } });
+  const meanwhile = await restartOn(storage.values, device.at);
+  expect(meanwhile.device.data.totals.coins).toBe(5 * saved.indexOf(false));
+  expect(await device.engine.everything()).toHaveLength(20);
+
+  room = Infinity;
+  await jest.advanceTimersByTimeAsync(30_000);
+  expect(stateOf(device).saveFailing).toBe(false);
+  expect((await restartOn(storage.values, device.at)).device.data.totals.coins).toBe(50);
+});
+
+test('a write that hangs is told to the user until it lands', async () => {
+  const storage = faultyStorage();
+  const device = await startDevice({ storage });
+  storage.onWrite = (_, write) => new Promise((resolve) => setTimeout(resolve, 60_000)).then(write);
+  add(device, 'Slow');
+  await jest.advanceTimersByTimeAsync(15_000);
+  expect(stateOf(device).saveFailing).toBe(true);
+  await jest.advanceTimersByTimeAsync(60_000);
+  expect(stateOf(device).saveFailing).toBe(false);
+});
+
+test('damage on a full disk is left as it is until it can be set aside', async () => {
+  const { device } = await deviceWithHistory(1, 2);
+  const storage = faultyStorage(device.storage.values.set('head', 'rubbish'));
+  storage.onWrite = refuse;
+  const stuck = await startDevice({ storage });
+  expect([stateOf(stuck).status, storage.values.get('head')]).toEqual(['unreadable', 'rubbish']);
+  storage.onWrite = (_, write) => write();
+  await stuck.engine.open();
+  expect(stateOf(stuck)).toMatchObject({ status: 'ready', setAside: false, data: { totals: { coins: 10 } } });
+});
+
+test('the message about data set aside returns at each start until it is dismissed', async () => {
+  const device = await startDevice();
+  add(device, 'Unlucky');
+  await device.engine.flush();
+  const page = [...device.storage.values.keys()].find((key) => key.startsWith('open/'));
+  device.storage.values.set(page, 'rubbish');
+  await device.restart();
+  await device.restart();
+  expect(stateOf(device).setAside).toBe(true);
+  device.engine.store.setState({ setAside: false });
+  await device.restart();
+  expect(stateOf(device).setAside).toBe(false);
+});
+
+test.each([
+  ['its format key', { format: '2', head: 'anything', 'open/1': 'new' }],
+  ['its head, when the format key is damaged', { format: '#', head: encode({ format: 2 }), 'open/1': 'new' }],
+])('data that is newer by %s is refused untouched', async (_, newer) => {
+  const storage = memoryStorage(new Map(Object.entries(newer)));
+  const device = await startDevice({ storage });
+  const task = add(device, 'Too soon');
+  await device.engine.flush();
+  await expect(device.engine.merge([task])).rejects.toThrow();
+  await expect(device.engine.writeValue('note', 1)).rejects.toThrow();
+  expect(stateOf(device).status).toBe('newerFormat');
+  expect(Object.fromEntries(storage.values)).toEqual(newer);
+});
+
+test('a running app stops writing when a newer one has taken the storage over', async () => {
+  const { device } = await deviceWithHistory(1, 2);
+  const before = new Map(device.storage.values.set('format', '2'));
+  add(device, 'Too late');
+  expect(await device.engine.flush()).toBe(false);
+  expect(stateOf(device).status).toBe('newerFormat');
+  expect(device.storage.values).toEqual(before);
 });

@@ -1,0 +1,196 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { shareAsync } from 'expo-sharing';
+
+import { sampleRecords } from '@/debug/sampleData';
+import { backupText, readBackup } from '@/domain/backupFormat';
+import { finish, reopen, wholeTask } from '@/domain/finishing';
+import { skipOccurrence } from '@/domain/postponing';
+import { finishOnboarding, profileOf } from '@/domain/profile';
+import { addTasks, changeTask, deleteTask, setRepeat } from '@/domain/tasks';
+import { openTasks } from '@/domain/taskView';
+import { bringBack, exportBackup, restoreBackup } from '@/store/backup';
+
+import fixture from '../fixtures/backup-v1.json';
+import { startDevice } from '../support/device';
+import { DAY, faultyStorage, randomUser, refuse } from '../support/faults';
+
+let mockDevice;
+const mockFiles = new Map();
+
+jest.mock('@/store/app', () => ({
+  get engine() {
+    return mockDevice.engine;
+  },
+}));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-file-system', () => ({
+  Paths: { cache: 'cache' },
+  File: function (...parts) {
+    const uri = parts.join('/');
+    return {
+      uri,
+      size: mockFiles.get(uri)?.length,
+      create: () => mockFiles.set(uri, ''),
+      write: (text) => mockFiles.set(uri, text),
+      text: async () => mockFiles.get(uri).toString(),
+      delete: () => mockFiles.delete(uri),
+    };
+  },
+}));
+
+beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
+afterEach(() => jest.clearAllTimers());
+
+const ignore = () => {};
+const byId = (records) => Object.fromEntries(records.map((record) => [record.id, record]));
+const openTitles = ({ data }) => openTasks(data.groups).map(({ task }) => task.title);
+
+async function exportFrom(device) {
+  mockDevice = device;
+  expect(await exportBackup(ignore)).toMatchObject({ kind: 'exported' });
+  return mockFiles.get(shareAsync.mock.lastCall[0]);
+}
+
+function restoreOn(device, file, report = ignore) {
+  mockDevice = device;
+  mockFiles.set('picked', file);
+  getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ uri: 'picked' }] });
+  return restoreBackup(report);
+}
+
+test('export then restore on a fresh install gives the same records and totals', async () => {
+  for (let seed = 0; seed < 20; seed++) {
+    const old = await startDevice();
+    old.perform(finishOnboarding, 'Momo', 8);
+    const user = randomUser(old, seed);
+    for (let action = 0; action < 60; action++) user.act();
+    const fresh = await startDevice({ at: new Date(old.at).toISOString() });
+    fresh.perform(finishOnboarding, 'Other', 3);
+
+    expect(await restoreOn(fresh, await exportFrom(old))).toMatchObject({ kind: 'restored', deleted: [] });
+    expect(byId(await fresh.engine.everything())).toEqual(byId(await old.engine.everything()));
+    expect(fresh.data.totals.coins).toBe(old.data.totals.coins);
+    expect(fresh.data.totals.xp.blossom ?? 0).toBe(old.data.totals.xp.blossom ?? 0);
+    expect(profileOf(fresh.data).companions.blossom.nickname).toBe('Momo');
+  }
+});
+
+test('a backup holds what could not be saved, and never the entitlement', async () => {
+  const storage = faultyStorage();
+  const device = await startDevice({ storage });
+  device.engine.commit([], { entitlement: { plusActive: true, expiresAt: null, productId: 'yearly' } });
+  await device.engine.flush();
+  storage.onWrite = refuse;
+  const tasks = device.perform(addTasks, ['Only in memory'], null, null);
+  const text = await exportFrom(device);
+  expect(JSON.parse(text).records).toEqual(tasks);
+  expect(text).not.toContain('plusActive');
+});
+
+const reversed = (_, value) =>
+  value?.constructor === Object ? Object.fromEntries(Object.entries(value).reverse()) : value;
+
+test('a file that an editor saved again restores the same, and a second time changes nothing', async () => {
+  const device = await startDevice();
+  await restoreOn(device, `\uFEFF${JSON.stringify(fixture, reversed, '\t').replaceAll('\n', '\r\n')}\r\n`);
+  expect(byId(await device.engine.everything())).toEqual(byId(fixture.records));
+  const before = new Map(device.storage.values);
+  expect(await restoreOn(device, JSON.stringify(fixture))).toMatchObject({ kind: 'nothingNew' });
+  expect(device.storage.values).toEqual(before);
+});
+
+const entry = fixture.records.length + 1;
+const first = (type) => fixture.records.find((record) => record.type === type);
+const changed = (changes) => JSON.stringify({ ...fixture, ...changes });
+const endingIn = (record) => changed({ records: [...fixture.records, record] });
+const badEntry = (field) => ({ cause: 'badEntry', entry, field });
+
+test.each([
+  ['empty', ' \n', { cause: 'empty' }],
+  ['plain text', 'Buy milk', { cause: 'foreign' }],
+  ['another app’s', '{"tasks":[]}', { cause: 'foreign' }],
+  ['just null', 'null', { cause: 'foreign' }],
+  ['cut short', changed({}).slice(0, -40), { cause: 'broken' }],
+  ['without records', changed({ records: {} }), { cause: 'broken' }],
+  ['newer', changed({ format: 2, records: 'elsewhere' }), { cause: 'newer' }],
+  ['over 100 MB', { length: 100 * 1024 * 1024 + 1 }, { cause: 'tooLarge' }],
+  ['unreadable', Object.create(null), { cause: 'unreadable' }],
+  ['ending in no record', endingIn(null), badEntry('type')],
+  ['ending in a blank title', endingIn({ ...first('task'), title: '\u3000' }), badEntry('title')],
+  ['ending in 30 February', endingIn({ ...first('task'), dueDate: '2027-02-30' }), badEntry('dueDate')],
+  ['ending in negative coins', endingIn({ ...first('reward'), coins: -5 }), badEntry('coins')],
+  ['ending in a task with the profile’s id', endingIn({ ...first('task'), id: 'profile' }), badEntry('id')],
+  ['ending in a step with its task’s id', endingIn({ ...first('step'), id: 'a', taskId: 'a' }), badEntry('id')],
+  [
+    'reusing an id for another kind',
+    endingIn({ ...first('category'), id: first('task').id }),
+    { cause: 'clash', entry },
+  ],
+  ['giving a step two tasks', endingIn({ ...first('step'), taskId: 'other' }), { cause: 'clash', entry }],
+])('a file that is %s changes nothing, and its fault is named', async (_, file, fault) => {
+  const device = await startDevice();
+  expect(await restoreOn(device, file)).toEqual({ kind: 'refused', fault });
+  expect(device.storage.values.size).toBe(0);
+  expect(mockFiles.has('picked')).toBe(false);
+});
+
+test('a record may not replace one of another kind that is already here', async () => {
+  const device = await startDevice();
+  const [task] = device.perform(addTasks, ['Mine'], null, null);
+  const file = changed({ records: [{ ...first('focus'), id: task.id, updatedAt: task.updatedAt + 1 }] });
+  expect(await restoreOn(device, file)).toEqual({ kind: 'refused', fault: { cause: 'clash', entry: 1 } });
+  expect(openTitles(device)).toEqual(['Mine']);
+});
+
+test('a restore that cannot be saved says so and changes nothing', async () => {
+  const device = await startDevice({ storage: Object.assign(faultyStorage(), { onWrite: refuse }) });
+  expect(await restoreOn(device, changed({}))).toEqual({ kind: 'saveFailed' });
+  expect(await device.engine.everything()).toEqual([]);
+});
+
+test('cancelling the picker is no failure', async () => {
+  getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
+  expect(await restoreBackup(ignore)).toBeNull();
+});
+
+test('restoring removes nothing newer, and offers back only what the user deleted since', async () => {
+  const device = await startDevice();
+  const titles = ['Renamed', 'Deleted', 'Skipped', 'Reopened', 'Deleted before'];
+  const [renamed, deleted, skipped, reopened, before] = device.perform(addTasks, titles, device.now.day, null);
+  for (const { id } of [skipped, reopened]) device.perform(setRepeat, id, { kind: 'daily' });
+  device.perform(finish, wholeTask(reopened.id));
+  device.perform(deleteTask, before.id);
+  const file = await exportFrom(device);
+
+  device.perform(changeTask, renamed.id, { title: 'New name' });
+  device.perform(deleteTask, deleted.id);
+  device.perform(skipOccurrence, skipped.id);
+  device.perform(reopen, wholeTask(reopened.id));
+  device.perform(addTasks, ['Added'], null, null);
+  device.at += DAY;
+  await device.engine.archive();
+  await device.restart();
+
+  const outcome = await restoreOn(device, file);
+  expect(openTitles(device).sort()).toEqual(['Added', 'New name', 'Reopened', 'Skipped']);
+  expect(outcome.deleted.map(({ title }) => title)).toEqual(['Deleted']);
+  expect(await bringBack(outcome.deleted)(ignore)).toEqual({ kind: 'broughtBack', tasks: 1 });
+  expect(openTitles(device)).toContain('Deleted');
+});
+
+test('sample data follows its seed, is a valid backup, and a long restore reports progress', async () => {
+  const device = await startDevice();
+  const options = { open: 30, done: 2500, seed: 7, now: device.now };
+  const records = sampleRecords(options);
+  expect(await readBackup(backupText(sampleRecords(options), device.at))).toEqual(records);
+  expect(sampleRecords({ ...options, seed: 8 }).at(-1).id).not.toBe(records.at(-1).id);
+
+  const stages = [];
+  await restoreOn(device, backupText(records, device.at), ({ stage }) => stages.push(stage));
+  const open = openTasks(device.data.groups);
+  expect(stages).toEqual(['reading', 'checking', 'saving']);
+  expect(open.filter(({ task }) => task.dueDate === device.now.day)).toHaveLength(30);
+  expect(open.filter(({ steps }) => steps.length > 0)).toHaveLength(10);
+  expect(device.data.totals.coins).toBe(12_500);
+});
