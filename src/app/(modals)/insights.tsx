@@ -1,10 +1,52 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { WeekReport } from '@/components/insights/WeekReport';
+import { Paywall } from '@/components/plus/Paywall';
 import { Header } from '@/components/ui/Header';
-import { Screen } from '@/components/ui/Screen';
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen, Scroll } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { shiftDay, weekStartOf } from '@/domain/calendar';
+import { usePlus } from '@/store/app';
+import { useClock } from '@/store/clock';
+import { useFormat } from '@/store/locale';
 
 export default function Insights(): ReactElement {
   const { t } = useTranslation();
-  return <Screen header={<Header title={t('common.appName')} leave="back" />}>{null}</Screen>;
+  const format = useFormat();
+  const today = useClock(({ day }) => day);
+  const [weeksBack, setWeeksBack] = useState(0);
+  if (!usePlus()) return <Paywall />;
+
+  const start = shiftDay(weekStartOf(today, format.week()[0]), -7 * weeksBack);
+  const range = t('insights.range', { from: format.date(start, today), to: format.date(shiftDay(start, 6), today) });
+  return (
+    <Screen testID="insights" header={<Header title={t('insights.title')} leave="back" />}>
+      <Scroll>
+        <View style={styles.weeks}>
+          <IconButton
+            testID="week-earlier"
+            icon="chevron-back"
+            label={t('insights.earlier')}
+            onPress={() => setWeeksBack(weeksBack + 1)}
+          />
+          <Text aria-live="polite" variant="strong" centred style={styles.range}>
+            {weeksBack === 0 ? t('insights.thisWeek') : range}
+          </Text>
+          <IconButton
+            testID="week-later"
+            icon="chevron-forward"
+            label={t('insights.later')}
+            disabled={weeksBack === 0}
+            onPress={() => setWeeksBack(weeksBack - 1)}
+          />
+        </View>
+        <WeekReport start={start} today={today} />
+      </Scroll>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({ weeks: { flexDirection: 'row', alignItems: 'center' }, range: { flex: 1 } });

@@ -1,10 +1,11 @@
+import { useNavigation } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { Header } from '@/components/ui/Header';
-import { Screen } from '@/components/ui/Screen';
+import { Paywall } from '@/components/plus/Paywall';
+import { goBack } from '@/components/ui/Header';
 
 export default function Plus(): ReactElement {
-  const { t } = useTranslation();
-  return <Screen header={<Header title={t('common.appName')} leave="back" />}>{null}</Screen>;
+  const navigation = useNavigation();
+  // The shop can answer after the user has already closed this screen.
+  return <Paywall onUnlocked={() => navigation.isFocused() && goBack()} />;
 }

@@ -1,22 +1,40 @@
+import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { BackupSection } from '@/components/settings/BackupSection';
+import { CategoriesSection } from '@/components/settings/CategoriesSection';
+import { PlusSection } from '@/components/settings/PlusSection';
+import { DaySection, LookSection } from '@/components/settings/PreferenceSections';
 import { RemindersSection } from '@/components/settings/RemindersSection';
 import { SyncSection } from '@/components/settings/SyncSection';
 import { Header } from '@/components/ui/Header';
 import { Screen, Scroll } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
 import { DebugPanel } from '@/debug/DebugPanel';
 
 export default function Settings(): ReactElement {
   const { t } = useTranslation();
   return (
-    <Screen header={<Header title={t('common.appName')} leave="back" />}>
+    <Screen testID="settings" header={<Header title={t('settings.title')} leave="back" />}>
       <Scroll>
+        <DaySection />
+        <LookSection />
         <RemindersSection />
+        <CategoriesSection />
+        <PlusSection />
         <SyncSection />
         <BackupSection />
         <DebugPanel />
+        <View>
+          <Text variant="label" tone="muted" centred>
+            {t('settings.version', { version: Constants.expoConfig?.version ?? '' })}
+          </Text>
+          <Text variant="detail" tone="muted" centred>
+            {t('settings.promise')}
+          </Text>
+        </View>
       </Scroll>
     </Screen>
   );

@@ -1,10 +1,60 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { Paywall } from '@/components/plus/Paywall';
+import { CoinCounter } from '@/components/rewards/Counters';
 import { Header } from '@/components/ui/Header';
-import { Screen } from '@/components/ui/Screen';
+import { Screen, Scroll } from '@/components/ui/Screen';
+import { Tiles } from '@/components/ui/Tiles';
+import { ShopItem } from '@/components/world/ShopItem';
+import { DECORATION_CATEGORIES } from '@/constants/catalogue';
+import { SPACE } from '@/constants/theme';
+import { canDecorate, decorationsOf, layoutOf, owns } from '@/domain/world';
+import { usePlus, useProfile } from '@/store/app';
+import { useWorldId } from '@/store/world';
+
+const THREE_ACROSS_FROM = 375;
 
 export default function Shop(): ReactElement {
   const { t } = useTranslation();
-  return <Screen header={<Header title={t('common.appName')} leave="back" />}>{null}</Screen>;
+  const worldId = useWorldId();
+  const profile = useProfile((whole) => whole);
+  const columns = useWindowDimensions().width < THREE_ACROSS_FROM ? 2 : 3;
+  if (!canDecorate(worldId, usePlus())) return <Paywall />;
+
+  const layout = layoutOf(profile, worldId);
+  const shelves = DECORATION_CATEGORIES.map((category) => ({
+    category,
+    decorations: decorationsOf(worldId).filter((decoration) => decoration.category === category),
+  })).filter(({ decorations }) => decorations.length > 0);
+
+  return (
+    <Screen
+      header={
+        <Header title={t('world.shop.title')} leave="back">
+          <View style={styles.end}>
+            <CoinCounter testID="shop-coins" />
+          </View>
+        </Header>
+      }
+    >
+      <Scroll>
+        {shelves.map(({ category, decorations }) => (
+          <Tiles key={category} label={t(`catalogue.categories.${category}`)} columns={columns}>
+            {decorations.map((decoration) => (
+              <ShopItem
+                key={decoration.id}
+                decoration={decoration}
+                owned={owns(profile, decoration)}
+                placed={layout.includes(decoration)}
+              />
+            ))}
+          </Tiles>
+        ))}
+      </Scroll>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({ end: { marginRight: SPACE.s } });

@@ -1,10 +1,41 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { CompanionSwitcher } from '@/components/companion/CompanionSwitcher';
+import { GrowthCard } from '@/components/companion/GrowthCard';
+import { OutfitsDrawer } from '@/components/companion/OutfitsDrawer';
+import { Playground } from '@/components/companion/Playground';
+import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
-import { Screen } from '@/components/ui/Screen';
+import { Screen, Scroll } from '@/components/ui/Screen';
+import { useCompanion } from '@/hooks/useCompanion';
+import { useActiveCompanion } from '@/store/app';
 
 export default function Companion(): ReactElement {
   const { t } = useTranslation();
-  return <Screen header={<Header title={t('common.tabs.companion')} />}>{null}</Screen>;
+  const look = useCompanion(useActiveCompanion());
+  const [dressing, setDressing] = useState(false);
+  return (
+    <Screen header={<Header title={t('common.tabs.companion')} />}>
+      {/* The key scrolls back up to a newly chosen companion. */}
+      <Scroll key={look.id}>
+        <Playground look={look}>
+          <Button
+            testID="open-outfits"
+            kind="soft"
+            icon="shirt-outline"
+            label={t('companion.outfits')}
+            onPress={() => setDressing(true)}
+            style={styles.grow}
+          />
+        </Playground>
+        <GrowthCard look={look} />
+        <CompanionSwitcher />
+      </Scroll>
+      {dressing && <OutfitsDrawer look={look} onClose={() => setDressing(false)} />}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({ grow: { flexGrow: 1 } });

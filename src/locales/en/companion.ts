@@ -1,1 +1,19 @@
-export const companion = {} as const;
+export const companion = {
+  pet: 'Pet {{name}}',
+  play: 'Play',
+  invitation: 'Tap to pet, hold to play.',
+  petted: '{{name}} loves that.',
+  played: '{{name}} is having the best time!',
+  rename: 'Change the name',
+  growth: 'Growth',
+  toNext: '{{count, number}} XP to {{stage}}',
+  fullyGrown: 'As special as can be',
+  fed_one: 'Fed {{count, number}} time',
+  fed_other: 'Fed {{count, number}} times',
+  fedHow: 'Every task you finish is a little snack.',
+  friends: 'Companions',
+  outfits: 'Outfits',
+  freeOutfits: 'Everyday',
+  rareOutfits: 'Rare',
+  noOutfit: 'Just me',
+} as const;

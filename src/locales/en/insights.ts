@@ -1,1 +1,19 @@
-export const insights = {} as const;
+export const insights = {
+  title: 'Insights',
+  thisWeek: 'This week',
+  range: '{{from}} – {{to}}',
+  earlier: 'The week before',
+  later: 'The week after',
+  finished_one: '{{count, number}} thing finished',
+  finished_other: '{{count, number}} things finished',
+  quiet: 'A quiet week is a good week too',
+  counted: 'Tasks and steps both count.',
+  day_one: '{{day}}: {{count, number}} thing finished',
+  day_other: '{{day}}: {{count, number}} things finished',
+  focus_one: '{{count, number}} minute of focus',
+  focus_other: '{{count, number}} minutes of focus',
+  focusBody: 'Short sessions count too.',
+  categories: 'Top categories',
+  noCategories: 'Finish a task that has a category, and it shows up here.',
+  unread: 'This week didn’t load',
+} as const;

@@ -1,1 +1,35 @@
-export const plus = {} as const;
+export const plus = {
+  title: 'Gentle Plus',
+  headline: 'More friends, more worlds',
+  alwaysFree: 'Your list, focus timer, blossom and bedroom are always free.',
+  benefits: {
+    companions: {
+      title: 'Three more companions',
+      body: 'A cat, a capybara and a bunny, each growing at its own pace.',
+    },
+    outfits: { title: 'Rare outfits', body: 'Crowns and a wizard hat that fit everyone.' },
+    worlds: { title: 'Five more worlds', body: 'Each comes with all of its decorations.' },
+    repeats: { title: 'More ways to repeat', body: 'Weekdays, every few days, monthly, or your own pattern.' },
+    insights: { title: 'Weekly insights', body: 'A kind look at what you did.' },
+  },
+  plans: 'Choose a plan',
+  periods: { monthly: 'Monthly', yearly: 'Yearly' },
+  prices: { monthly: '{{price}} a month', yearly: '{{price}} a year' },
+  subscribe: 'Start Plus',
+  restore: 'Restore a purchase',
+  noCharge: 'These are sample prices. This build charges nothing, and Plus doesn’t renew by itself.',
+  nothingLost: 'If Plus ends, nothing is deleted. It all comes back when you do.',
+  active: 'Plus is on',
+  until: 'Yours until {{date}}',
+  end: 'End Plus now',
+  endTitle: 'End Plus now?',
+  keep: 'Keep Plus',
+  notices: {
+    welcome: 'Welcome to Plus. Everyone’s glad you’re here.',
+    restored: 'Plus is back.',
+    nothingToRestore: 'There’s no running plan to restore on this device.',
+    failed: 'That didn’t go through, and nothing has changed. Try again whenever you like.',
+    ended: 'Plus has ended. Everything is kept safe.',
+  },
+  noPrices: 'The plans didn’t load.',
+} as const;

@@ -1,1 +1,26 @@
-export const settings = {} as const;
+export const settings = {
+  title: 'Settings',
+  day: 'Your day',
+  bloom: 'Daily bloom',
+  bloomBody: 'How many finished things fill it',
+  snooze: 'Default snooze',
+  look: 'Look and language',
+  theme: 'Appearance',
+  themes: { light: 'Light', dark: 'Dark' },
+  language: 'Language',
+  system: 'Same as this device',
+  manage: 'Manage subscription',
+  free: 'You’re on the free plan. See what Plus adds.',
+  insightsBody: 'A kind look at your week',
+  categories: {
+    title: 'Categories',
+    empty: 'None yet. Open any task to give it a category.',
+    renameTitle: 'Rename category',
+    rename: 'Rename {{name}}',
+    delete: 'Delete {{name}}',
+    deleteTitle: 'Delete “{{name}}”?',
+    deleteBody: 'Its tasks all stay, just without a category.',
+  },
+  promise: 'No accounts, no ads, no tracking.',
+  version: 'Gentle Do List {{version}}',
+} as const;

@@ -1,1 +1,31 @@
-export const world = {} as const;
+export const world = {
+  worlds: 'Worlds',
+  decorate: 'Decorate',
+  locked: 'This world is kept just as you left it. Decorating it comes with Plus.',
+  seePlus: 'See Plus',
+  edit: {
+    hint: 'Drag something to a spot, or tap it and then tap a spot.',
+    chosen: 'Now tap a spot for it.',
+    tray: 'Things to place',
+    trayEmpty: 'Drag something here to put it away.',
+    putAway: 'Put away',
+    more: 'More decorations',
+    emptySlot: 'Spot {{slot}}, free',
+    fullSlot: 'Spot {{slot}}, {{name}}',
+  },
+  shop: {
+    title: 'Shop',
+    buy: 'Buy',
+    buyLabel: 'Buy {{name}} for {{price}}',
+    place: 'Place',
+    placeLabel: 'Place {{name}}',
+    placed: 'Placed',
+    included: 'Included',
+    owned: 'Yours',
+    bought: '{{name}} is yours.',
+    placedNotice: '{{name}} has found its spot.',
+    notEnough_one: 'Not enough coins yet. Just {{count, number}} more to go.',
+    notEnough_other: 'Not enough coins yet. Just {{count, number}} more to go.',
+    full: 'Every spot is taken. Put something away to make room.',
+  },
+} as const;

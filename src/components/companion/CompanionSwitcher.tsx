@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { openPlus } from '@/components/plus/openPlus';
+import { PictureChoice } from '@/components/ui/PictureChoice';
+import { Tiles } from '@/components/ui/Tiles';
+import { COMPANION_IDS, type CompanionId } from '@/constants/catalogue';
+import { useCompanion, useXp } from '@/hooks/useCompanion';
+import { setSetting, useActiveCompanion, usePlus } from '@/store/app';
+
+import { CompanionArt } from './CompanionArt';
+
+function Friend({ id }: { id: CompanionId }): ReactElement {
+  const { t } = useTranslation();
+  const look = useCompanion(id);
+  const xp = useXp(id);
+  const active = useActiveCompanion() === id;
+  const locked = !usePlus() && id !== 'blossom';
+  return (
+    <PictureChoice
+      testID={`choose-${id}`}
+      name={look.name}
+      detail={locked && xp === 0 ? undefined : t('common.xp', { count: xp })}
+      selected={active}
+      locked={locked}
+      // Without Plus the blossom only stands in, and tapping it must not forget who comes back.
+      onPress={() => (locked ? openPlus() : active || setSetting('activeCompanion', id))}
+    >
+      <CompanionArt look={look} mood={active ? 'glad' : 'calm'} size={84} />
+    </PictureChoice>
+  );
+}
+
+export function CompanionSwitcher(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Tiles label={t('companion.friends')} columns={2}>
+      {COMPANION_IDS.map((id) => (
+        <Friend key={id} id={id} />
+      ))}
+    </Tiles>
+  );
+}

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { openPlus } from '@/components/plus/openPlus';
+import { Button } from '@/components/ui/Button';
+import { PictureChoice } from '@/components/ui/PictureChoice';
+import { Sheet } from '@/components/ui/Sheet';
+import { Tiles } from '@/components/ui/Tiles';
+import { OUTFITS, type OutfitId } from '@/constants/catalogue';
+import { changeCompanion } from '@/domain/profile';
+import type { CompanionLook } from '@/hooks/useCompanion';
+import { haptic } from '@/services/haptics';
+import { perform, usePlus } from '@/store/app';
+
+import { CompanionArt } from './CompanionArt';
+
+const outfitIds = (rare: boolean): OutfitId[] => OUTFITS.filter((outfit) => outfit.rare === rare).map(({ id }) => id);
+
+export function OutfitsDrawer({ look, onClose }: { look: CompanionLook; onClose(): void }): ReactElement {
+  const { t } = useTranslation();
+  const plus = usePlus();
+
+  function wear(outfitId: OutfitId | null): void {
+    // A rare outfit that waits for Plus shows as none, and tapping that must not take it off.
+    if (outfitId === look.outfitId) return;
+    perform((context) => changeCompanion(context, look.id, { outfitId }));
+    haptic('light');
+  }
+
+  function offerPlus(): void {
+    onClose();
+    openPlus();
+  }
+
+  const choice = (outfitId: OutfitId | null, locked: boolean): ReactElement => (
+    <PictureChoice
+      key={outfitId ?? 'none'}
+      testID={`outfit-${outfitId ?? 'none'}`}
+      name={outfitId ? t(`catalogue.outfits.${outfitId}`) : t('companion.noOutfit')}
+      selected={outfitId === look.outfitId}
+      locked={locked}
+      onPress={locked ? offerPlus : () => wear(outfitId)}
+    >
+      <CompanionArt look={{ ...look, outfitId }} mood={outfitId === look.outfitId ? 'glad' : 'calm'} size={72} />
+    </PictureChoice>
+  );
+
+  return (
+    <Sheet title={t('companion.outfits')} onClose={onClose}>
+      <Tiles label={t('companion.freeOutfits')} columns={3}>
+        {[null, ...outfitIds(false)].map((id) => choice(id, false))}
+      </Tiles>
+      <Tiles label={t('companion.rareOutfits')} columns={3}>
+        {outfitIds(true).map((id) => choice(id, !plus))}
+      </Tiles>
+      <Button testID="outfits-done" kind="soft" label={t('common.done')} onPress={onClose} />
+    </Sheet>
+  );
+}

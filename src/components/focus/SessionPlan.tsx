@@ -1,0 +1,87 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
+import { Press } from '@/components/ui/Press';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { RADIUS, SIZE, SPACE } from '@/constants/theme';
+import { FOCUS_MINUTES } from '@/domain/focus';
+import { openTask } from '@/domain/focusTasks';
+import { themedStyles } from '@/hooks/useTheme';
+import { useEngine } from '@/store/app';
+import { planFocus, useFocusPlan } from '@/store/focus';
+
+import { TaskPicker } from './TaskPicker';
+
+/** The length and the task of the next session. */
+export function SessionPlan(): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { minutes, taskId } = useFocusPlan();
+  const title = useEngine(({ data }) => openTask(data.groups, taskId)?.title);
+  const [picking, setPicking] = useState(false);
+  return (
+    <Card title={t('focus.length')}>
+      <View role="radiogroup" aria-label={t('focus.length')} style={styles.lengths}>
+        {FOCUS_MINUTES.map((count) => (
+          <Press
+            key={count}
+            testID={`focus-minutes-${count}`}
+            role="radio"
+            aria-checked={count === minutes}
+            aria-label={t('focus.minutes', { count })}
+            onPress={() => planFocus({ minutes: count })}
+            style={[styles.length, count === minutes && styles.chosen]}
+          >
+            <Text variant="heading" tone={count === minutes ? 'accent' : 'text'}>
+              {count}
+            </Text>
+            <Text variant="tiny" tone={count === minutes ? 'accent' : 'muted'}>
+              {t('focus.minutesShort')}
+            </Text>
+          </Press>
+        ))}
+      </View>
+      <View style={styles.link}>
+        <Row
+          testID="focus-task"
+          icon="link"
+          tint="lilac"
+          title={title ?? t('focus.task.link')}
+          subtitle={t(title ? 'focus.task.linked' : 'focus.task.optional')}
+          end={title ? null : undefined}
+          onPress={() => setPicking(true)}
+          style={styles.task}
+        />
+        {title && (
+          <IconButton
+            testID="focus-unlink"
+            icon="close"
+            label={t('focus.task.unlink')}
+            onPress={() => planFocus({ taskId: null })}
+          />
+        )}
+      </View>
+      {picking && <TaskPicker onPick={(id) => planFocus({ taskId: id })} onClose={() => setPicking(false)} />}
+    </Card>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  lengths: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  length: {
+    flexGrow: 1,
+    minWidth: SIZE.target,
+    alignItems: 'center',
+    padding: SPACE.xs,
+    borderRadius: RADIUS.m,
+    borderWidth: 1.5,
+    borderColor: colours.line,
+  },
+  chosen: { borderColor: colours.accent, backgroundColor: colours.accentSoft },
+  link: { flexDirection: 'row', alignItems: 'center' },
+  task: { flex: 1 },
+}));

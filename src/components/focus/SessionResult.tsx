@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { finish, wholeTask } from '@/domain/finishing';
+import { openTask } from '@/domain/focusTasks';
+import type { CompanionLook } from '@/hooks/useCompanion';
+import { useIsShort } from '@/hooks/useIsShort';
+import { perform, useEngine } from '@/store/app';
+import { dismissResult, type FocusResult } from '@/store/focus';
+
+import { FocusDial } from './FocusDial';
+
+export function SessionResult({ result, look }: { result: FocusResult; look: CompanionLook }): ReactElement {
+  const { t } = useTranslation();
+  const short = useIsShort();
+  const task = useEngine(({ data }) => openTask(data.groups, result.taskId));
+  const earned = {
+    xp: t('common.xp', { count: result.paid.xp }),
+    coins: t('common.coins', { count: result.paid.coins }),
+  };
+
+  function tickOff(taskId: string): void {
+    perform((context) => finish(context, wholeTask(taskId)));
+    dismissResult();
+  }
+
+  return (
+    <>
+      {!(short && task) && <FocusDial look={look} mood="glad" progress={1} />}
+      <View testID="focus-result">
+        <Text variant="heading" centred>
+          {t('focus.completed', { count: result.minutes })}
+        </Text>
+        <Text tone="muted" centred>
+          {t('focus.earned', earned)}
+        </Text>
+      </View>
+      {task && (
+        <Card>
+          <Text variant="strong" centred>
+            {t('focus.prompt', { title: task.title })}
+          </Text>
+          <Button
+            testID="focus-finish-task"
+            kind="leaf"
+            icon="checkmark"
+            label={t('focus.finishTask')}
+            onPress={() => tickOff(task.id)}
+          />
+          <Button testID="focus-not-yet" kind="quiet" label={t('focus.notYet')} onPress={dismissResult} />
+        </Card>
+      )}
+    </>
+  );
+}

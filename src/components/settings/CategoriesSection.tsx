@@ -1,0 +1,82 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Dialog } from '@/components/ui/Dialog';
+import { IconButton } from '@/components/ui/IconButton';
+import { NameDialog } from '@/components/ui/NameDialog';
+import { Text } from '@/components/ui/Text';
+import { TEXT_LIMITS } from '@/constants/limits';
+import { RADIUS, SPACE } from '@/constants/theme';
+import { changeCategory } from '@/domain/categories';
+import { perform, useProfile } from '@/store/app';
+import type { Category } from '@/types/records';
+
+function CategoryLine({ category: { id, name, colour } }: { category: Category }): ReactElement {
+  const { t } = useTranslation();
+  const [asking, setAsking] = useState<'rename' | 'delete' | null>(null);
+  const close = (): void => setAsking(null);
+  const change = (changes: Parameters<typeof changeCategory>[2]): void =>
+    void perform((context) => changeCategory(context, id, changes));
+  return (
+    <View testID="category-row" style={styles.line}>
+      <View style={[styles.dot, { backgroundColor: colour }]} />
+      <Text variant="strong" style={styles.name}>
+        {name}
+      </Text>
+      <IconButton
+        testID="category-rename"
+        icon="pencil"
+        size={20}
+        label={t('settings.categories.rename', { name })}
+        onPress={() => setAsking('rename')}
+      />
+      <IconButton
+        testID="category-delete"
+        icon="trash-outline"
+        size={20}
+        label={t('settings.categories.delete', { name })}
+        onPress={() => setAsking('delete')}
+      />
+      {asking === 'rename' && (
+        <NameDialog
+          title={t('settings.categories.renameTitle')}
+          initial={name}
+          limit={TEXT_LIMITS.category}
+          onSave={(next) => change({ name: next })}
+          onClose={close}
+        />
+      )}
+      {asking === 'delete' && (
+        <Dialog
+          title={t('settings.categories.deleteTitle', { name })}
+          body={t('settings.categories.deleteBody')}
+          onClose={close}
+        >
+          <Button testID="confirm" label={t('common.delete')} onPress={() => change({ deleted: true })} />
+        </Dialog>
+      )}
+    </View>
+  );
+}
+
+export function CategoriesSection(): ReactElement {
+  const { t } = useTranslation();
+  const categories = useProfile((profile) => profile.categories);
+  return (
+    <Card title={t('settings.categories.title')}>
+      {categories.length === 0 && <Text tone="muted">{t('settings.categories.empty')}</Text>}
+      {categories.map((category) => (
+        <CategoryLine key={category.id} category={category} />
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center' },
+  dot: { width: 14, height: 14, marginRight: SPACE.m, borderRadius: RADIUS.round },
+  name: { flex: 1 },
+});

@@ -1,0 +1,111 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import { Art } from '@/components/ui/Art';
+import { Chip } from '@/components/ui/Chip';
+import { Text } from '@/components/ui/Text';
+import { DECORATION_ART } from '@/constants/art';
+import { SLOT_SIZE, type Decoration, type World } from '@/constants/catalogue';
+import { SIZE, SPACE } from '@/constants/theme';
+import { ownedIn, type Layout } from '@/domain/world';
+import { useProfile } from '@/store/app';
+import { moveDecoration } from '@/store/world';
+
+import { Movable } from './Movable';
+import { around, Scene, useSceneSide } from './Scene';
+import { Tray } from './Tray';
+import { useCarrying, type Carrying } from './useCarrying';
+
+const LEAST_TRAY_WIDTH = 280;
+
+function Carried({ carrying: { carried, point }, size }: { carrying: Carrying; size: number }): ReactElement {
+  const following = useAnimatedStyle(() => ({
+    transform: [{ translateX: point.get().x - size / 2 }, { translateY: point.get().y - size / 2 }],
+  }));
+  return (
+    <Animated.View style={[styles.carried, following]}>
+      {carried && <Art source={DECORATION_ART[carried.id]} size={size} />}
+    </Animated.View>
+  );
+}
+
+export function WorldEditor({ world, layout }: { world: World; layout: Layout }): ReactElement {
+  const { t } = useTranslation();
+  const side = useSceneSide();
+  const scene = useRef<View>(null);
+  const [chosen, setChosen] = useState<Decoration | null>(null);
+  const carrying = useCarrying(world, scene, side, () => setChosen(null));
+  const profile = useProfile((whole) => whole);
+  const putAway = ownedIn(profile, world.id).filter((decoration) => !layout.includes(decoration));
+  const nameOf = ({ id }: Decoration): string => t(`catalogue.decorations.${id}`);
+
+  function send(decoration: Decoration, slot: number | null): void {
+    moveDecoration(decoration, slot);
+    setChosen(null);
+  }
+
+  return (
+    <ScrollView scrollEnabled={!carrying.carried} contentContainerStyle={styles.editor}>
+      <View ref={scene} collapsable={false} style={styles.scene}>
+        <Scene world={world} side={side}>
+          {layout.map((decoration, slot) => (
+            <Movable
+              key={slot}
+              testID={`slot-${slot}`}
+              aria-label={
+                decoration
+                  ? t('world.edit.fullSlot', { slot: slot + 1, name: nameOf(decoration) })
+                  : t('world.edit.emptySlot', { slot: slot + 1 })
+              }
+              decoration={decoration}
+              size={SLOT_SIZE * side}
+              chosen={decoration !== null && decoration === chosen}
+              carrying={carrying}
+              style={around(world.slots[slot], SLOT_SIZE, side)}
+              onPress={() => (chosen ? send(chosen, slot) : setChosen(decoration))}
+            />
+          ))}
+        </Scene>
+        <Carried carrying={carrying} size={SLOT_SIZE * side * 1.2} />
+      </View>
+      <View style={styles.help}>
+        <Text aria-live="polite" variant="detail" tone={chosen ? 'accent' : 'muted'} style={styles.words}>
+          {t(chosen ? 'world.edit.chosen' : 'world.edit.hint')}
+        </Text>
+        {chosen && layout.includes(chosen) && (
+          <Chip
+            testID="put-away"
+            icon="archive-outline"
+            label={t('world.edit.putAway')}
+            onPress={() => send(chosen, null)}
+          />
+        )}
+      </View>
+      <Tray decorations={putAway} width={Math.max(side, LEAST_TRAY_WIDTH)}>
+        {(decoration, size) => (
+          <Movable
+            key={decoration.id}
+            inTray
+            testID={`tray-${decoration.id}`}
+            aria-label={nameOf(decoration)}
+            decoration={decoration}
+            size={size}
+            chosen={decoration === chosen}
+            carrying={carrying}
+            onPress={() => setChosen(decoration === chosen ? null : decoration)}
+          />
+        )}
+      </Tray>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  editor: { paddingHorizontal: SPACE.l, paddingTop: SPACE.xs, paddingBottom: SPACE.s, gap: SPACE.s },
+  scene: { alignSelf: 'center', zIndex: 1 },
+  carried: { position: 'absolute', left: 0, top: 0, pointerEvents: 'none' },
+  help: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s, minHeight: SIZE.target },
+  words: { flex: 1 },
+});

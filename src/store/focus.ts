@@ -1,0 +1,102 @@
+import { create } from 'zustand';
+
+import { DEFAULT_FOCUS_MINUTES, endFocus, newFocus, paused, remainingMs, resumed } from '@/domain/focus';
+import { openTask } from '@/domain/focusTasks';
+import { paidBy, type Amount } from '@/domain/rewards';
+import { t } from '@/locales';
+import { haptic } from '@/services/haptics';
+import type { RunningFocus } from '@/types/device';
+
+import { engine, perform } from './app';
+import { showNotice } from './notice';
+
+export interface FocusResult {
+  minutes: number;
+  paid: Amount;
+  taskId: string | null;
+}
+
+interface FocusPlan {
+  minutes: number;
+  taskId: string | null;
+  /** The last completed session, until the user moves on from it. */
+  result: FocusResult | null;
+}
+
+const WAITING_RESULT = 'focusResult';
+
+/** What the next session will be. */
+export const useFocusPlan = create<FocusPlan>(() => ({ minutes: DEFAULT_FOCUS_MINUTES, taskId: null, result: null }));
+
+const running = (): RunningFocus | null => engine.store.getState().device.focus;
+const setRunning = (focus: RunningFocus): void => engine.commit([], { focus });
+const isOpen = (taskId: string | null): boolean => openTask(engine.store.getState().data.groups, taskId) !== null;
+
+/** The session that this run of the app has seen unfinished. Any other ended while it was closed, and gets no pop-up. */
+let witnessedId: string | undefined;
+
+function setResult(result: FocusResult | null): void {
+  if (result === useFocusPlan.getState().result) return;
+  useFocusPlan.setState({ result });
+  // The reward is stored on its own, so a refused write costs only the question.
+  engine.writeValue(WAITING_RESULT, result).catch(() => {});
+}
+
+export const dismissResult = (): void => setResult(null);
+
+/** Brings back a question about a task that the last run of the app left unanswered. */
+export async function recallResult(): Promise<void> {
+  const result = await engine.readValue<FocusResult | null>(WAITING_RESULT).catch(() => null);
+  if (result && isOpen(result.taskId) && !running() && !useFocusPlan.getState().result)
+    useFocusPlan.setState({ result });
+}
+
+export function planFocus(changes: Partial<Pick<FocusPlan, 'minutes' | 'taskId'>>): void {
+  dismissResult();
+  useFocusPlan.setState(changes);
+}
+
+/** From Task detail. A session under way is never replaced. */
+export function lineUpTask(taskId: string): void {
+  const focus = running();
+  planFocus({ taskId });
+  if (focus && focus.taskId !== taskId) showNotice({ text: t('focus.alreadyRunning') });
+}
+
+export function startFocus(): void {
+  if (running()) return;
+  const { minutes, taskId } = useFocusPlan.getState();
+  const focus = newFocus(minutes, isOpen(taskId) ? taskId : null, Date.now());
+  witnessedId = focus.id;
+  dismissResult();
+  setRunning(focus);
+  haptic('light');
+}
+
+export function stopFocus(): void {
+  const focus = running();
+  if (!focus) return;
+  const [session, reward] = perform((context) => endFocus(context, focus), { focus: null });
+  if (!session || !reward) return showNotice({ text: t('focus.stoppedAtOnce') });
+  const paid = paidBy(reward);
+  if (session.state === 'completed') setResult({ minutes: session.actualMin, paid, taskId: session.taskId });
+  if (session.state === 'completed' && witnessedId !== focus.id) return;
+  haptic('success');
+  showNotice({ text: t(`focus.${session.state}`, { count: session.actualMin }), paid: paid.xp > 0 ? paid : undefined });
+}
+
+/** Ends a session whose time is up, and carries one on from now when the clock was set back behind it. */
+export function checkFocus(): void {
+  const focus = running();
+  if (!focus) return;
+  const at = Date.now();
+  if (remainingMs(focus, at) === 0) return stopFocus();
+  witnessedId = focus.id;
+  if (focus.resumedAt !== null && focus.resumedAt > at) setRunning(resumed(focus, at));
+}
+
+export function togglePause(): void {
+  checkFocus();
+  const focus = running();
+  if (focus) setRunning((focus.resumedAt === null ? resumed : paused)(focus, Date.now()));
+}

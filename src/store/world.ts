@@ -1,0 +1,42 @@
+import { create } from 'zustand';
+
+import type { Decoration, WorldId } from '@/constants/catalogue';
+import { hasPlus, profileOf } from '@/domain/profile';
+import { arrange, buy, canDecorate, coinsShort, layoutOf, owns } from '@/domain/world';
+import { t } from '@/locales';
+import { haptic } from '@/services/haptics';
+
+import { currentContext, engine, perform } from './app';
+import { showNotice } from './notice';
+
+/** The world in view, which is also the one that the Shop sells for. */
+export const useWorldId = create<WorldId>(() => 'bedroom');
+
+const nameOf = ({ id }: Decoration): string => t(`catalogue.decorations.${id}`);
+
+export function moveDecoration(decoration: Decoration, slot: number | null): boolean {
+  const plus = hasPlus(engine.store.getState().device.entitlement, Date.now());
+  if (!canDecorate(decoration.worldId, plus)) return false;
+  const moved = perform((context) => arrange(context, decoration, slot)).length > 0;
+  if (moved) haptic('light');
+  return moved;
+}
+
+/** Into the first free slot. */
+export function placeDecoration(decoration: Decoration): void {
+  const layout = layoutOf(profileOf(currentContext().data), decoration.worldId);
+  if (layout.includes(decoration)) return;
+  if (!layout.includes(null)) return showNotice({ text: t('world.shop.full') });
+  if (moveDecoration(decoration, layout.indexOf(null)))
+    showNotice({ text: t('world.shop.placedNotice', { name: nameOf(decoration) }) });
+}
+
+export function buyDecoration(decoration: Decoration): void {
+  const context = currentContext();
+  if (owns(profileOf(context.data), decoration)) return;
+  const count = coinsShort(context, decoration);
+  if (count > 0) return showNotice({ text: t('world.shop.notEnough', { count }) });
+  perform((present) => buy(present, decoration));
+  haptic('success');
+  showNotice({ text: t('world.shop.bought', { name: nameOf(decoration) }) });
+}

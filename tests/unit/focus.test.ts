@@ -1,0 +1,84 @@
+import { MINUTE } from '@/domain/calendar';
+import { countdownText, endFocus, endsAt, newFocus, paused, remainingMs, resumed } from '@/domain/focus';
+import { linkableTasks, matching } from '@/domain/focusTasks';
+import { addTasks } from '@/domain/tasks';
+
+import { startDevice } from '../support/device';
+
+async function focusing(minutes = 25, at?: string) {
+  const device = await startDevice({ at });
+  return { device, focus: newFocus(minutes, null, device.at) };
+}
+
+const earned = ({ data }) => ({ xp: data.totals.xp.blossom ?? 0, coins: data.totals.coins });
+
+test.each([
+  [25, 25, 5, 10, 'completed'],
+  [25, 40, 5, 10, 'completed'],
+  [10, 10, 2, 7, 'completed'],
+  [60, 60, 12, 17, 'completed'],
+  [25, 12, 2, 2, 'stopped'],
+  [25, 24.99, 4, 4, 'stopped'],
+  [25, 4.5, 0, 0, 'stopped'],
+])('%d minutes planned and ended at minute %d pay %d XP and %d coins', async (planned, passed, xp, coins, state) => {
+  const { device, focus } = await focusing(planned);
+  device.at += passed * MINUTE;
+  const [session] = device.perform(endFocus, focus);
+  expect(session).toMatchObject({ state, actualMin: Math.min(planned, Math.floor(passed)) });
+  await device.restart();
+  expect(earned(device)).toEqual({ xp, coins });
+  expect(device.data.bloom).toEqual({});
+  expect(device.data.totals.fed.blossom ?? 0).toBe(0);
+});
+
+test('under a minute leaves no record', async () => {
+  const { device, focus } = await focusing();
+  device.at += MINUTE - 1;
+  expect(device.perform(endFocus, focus)).toEqual([]);
+});
+
+test('a session pays once', async () => {
+  const { device, focus } = await focusing();
+  device.at += 40 * MINUTE;
+  device.perform(endFocus, focus);
+  await device.restart();
+  expect(device.perform(endFocus, focus)).toEqual([]);
+  expect(earned(device)).toEqual({ xp: 5, coins: 10 });
+});
+
+test('a session that ran out while the app was closed belongs to the day on which it did', async () => {
+  const { device, focus } = await focusing(25, '2027-01-06T23:00:00Z');
+  device.at = Date.parse('2027-01-09T08:00:00Z');
+  const [session, reward] = device.perform(endFocus, focus);
+  expect(session.endedAt).toBe(Date.parse('2027-01-06T23:25:00Z'));
+  expect(reward.day).toBe('2027-01-06');
+});
+
+test('paused time does not count', () => {
+  const resting = paused(newFocus(25, null, 0), 10 * MINUTE);
+  expect(endsAt(resting)).toBeNull();
+  expect(remainingMs(resting, 500 * MINUTE)).toBe(15 * MINUTE);
+  expect(endsAt(resumed(resting, 500 * MINUTE))).toBe(515 * MINUTE);
+});
+
+test('a clock set back never adds time past the plan', () => {
+  const focus = newFocus(25, null, 100 * MINUTE);
+  expect(remainingMs(focus, 0)).toBe(25 * MINUTE);
+  expect(endsAt(resumed(focus, 0))).toBe(25 * MINUTE);
+});
+
+test('the countdown shows 00:00 only at the very end', () => {
+  expect([60 * MINUTE, 25 * MINUTE - 1000, 1, 0].map(countdownText)).toEqual(['60:00', '24:59', '00:01', '00:00']);
+});
+
+test('tasks to link come today first, and are found whatever the case and accents', async () => {
+  const device = await startDevice();
+  device.perform(addTasks, ['Café visit'], null, null);
+  device.perform(addTasks, ['İlaç al'], '2027-01-07', null);
+  device.perform(addTasks, ['Call (mum)'], '2027-01-06', null);
+  const found = (query) => matching(linkableTasks(device.data.groups, device.now), query).map(({ title }) => title);
+  expect(found(' ')).toEqual(['Call (mum)', 'İlaç al', 'Café visit']);
+  expect(found('visit CAFE')).toEqual(['Café visit']);
+  expect(found('ilac')).toEqual(['İlaç al']);
+  expect(found('(')).toEqual(['Call (mum)']);
+});

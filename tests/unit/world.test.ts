@@ -1,0 +1,84 @@
+import * as fc from 'fast-check';
+
+import { DECORATIONS, WORLDS } from '@/constants/catalogue';
+import { finish, wholeTask } from '@/domain/finishing';
+import { profileOf } from '@/domain/profile';
+import { addTasks } from '@/domain/tasks';
+import { arrange, buy, decorationsOf, layoutOf, slotNear, worldOf } from '@/domain/world';
+
+import { startDevice } from '../support/device';
+
+const item = (id) => DECORATIONS.find((decoration) => decoration.id === id);
+const room = ({ data }, worldId = 'bedroom') => layoutOf(profileOf(data), worldId).map((placed) => placed?.id ?? null);
+
+function earn(device, tasks) {
+  for (const { id } of device.perform(addTasks, Array(tasks).fill('Task'), null, null))
+    device.perform(finish, wholeTask(id));
+}
+
+test('the catalogue has enough for every world, and something for the first day', () => {
+  expect(decorationsOf('bedroom').length).toBeGreaterThanOrEqual(15);
+  expect(decorationsOf('bedroom').some(({ included, price }) => !included && price <= 15)).toBe(true);
+  const paid = WORLDS.filter(({ premium }) => premium);
+  expect(paid).toHaveLength(5);
+  for (const { id } of paid) {
+    expect(decorationsOf(id).length).toBeGreaterThanOrEqual(4);
+    expect(decorationsOf(id).every(({ included }) => included)).toBe(true);
+  }
+});
+
+test('a decoration is paid for once, only with enough coins, and placed only when owned', async () => {
+  const device = await startDevice();
+  earn(device, 5);
+  expect(device.perform(buy, item('rug-round'))).toEqual([]);
+  expect(device.perform(arrange, item('rug-round'), 0)).toEqual([]);
+  earn(device, 8);
+  device.perform(buy, item('rug-round'));
+  device.perform(buy, item('rug-round'));
+  device.perform(buy, item('cushion-plain'));
+  expect(device.data.totals.coins).toBe(35);
+});
+
+test('a full slot swaps, with another slot or with the tray', async () => {
+  const device = await startDevice();
+  device.perform(arrange, item('plant-succulent'), 5);
+  expect(room(device).slice(5, 7)).toEqual(['plant-succulent', 'light-bedside']);
+  device.perform(arrange, item('cushion-plain'), 6);
+  device.perform(arrange, item('plant-succulent'), null);
+  await device.restart();
+  expect(room(device).filter(Boolean)).toEqual(['cushion-plain']);
+  expect(room(device)[6]).toBe('cushion-plain');
+});
+
+test('two devices that fill the same slot agree, and both decorations stay in view', async () => {
+  const [one, other] = [await startDevice(), await startDevice({ at: '2027-01-06T11:00:00Z' })];
+  const first = one.perform(arrange, item('cushion-plain'), 2);
+  await one.engine.merge(other.perform(arrange, item('light-bedside'), 2));
+  await other.engine.merge(first);
+  expect(room(one)).toEqual(room(other));
+  expect(room(one).slice(0, 3)).toEqual(['cushion-plain', null, 'light-bedside']);
+  one.perform(arrange, item('light-bedside'), null);
+  expect(room(one).slice(0, 3)).toEqual(['cushion-plain', null, null]);
+});
+
+test('any moves leave the moved decoration where it was sent, and never a second copy', async () => {
+  const moves = fc.array(fc.tuple(fc.constantFrom(...decorationsOf('seaside')), fc.option(fc.nat(5))));
+  await fc.assert(
+    fc.asyncProperty(moves, async (steps) => {
+      const device = await startDevice();
+      for (const [decoration, slot] of steps) {
+        device.perform(arrange, decoration, slot);
+        const layout = room(device, 'seaside');
+        expect(layout.indexOf(decoration.id)).toBe(slot ?? -1);
+        expect(new Set(layout.filter(Boolean)).size).toBe(layout.filter(Boolean).length);
+      }
+    }),
+    { numRuns: 30, seed: 5 },
+  );
+});
+
+test('a drop takes the nearest slot, and none outside the scene', () => {
+  const bedroom = worldOf('bedroom');
+  expect(slotNear(bedroom, { x: 0.99, y: 0.01 })).toBe(11);
+  expect(slotNear(bedroom, { x: 0.5, y: 1.1 })).toBeNull();
+});
