@@ -1,5 +1,71 @@
-import type { Task } from '@/types/records';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export function ReminderField(_: { task: Task }): null {
-  return null;
+import { Chip, Chips } from '@/components/ui/Chip';
+import { ToggleRow } from '@/components/ui/ToggleRow';
+import { nextRing } from '@/domain/reminders';
+import { setReminder } from '@/domain/tasks';
+import { taskView } from '@/domain/taskView';
+import { perform, useEngine } from '@/store/app';
+import { readNow } from '@/store/clock';
+import { useFormat } from '@/store/locale';
+import { askPermission, useReminderState } from '@/store/reminders';
+import { REMINDER_OFFSETS, type ReminderOffset, type Task } from '@/types/records';
+
+import { ReminderNote } from './ReminderNote';
+
+export function ReminderField({ task }: { task: Task }): ReactElement {
+  // The next nudge depends on the present minute, which no prop carries.
+  'use no memo';
+  const { t } = useTranslation();
+  const format = useFormat();
+  const finished = useEngine(({ data }) => Boolean(taskView(data.groups, task.id)?.finish));
+  const granted = useReminderState(({ permission }) => permission === 'granted');
+  const on = task.reminderOffsetMin !== null;
+
+  function status(): string | undefined {
+    if (!on) return t('reminders.off');
+    if (finished) return t('reminders.finished');
+    if (task.dueDate === null) return t('reminders.resting');
+    const now = readNow();
+    const next = nextRing(task, now);
+    if (next === null) return t('reminders.passed');
+    return granted ? t('reminders.next', { when: format.instant(next, now) }) : undefined;
+  }
+
+  const choose = (offset: ReminderOffset | null): void =>
+    void perform((context) => setReminder(context, task.id, offset));
+
+  function toggle(wanted: boolean): void {
+    choose(wanted ? 0 : null);
+    if (wanted) void askPermission();
+  }
+
+  return (
+    <>
+      <ToggleRow
+        testID="reminder-toggle"
+        icon="notifications-outline"
+        tint="honey"
+        title={t('reminders.toggle')}
+        subtitle={status()}
+        on={on}
+        onChange={toggle}
+      />
+      {on && (
+        <Chips label={t('reminders.when')}>
+          {REMINDER_OFFSETS.map((offset) => (
+            <Chip
+              key={offset}
+              testID={`reminder-offset-${offset}`}
+              label={t(`reminders.offsets.min${offset}`)}
+              selected={offset === task.reminderOffsetMin}
+              onPress={() => choose(offset)}
+            />
+          ))}
+        </Chips>
+      )}
+      {on && <ReminderNote />}
+    </>
+  );
 }

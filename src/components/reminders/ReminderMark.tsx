@@ -1,5 +1,19 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { useReminderState } from '@/store/reminders';
 import type { Task } from '@/types/records';
 
-export function ReminderMark(_: { task: Task }): null {
-  return null;
+/** A bell, crossed out while notifications are off. A reminder that rests in Someday has none. */
+export function ReminderMark({ task }: { task: Task }): ReactElement | null {
+  const { t } = useTranslation();
+  const quiet = useReminderState(({ permission }) => permission !== null && permission !== 'granted');
+  if (task.dueDate === null) return null;
+  return (
+    <View testID="reminder-mark" role="img" aria-label={t(quiet ? 'reminders.markQuiet' : 'reminders.mark')}>
+      <Icon name={quiet ? 'notifications-off-outline' : 'notifications-outline'} size={14} />
+    </View>
+  );
 }

@@ -1,1 +1,45 @@
-export const reminders = {} as const;
+export const reminders = {
+  toggle: 'Gentle reminder',
+  off: 'A soft nudge, only if you’d like one',
+  next: 'Next nudge: {{when}}',
+  passed: 'That time has gone by. Pick a later one for a nudge.',
+  resting: 'Resting until this task has a date',
+  finished: 'Nothing left to remind you of',
+  when: 'When to remind you',
+  offsets: { min0: 'At the time', min10: '10 min before', min30: '30 min before', min60: '1 hour before' },
+  mark: 'Has a reminder',
+  markQuiet: 'Has a reminder, but notifications are off',
+  notes: {
+    undetermined: 'Your task is saved. Allow notifications, and this reminder can reach you.',
+    denied: 'Your task is saved. Notifications are off for this app, so this reminder will stay quiet.',
+    unavailable: 'Your task is saved. This browser can’t show notifications, so this reminder will stay quiet.',
+    late: 'This may arrive a little late. Allow alarms and reminders to get it right on time.',
+  },
+  allow: 'Allow notifications',
+  openSettings: 'Open settings',
+  body: {
+    now: 'Here for you, whenever you’re ready.',
+    soon: 'Coming up at {{time}}. No rush.',
+    again: 'Back from its snooze, whenever you’re ready.',
+  },
+  inApp: '{{title}}: {{body}}',
+  buttons: { done: 'Done', snooze: 'Snooze' },
+  channels: { reminders: 'Gentle reminders', focusTimer: 'Focus timer', focusEnd: 'End of a focus session' },
+  settings: {
+    title: 'Reminders',
+    notifications: 'Notifications',
+    phone: {
+      granted: 'On. Tap to open system settings.',
+      denied: 'Off. Tap to turn them on in system settings.',
+    },
+    browser: {
+      granted: 'On while this page is open',
+      denied: 'Off. You can turn them on in this browser’s site settings.',
+    },
+    undetermined: 'Not on yet. Tap to allow them.',
+    unavailable: 'This browser can’t show notifications',
+    alarms: 'Right on time',
+    alarmsOn: 'Reminders arrive on the minute',
+    alarmsOff: 'Reminders may be a little late. Tap to allow alarms and reminders.',
+  },
+} as const;

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { RADIUS, SPACE } from '@/constants/theme';
+import { themedStyles } from '@/hooks/useTheme';
+import { askPermission, useReminderState } from '@/store/reminders';
+
+/** Says why a reminder would not arrive, or not on time, with the way to mend it where there is one. */
+export function ReminderNote(): ReactElement | null {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { permission, punctual, service } = useReminderState();
+  if (permission === null || (permission === 'granted' && punctual)) return null;
+  const trouble = permission === 'granted' ? 'late' : permission;
+
+  return (
+    <View style={styles.note}>
+      <Text testID="reminder-note" role="status" aria-live="polite" variant="detail">
+        {t(`reminders.notes.${trouble}`)}
+      </Text>
+      {trouble === 'undetermined' ? (
+        <Button testID="reminder-allow" kind="soft" label={t('reminders.allow')} onPress={askPermission} />
+      ) : (
+        service.openSettings && (
+          <Button
+            testID="reminder-settings"
+            kind="soft"
+            label={t('reminders.openSettings')}
+            onPress={() => service.openSettings?.(trouble === 'late' ? 'alarms' : 'notifications')}
+          />
+        )
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  note: { backgroundColor: colours.sunken, borderRadius: RADIUS.m, padding: SPACE.m, gap: SPACE.s },
+}));
