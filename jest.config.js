@@ -14,7 +14,7 @@ const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/tests/unit/**/*.test.{ts,tsx}'],
   // Long seeded runs of code with no platform in it would only repeat themselves under a second preset.
-  testPathIgnorePatterns: platform === 'ios' ? [] : ['\\.once\\.test\\.'],
+  testPathIgnorePatterns: [platform === 'ios' ? '\\.android\\.test\\.' : '\\.(once|ios)\\.test\\.'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/support/mocks.js'],
   transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join('|')})`],

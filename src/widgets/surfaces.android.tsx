@@ -1,0 +1,53 @@
+'use no memo';
+
+import type { ReactElement } from 'react';
+import {
+  registerWidgetTaskHandler,
+  requestWidgetUpdate,
+  type WidgetInfo,
+  type WidgetRepresentation,
+} from 'react-native-android-widget';
+
+import { DARK, LIGHT, type Colours } from '@/constants/theme';
+import { hideCountdown, showCountdown } from '@/services/reminders/countdown';
+import { currentContext } from '@/store/app';
+
+import { BloomWidget, TasksWidget, TICK } from './AndroidWidgets';
+import { snapshotOf } from './snapshot';
+import { takeTick } from './ticks';
+import type { Surfaces } from './types';
+
+/** The names are those in app.config.ts. */
+const NAMES = ['Bloom', 'Tasks'];
+
+function draw({ widgetName, height }: WidgetInfo): WidgetRepresentation {
+  const snapshot = snapshotOf(currentContext());
+  const view = (colours: Colours): ReactElement =>
+    widgetName === 'Bloom' ? (
+      <BloomWidget snapshot={snapshot} colours={colours} />
+    ) : (
+      <TasksWidget snapshot={snapshot} colours={colours} height={height} />
+    );
+  return { light: view(LIGHT), dark: view(DARK) };
+}
+
+export const surfaces: Surfaces = {
+  async publish() {
+    await Promise.all(NAMES.map((widgetName) => requestWidgetUpdate({ widgetName, renderWidget: draw })));
+  },
+
+  showFocus: (focus) => (focus ? showCountdown(focus, focus.endsAt, focus.portrait) : hideCountdown()),
+
+  listen(whenAwake) {
+    // Every event ends in `publish`, which draws all the widgets, a new or resized one among them.
+    registerWidgetTaskHandler(async ({ widgetAction, clickAction, clickActionData }) => {
+      if (widgetAction === 'WIDGET_DELETED') return;
+      const at = Date.now();
+      await whenAwake(() => {
+        // Android does not say when the tap was, so a repeat is known by the stamp that the row was drawn with.
+        if (clickAction === TICK)
+          takeTick({ id: String(clickActionData?.id), at, asOf: Number(clickActionData?.asOf) });
+      });
+    });
+  },
+};

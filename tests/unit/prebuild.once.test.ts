@@ -1,0 +1,110 @@
+import { execFileSync } from 'node:child_process';
+import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join, resolve } from 'node:path';
+
+import { LANGUAGES } from '@/locales/languages';
+
+import gallery from '../../plugins/gallery.json';
+import { QUIET_EXPO } from '../support/widgetRuntime';
+
+const scratch = mkdtempSync(join(tmpdir(), 'prebuild-'));
+const read = (path) => readFileSync(join(scratch, path), 'utf8');
+const all = (text, pattern) => [...text.matchAll(pattern)].map(([, found]) => found);
+const MAIN = 'android/app/src/main';
+
+beforeAll(() => {
+  for (const name of ['app.config.ts', 'package.json', 'plugins', 'assets/icons', 'assets/widgets']) {
+    cpSync(name, join(scratch, name), { recursive: true });
+  }
+  symlinkSync(resolve('node_modules'), join(scratch, 'node_modules'), 'junction');
+  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), 'prebuild', '--no-install'], {
+    cwd: scratch,
+    env: { ...process.env, ...QUIET_EXPO, APP_ID: 'org.example.gentle' },
+    stdio: 'pipe',
+  });
+}, 300_000);
+afterAll(() => rmSync(scratch, { recursive: true }));
+
+describe('iOS', () => {
+  test('the widget target has the widget, the live activity and the app’s own group', () => {
+    const project = read('ios/GentleDoList.xcodeproj/project.pbxproj');
+    expect(project).toContain('ExpoWidgetsTarget.appex in Embed Foundation Extensions');
+    expect(project).toContain('PRODUCT_BUNDLE_IDENTIFIER = "org.example.gentle.widgets"');
+    expect(read('ios/ExpoWidgetsTarget/index.swift')).toMatch(/TodayWidget\(\)\s+WidgetLiveActivity\(\)/);
+    for (const target of ['GentleDoList', 'ExpoWidgetsTarget']) {
+      expect(read(`ios/${target}/${target}.entitlements`)).toMatch(
+        /application-groups<\/key>\s*<array>\s*<string>group\.org\.example\.gentle</,
+      );
+    }
+    expect(read('ios/GentleDoList/Info.plist')).toMatch(/NSSupportsLiveActivities<\/key>\s*<true\/>/);
+  });
+
+  test('there is no push entitlement, no background mode and no permission of ours to explain', () => {
+    const info = read('ios/GentleDoList/Info.plist');
+    expect(read('ios/GentleDoList/GentleDoList.entitlements')).not.toContain('aps-environment');
+    expect(info).not.toContain('UIBackgroundModes');
+    // The development launcher's, which a build phase of its own strips from a release.
+    expect(all(info, /<key>(\w+UsageDescription)</g)).toEqual(['NSLocalNetworkUsageDescription']);
+  });
+
+  test('the gallery’s words are in the extension in every language', () => {
+    const { strings } = JSON.parse(read('ios/ExpoWidgetsTarget/Localizable.xcstrings'));
+    const shown = all(read('ios/ExpoWidgetsTarget/TodayWidget.swift'), /(?:DisplayName|description)\("(.+)"\)/g);
+    expect(shown).toHaveLength(2);
+    for (const english of shown) {
+      expect(Object.keys(strings[english].localizations).map((tag) => tag.slice(0, 2))).toEqual(LANGUAGES);
+    }
+    expect(read('ios/GentleDoList.xcodeproj/project.pbxproj')).toMatch(
+      /files = \(\s+\w+ \/\* Localizable.xcstrings in Resources \*\/,\s+\);/,
+    );
+  });
+});
+
+describe('Android', () => {
+  test('both widgets have a private receiver, a class, a periodic update and translated names', () => {
+    const manifest = read(`${MAIN}/AndroidManifest.xml`);
+    const names = all(manifest, /<receiver android:name="\.widget\.(\w+)" android:exported="false"/g);
+    expect(names).toEqual(['Bloom', 'Tasks']);
+    for (const name of names) {
+      expect(read(`${MAIN}/java/org/example/gentle/widget/${name}.java`)).toContain('extends RNWidgetProvider');
+      const provider = read(`${MAIN}/res/xml/widgetprovider_${name.toLowerCase()}.xml`);
+      expect(provider).toContain('updatePeriodMillis="1800000"');
+      for (const string of all(manifest + provider, /@string\/(widget_\w+)/g)) {
+        for (const tag of Object.keys(gallery)) {
+          const folder = tag === 'en' ? 'values' : `values-b+${tag.replace('-', '+')}`;
+          expect(read(`${MAIN}/res/${folder}/strings.xml`)).toContain(`<string name="${string}">`);
+        }
+      }
+    }
+  });
+
+  test('notifee’s repository, the status bar icon and the widgets’ font are there', () => {
+    const [repository] = all(read('android/build.gradle'), /maven \{ url "\$rootDir\/(.+notifee.+)" \}/g);
+    expect(existsSync(join(scratch, 'android', repository, 'app/notifee/core'))).toBe(true);
+    expect(existsSync(join(scratch, MAIN, 'res/drawable-xxxhdpi/ic_notification.png'))).toBe(true);
+    expect(existsSync(join(scratch, MAIN, 'assets/fonts/Nunito_700Bold.ttf'))).toBe(true);
+  });
+
+  test('it asks only for the permissions that it uses, and removes those that libraries would add', () => {
+    const manifest = read(`${MAIN}/AndroidManifest.xml`);
+    const permissions = all(manifest, /<uses-permission android:name="android\.permission\.([^>]+)\/>/g);
+    const names = (removed) =>
+      permissions.filter((it) => it.includes('"remove"') === removed).map((it) => it.split('"')[0]);
+    expect(names(false)).toEqual([
+      'INTERNET',
+      'POST_NOTIFICATIONS',
+      'RECEIVE_BOOT_COMPLETED',
+      'SCHEDULE_EXACT_ALARM',
+      'VIBRATE',
+    ]);
+    expect(names(true)).toEqual(
+      expect.arrayContaining([
+        'FOREGROUND_SERVICE',
+        'READ_EXTERNAL_STORAGE',
+        'SYSTEM_ALERT_WINDOW',
+        'WRITE_EXTERNAL_STORAGE',
+      ]),
+    );
+  });
+});
