@@ -1,5 +1,7 @@
 import { HOUR } from '@/domain/calendar';
+import type { Groups } from '@/domain/data';
 import { mergeGroup } from '@/domain/groups';
+import { keptCopies, withdrawalsAmong } from '@/domain/mending';
 import { movesCoinsOut } from '@/domain/spending';
 import { isNewer } from '@/domain/versions';
 import { newCursor } from '@/services/sync/folderStore';
@@ -65,6 +67,14 @@ export function createMirror(engine: Engine, store: SyncStore, { name, isCloud, 
     return save({ ...progress, sent: null, cursor: { ...progress.cursor, read: [] } });
   }
 
+  async function keepRoutines(arrived: readonly AnyRecord[]): Promise<void> {
+    const groups = (): Groups => engine.store.getState().data.groups;
+    const withdrawals = withdrawalsAmong(groups(), arrived);
+    if (withdrawals.length === 0) return;
+    await engine.loadTasks(withdrawals.flatMap(({ earlierId }) => earlierId ?? []));
+    engine.commit(keptCopies(groups(), arrived, withdrawals));
+  }
+
   async function run(): Promise<Outcome> {
     const before = await load();
     const pulled = await store.pull(before.cursor);
@@ -77,6 +87,7 @@ export function createMirror(engine: Engine, store: SyncStore, { name, isCloud, 
     const holding = isWaiting(LONG_WAIT_MS);
 
     const arrived = mergeGroup(before.held, pulled.records);
+    await keepRoutines(arrived);
     const ready = holding ? arrived.filter((record) => !movesCoinsOut(record)) : [...arrived];
     if (ready.length > 0) await engine.merge(ready, { fromCloud: isCloud });
     for (const record of pulled.records) if (isNews(record)) inStore.set(record.id, record);

@@ -1,9 +1,12 @@
 import { createQueue } from './queue';
 
+/** After `again` or `failed` the next round comes ever more slowly. Only `failed` makes new changes wait for it. */
+export type Result = 'done' | 'again' | 'failed';
+
 export interface Rounds {
   /** Runs a round after any that is under way. Never rejects. */
   now(): Promise<void>;
-  /** Runs a round once changes have paused, unless a retry is already waiting. */
+  /** Runs a round once changes have paused, unless the last one failed. */
   soon(): void;
   /** Only while they are on do rounds follow by themselves. */
   setAutomatic(on: boolean): void;
@@ -13,13 +16,13 @@ const QUIET_MS = 3000;
 const FIRST_RETRY_MS = 5000;
 const LAST_RETRY_MS = 5 * 60_000;
 
-/** Times a piece of work that resolves to whether it is done. It is retried ever more slowly until it is. */
-export function createRounds(round: () => Promise<boolean>, repeatMs?: number): Rounds {
+export function createRounds(round: () => Promise<Result>, repeatMs?: number): Rounds {
   const inTurn = createQueue();
   let timer: ReturnType<typeof setTimeout> | undefined;
   let next: Promise<void> | undefined;
   let automatic = false;
   let changed = false;
+  let result: Result = 'done';
   let retryMs = 0;
 
   function plan(delay: number | undefined): void {
@@ -32,9 +35,10 @@ export function createRounds(round: () => Promise<boolean>, repeatMs?: number): 
       next = undefined;
       changed = false;
       clearTimeout(timer);
-      const done = await round().catch(() => false);
-      retryMs = done ? 0 : Math.min(Math.max(2 * retryMs, FIRST_RETRY_MS), LAST_RETRY_MS);
-      plan(retryMs || (changed ? QUIET_MS : repeatMs));
+      result = await round().catch((): Result => 'failed');
+      const longest = result === 'again' ? (repeatMs ?? LAST_RETRY_MS) : LAST_RETRY_MS;
+      retryMs = result === 'done' ? 0 : Math.min(Math.max(2 * retryMs, FIRST_RETRY_MS), longest);
+      plan(changed && result !== 'failed' ? QUIET_MS : retryMs || repeatMs);
     }));
   }
 
@@ -42,7 +46,7 @@ export function createRounds(round: () => Promise<boolean>, repeatMs?: number): 
     now,
     soon() {
       changed = true;
-      if (retryMs === 0) plan(QUIET_MS);
+      if (result !== 'failed') plan(QUIET_MS);
     },
     setAutomatic(on) {
       automatic = on;

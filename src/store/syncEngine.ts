@@ -5,7 +5,7 @@ import type { Instant } from '@/types/time';
 
 import type { Engine } from './engine';
 import { createMirror, type Outcome } from './mirror';
-import { createRounds } from './rounds';
+import { createRounds, type Result } from './rounds';
 
 export interface SyncState {
   status: SyncStatus;
@@ -43,15 +43,15 @@ export function createSync(engine: Engine, { local, cloud }: Stores, now: () => 
   const localMirror = local && createMirror(engine, local, { name: 'local', isCloud: false, now });
   const cloudMirror = cloud && createMirror(engine, cloud.store, { name: cloud.name, isCloud: true, now });
 
-  async function localRound(): Promise<boolean> {
+  async function localRound(): Promise<Result> {
     const outcome = (await localMirror?.run()) ?? 'level';
     // The folder on the device is nobody else's, so an emptied one is simply filled again.
     if (outcome === 'otherAccount') await localMirror?.forget();
-    return outcome === 'level';
+    return outcome === 'level' ? 'done' : 'again';
   }
 
-  async function cloudRound(): Promise<boolean> {
-    if (!cloud || !cloudMirror) return true;
+  async function cloudRound(): Promise<Result> {
+    if (!cloud || !cloudMirror) return 'done';
     const showPending = (): void => state.setState({ status: 'pending' });
     const patience = setTimeout(showPending, PATIENCE_MS);
     try {
@@ -59,17 +59,16 @@ export function createSync(engine: Engine, { local, cloud }: Stores, now: () => 
       const status = await cloud.store.status();
       if (status !== 'ok') {
         state.setState({ status, needs: null });
-        return status === 'off';
+        return status === 'off' ? 'done' : 'again';
       }
       if (state.getState().status === 'off') showPending();
       const outcome = await cloudMirror.run();
       const syncedAt = await cloudMirror.levelAt();
       state.setState({ status: outcome === 'level' ? 'ok' : 'pending', needs: NEEDS[outcome] ?? null, syncedAt });
-      // The cloud did answer, so waiting for one piece is no reason to keep changes back.
-      return true;
+      return outcome === 'waiting' ? 'again' : 'done';
     } catch {
       showPending();
-      return false;
+      return 'failed';
     } finally {
       clearTimeout(patience);
     }

@@ -1,0 +1,54 @@
+import { profileOf, put } from '@/domain/profile';
+import { addTasks } from '@/domain/tasks';
+import { openTasks } from '@/domain/taskView';
+import { balanceOf } from '@/domain/totals';
+import { folderStore } from '@/services/sync/folderStore';
+import { standInFolder } from '@/services/sync/standIn';
+import { createSync } from '@/store/syncEngine';
+
+import { startDevice } from './device';
+
+/** A device with the real sync engine, over the folders given. A restart builds both anew, as a launch does. */
+export async function startPhone({ folder = standInFolder(), local = null, ...options } = {}) {
+  const device = await startDevice(options);
+  const restartEngine = device.restart;
+  function connect() {
+    const stores = { local: local && folderStore(local), cloud: { name: 'test', store: folderStore(folder) } };
+    phone.sync = createSync(device.engine, stores, () => device.at);
+  }
+  const phone = Object.assign(device, {
+    folder,
+    sync: undefined,
+    restart: () => restartEngine().then(connect),
+    add: (title) => device.perform(addTasks, [title], device.now.day, null)[0].id,
+    titles: () =>
+      openTasks(device.data.groups)
+        .map(({ task }) => task.title)
+        .sort(),
+    coins: () => balanceOf(device.data.totals),
+    owned: () =>
+      profileOf(device.data)
+        .purchases.map(({ decorationId }) => decorationId)
+        .sort(),
+    state: () => phone.sync.state.getState(),
+    stored: async () => byId((await device.engine.changes(0, false)).records),
+  });
+  connect();
+  return phone;
+}
+
+export const byId = (records) => [...records].sort((a, b) => (a.id < b.id ? -1 : 1));
+
+/** Phones on one account. */
+export const startPhones = (count, files = new Map()) =>
+  Promise.all(Array.from({ length: count }, () => startPhone({ folder: standInFolder(files) })));
+
+export async function syncAll(phones) {
+  for (const phone of [...phones, ...phones]) await phone.sync.run();
+}
+
+/** A purchase at any price, which the catalogue would not allow. */
+export const spend = (context, decorationId, coins) =>
+  balanceOf(context.data.totals) < coins
+    ? []
+    : [put(context, { type: 'purchase', id: `purchase:${decorationId}`, decorationId, coins, at: context.now.at })];

@@ -1,0 +1,162 @@
+import { HOUR } from '@/domain/calendar';
+import { finish, reopen, wholeTask } from '@/domain/finishing';
+import { successorId } from '@/domain/ids';
+import { skipOccurrence } from '@/domain/postponing';
+import { finishOnboarding, profileOf } from '@/domain/profile';
+import { addSteps } from '@/domain/steps';
+import { changeTask, deleteTask, setRepeat } from '@/domain/tasks';
+import { openTasks, taskView } from '@/domain/taskView';
+import { reversalsOf, revert } from '@/domain/undoing';
+
+import { spend, startPhones, syncAll } from '../support/syncing';
+
+let a, b, both;
+beforeEach(async () => {
+  [a, b] = both = await startPhones(2);
+});
+
+const done = (phone, id) => phone.perform(finish, wholeTask(id));
+const dueDates = (phone) => openTasks(phone.data.groups).map(({ task }) => task.dueDate);
+
+async function sharedTask(repeat = null) {
+  const id = a.add('Stretch');
+  a.perform(setRepeat, id, repeat);
+  await syncAll(both);
+  return id;
+}
+
+test('both devices finish the same daily offline: one successor, one reward', async () => {
+  const id = await sharedTask({ kind: 'daily' });
+  done(a, id);
+  b.at += HOUR;
+  done(b, id);
+  await syncAll(both);
+  for (const phone of both) {
+    expect(dueDates(phone)).toEqual(['2027-01-07']);
+    expect(phone.data.totals).toMatchObject({ coins: 5, xp: { blossom: 10 } });
+  }
+});
+
+test('onboarding a second device never resets the first one’s progress', async () => {
+  a.perform(finishOnboarding, 'Momo', 8);
+  done(a, a.add('Water plants'));
+  b.at += HOUR;
+  b.perform(finishOnboarding, 'Sakura', 3);
+  await syncAll(both);
+  for (const phone of both) {
+    expect(profileOf(phone.data)).toMatchObject({
+      settings: { bloomTarget: 8 },
+      companions: { blossom: { nickname: 'Momo' } },
+    });
+    expect(phone.data.totals).toMatchObject({ coins: 5, xp: { blossom: 10 } });
+  }
+});
+
+test('each device finishes a different task offline: both rewards count', async () => {
+  const ids = [await sharedTask(), await sharedTask()];
+  both.forEach((phone, index) => done(phone, ids[index]));
+  await syncAll(both);
+  for (const phone of both) expect(phone.data.totals).toMatchObject({ coins: 10, xp: { blossom: 20 } });
+});
+
+test('one finishes a task, the other renames it later: finished and renamed', async () => {
+  const id = await sharedTask();
+  done(a, id);
+  b.at += HOUR;
+  b.perform(changeTask, id, { title: 'Stretch gently' });
+  await syncAll(both);
+  for (const phone of both) {
+    expect(taskView(phone.data.groups, id)).toMatchObject({ task: { title: 'Stretch gently' }, finish: { xp: 10 } });
+  }
+});
+
+test('both spend the same coins: both purchases stay, 0 coins, and the next task pays 5', async () => {
+  for (let count = 0; count < 6; count++) done(a, a.add('Small thing'));
+  await syncAll(both);
+  a.perform(spend, 'rug', 30);
+  b.perform(spend, 'lamp', 30);
+  await syncAll(both);
+  for (const phone of both) expect([phone.owned(), phone.coins()]).toEqual([['lamp', 'rug'], 0]);
+  done(b, b.add('One more'));
+  await syncAll(both);
+  expect([a.coins(), b.coins()]).toEqual([5, 5]);
+});
+
+test('an edit on a clock that is a day behind still wins over the version that it edits', async () => {
+  const id = await sharedTask();
+  b.at -= 24 * HOUR;
+  b.perform(changeTask, id, { title: 'Edited second' });
+  await syncAll(both);
+  expect(a.titles()).toEqual(['Edited second']);
+});
+
+test('a tie is broken the same way on both, and a deletion travels', async () => {
+  const id = await sharedTask();
+  a.perform(changeTask, id, { title: 'Mine' });
+  b.perform(changeTask, id, { title: 'Yours' });
+  await syncAll(both);
+  expect([a.titles(), b.titles()]).toEqual([['Yours'], ['Yours']]);
+  a.perform(deleteTask, id);
+  await syncAll(both);
+  expect(b.titles()).toEqual([]);
+});
+
+test('the entitlement is never synced', async () => {
+  a.engine.commit([], { entitlement: { plusActive: true, expiresAt: null, productId: 'yearly' } });
+  await sharedTask();
+  expect([...a.folder.files.values()].join()).not.toContain('yearly');
+  expect(b.engine.store.getState().device.entitlement.plusActive).toBe(false);
+});
+
+describe('a next copy that the other device takes back', () => {
+  let id;
+  beforeEach(async () => {
+    id = await sharedTask({ kind: 'daily' });
+    b.at += HOUR;
+  });
+
+  function skipAndUndo(phone) {
+    const { data } = phone;
+    phone.perform(revert, reversalsOf(data, phone.perform(skipOccurrence, id)));
+  }
+  async function expectDue(dates) {
+    await syncAll([b, a]);
+    expect([dueDates(a).sort(), dueDates(b).sort()]).toEqual([dates, dates]);
+  }
+
+  test('goes when the task was simply reopened', async () => {
+    done(a, id);
+    await syncAll(both);
+    b.perform(reopen, wholeTask(id));
+    await expectDue(['2027-01-06']);
+  });
+
+  test('goes when the routine was reopened and stopped', async () => {
+    done(a, id);
+    await syncAll(both);
+    b.perform(reopen, wholeTask(id));
+    b.perform(deleteTask, id);
+    await expectDue([]);
+  });
+
+  test('stays when this one finished the task', async () => {
+    done(a, id);
+    skipAndUndo(b);
+    await expectDue(['2027-01-07']);
+  });
+
+  test('stays when this one skipped the task', async () => {
+    a.perform(skipOccurrence, id);
+    done(b, id);
+    b.perform(reopen, wholeTask(id));
+    await expectDue(['2027-01-07']);
+  });
+
+  test('stays when this one gave it steps', async () => {
+    done(a, id);
+    await syncAll(both);
+    a.perform(addSteps, successorId(id), ['Find the mat']);
+    b.perform(reopen, wholeTask(id));
+    await expectDue(['2027-01-06', '2027-01-07']);
+  });
+});
