@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { CompanionSwitcher } from '@/components/companion/CompanionSwitcher';
 import { GrowthCard } from '@/components/companion/GrowthCard';
@@ -27,7 +26,6 @@ export default function Companion(): ReactElement {
             icon="shirt-outline"
             label={t('companion.outfits')}
             onPress={() => setDressing(true)}
-            style={styles.grow}
           />
         </Playground>
         <GrowthCard look={look} />
@@ -37,5 +35,3 @@ export default function Companion(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ grow: { flexGrow: 1 } });

@@ -11,8 +11,9 @@ import Animated, {
 
 import { Button } from '@/components/ui/Button';
 import { Press } from '@/components/ui/Press';
+import { SideBySide } from '@/components/ui/SideBySide';
 import { Text } from '@/components/ui/Text';
-import { RADIUS, SPACE } from '@/constants/theme';
+import { RADIUS } from '@/constants/theme';
 import type { CompanionLook } from '@/hooks/useCompanion';
 import { useIsShort } from '@/hooks/useIsShort';
 import { themedStyles } from '@/hooks/useTheme';
@@ -73,17 +74,10 @@ export function Playground({ look, children }: { look: CompanionLook; children: 
       <Text testID="reaction" aria-live="polite" variant="detail" tone={happy ? 'accent' : 'muted'} centred>
         {t(`companion.${happy?.reaction ?? 'invitation'}`, { name: look.name })}
       </Text>
-      <View style={styles.actions}>
-        <Button
-          testID="play"
-          icon="tennisball-outline"
-          label={t('companion.play')}
-          onPress={play}
-          onLongPress={play}
-          style={styles.play}
-        />
+      <SideBySide>
+        <Button testID="play" icon="tennisball-outline" label={t('companion.play')} onPress={play} onLongPress={play} />
         {children}
-      </View>
+      </SideBySide>
     </>
   );
 }
@@ -100,6 +94,4 @@ const useStyles = themedStyles((colours) => ({
   // A long press on a picture would open the browser's menu.
   untouched: { pointerEvents: 'none' },
   body: { transformOrigin: '50% 90%' },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
-  play: { flexGrow: 1 },
 }));

@@ -1,12 +1,11 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
+import { SideBySide } from '@/components/ui/SideBySide';
 import { Text } from '@/components/ui/Text';
-import { SPACE } from '@/constants/theme';
 import { plannedMs, remainingMs } from '@/domain/focus';
 import { openTask } from '@/domain/focusTasks';
 import type { CompanionLook } from '@/hooks/useCompanion';
@@ -45,23 +44,15 @@ export function RunningSession({ focus, look }: { focus: RunningFocus; look: Com
     <>
       <FocusDial look={look} mood={isPaused ? 'calm' : 'resting'} progress={1 - remaining / plannedMs(focus)} />
       <Countdown ms={remaining} caption={t(isPaused ? 'focus.paused' : 'focus.running', { name: look.name })} />
-      <View style={styles.actions}>
+      <SideBySide>
         <Button
           testID="focus-pause"
           icon={isPaused ? 'play' : 'pause'}
           label={t(isPaused ? 'focus.resume' : 'focus.pause')}
           onPress={togglePause}
-          style={styles.action}
         />
-        <Button
-          testID="focus-stop"
-          kind="soft"
-          icon="stop"
-          label={t('focus.stop')}
-          onPress={stopFocus}
-          style={styles.action}
-        />
-      </View>
+        <Button testID="focus-stop" kind="soft" icon="stop" label={t('focus.stop')} onPress={stopFocus} />
+      </SideBySide>
       {title && (
         <Card>
           <Row testID="focus-task" icon="link" tint="lilac" title={title} subtitle={t('focus.task.linked')} />
@@ -73,8 +64,3 @@ export function RunningSession({ focus, look }: { focus: RunningFocus; look: Com
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
-  action: { flexGrow: 1, minWidth: '45%' },
-});

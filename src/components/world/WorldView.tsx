@@ -8,10 +8,10 @@ import { Art } from '@/components/ui/Art';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Scroll } from '@/components/ui/Screen';
+import { SideBySide } from '@/components/ui/SideBySide';
 import { Text } from '@/components/ui/Text';
 import { DECORATION_ART } from '@/constants/art';
 import { SLOT_SIZE, type World } from '@/constants/catalogue';
-import { SPACE } from '@/constants/theme';
 import type { Layout } from '@/domain/world';
 
 import { around, Scene, useSceneSide } from './Scene';
@@ -55,23 +55,16 @@ export function WorldView({ world, layout, locked, onEdit }: Props): ReactElemen
           <Button testID="world-unlock" kind="soft" icon="lock-closed" label={t('world.seePlus')} onPress={openPlus} />
         </Card>
       ) : (
-        <View style={styles.actions}>
-          <Button
-            testID="world-edit"
-            icon="color-wand-outline"
-            label={t('world.decorate')}
-            onPress={onEdit}
-            style={styles.action}
-          />
+        <SideBySide>
+          <Button testID="world-edit" icon="color-wand-outline" label={t('world.decorate')} onPress={onEdit} />
           <Button
             testID="open-shop"
             kind="soft"
             icon="bag-handle-outline"
             label={t('world.shop.title')}
             onPress={() => router.navigate('/shop')}
-            style={styles.action}
           />
-        </View>
+        </SideBySide>
       )}
       <WorldSwitcher />
     </Scroll>
@@ -80,6 +73,4 @@ export function WorldView({ world, layout, locked, onEdit }: Props): ReactElemen
 
 const styles = StyleSheet.create({
   centred: { alignItems: 'center' },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
-  action: { flexGrow: 1 },
 });
