@@ -11,9 +11,11 @@ import {
   type FlexWidgetStyle,
   type HexColor,
   type TextWidgetStyle,
+  type WidgetInfo,
+  type WidgetRepresentation,
 } from 'react-native-android-widget';
 
-import { RADIUS, SIZE, SPACE, type Colours } from '@/constants/theme';
+import { DARK, LIGHT, RADIUS, SIZE, SPACE, type Colours } from '@/constants/theme';
 
 import type { Snapshot, WidgetTask } from './snapshot';
 
@@ -33,6 +35,13 @@ const type = (fontSize: number, colour: string): TextWidgetStyle => ({
   fontSize,
   fontFamily: 'Nunito_700Bold',
   color: colour as HexColor,
+});
+
+const page = (colours: Colours): FlexWidgetStyle => ({
+  width: 'match_parent',
+  height: 'match_parent',
+  borderRadius: RADIUS.l,
+  backgroundColor: colours.ground as HexColor,
 });
 
 const opens = (uri: string): { clickAction: string; clickActionData: { uri: string } } => ({
@@ -60,7 +69,7 @@ function Ring({ snapshot: { done, target }, colours }: Props): ReactElement {
   );
 }
 
-export function BloomWidget({ snapshot, colours }: Props): ReactElement {
+function BloomWidget({ snapshot, colours }: Props): ReactElement {
   const { tasks, words, link, portrait } = snapshot;
   const next = tasks.at(0);
   const text = next?.title ?? restful(snapshot);
@@ -72,7 +81,7 @@ export function BloomWidget({ snapshot, colours }: Props): ReactElement {
     >
       <FlexWidget style={{ width: 'match_parent', flexDirection: 'row', justifyContent: 'space-between' }}>
         <Ring snapshot={snapshot} colours={colours} />
-        <ImageWidget image={portrait} imageWidth={RING} imageHeight={RING} />
+        <ImageWidget image={portrait} imageWidth={SIZE.target} imageHeight={SIZE.target} />
       </FlexWidget>
       <FlexWidget style={{ width: 'match_parent' }}>
         {next && <TextWidget text={words.next} maxLines={1} style={type(12, colours.muted)} />}
@@ -111,7 +120,7 @@ function TaskRow({ task, colours }: { task: WidgetTask; colours: Colours }): Rea
  * The rows are in a list, where taps share one pending intent. Outside one, the library numbers its pending intents by
  * the clock, and two tap areas drawn within a millisecond cancel each other. So a widget has only one of those.
  */
-export function TasksWidget({ snapshot, colours, height }: Props & { height: number }): ReactElement {
+function TasksWidget({ snapshot, colours, height }: Props & { height: number }): ReactElement {
   const { tasks, words, link, portrait } = snapshot;
   const listHeight = Math.min(tasks.length * SIZE.target, Math.max(SIZE.target, height - 2 * SPACE.xs));
   return (
@@ -140,9 +149,12 @@ export function TasksWidget({ snapshot, colours, height }: Props & { height: num
   );
 }
 
-const page = (colours: Colours): FlexWidgetStyle => ({
-  width: 'match_parent',
-  height: 'match_parent',
-  borderRadius: RADIUS.l,
-  backgroundColor: colours.ground as HexColor,
-});
+export function widgetFor({ widgetName, height }: WidgetInfo, snapshot: Snapshot): WidgetRepresentation {
+  const view = (colours: Colours): ReactElement =>
+    widgetName === 'Bloom' ? (
+      <BloomWidget snapshot={snapshot} colours={colours} />
+    ) : (
+      <TasksWidget snapshot={snapshot} colours={colours} height={height} />
+    );
+  return { light: view(LIGHT), dark: view(DARK) };
+}

@@ -111,7 +111,7 @@ export function TodayWidget(
     const next = snapshot.tasks.find((task) => !isTicked(task));
     return (
       <VStack alignment="leading" spacing={2} modifiers={[fill].concat(page)}>
-        <HStack>
+        <HStack spacing={0}>
           {ring}
           <Spacer minLength={0} />
           {portrait(52)}
@@ -186,7 +186,7 @@ export function TodayWidget(
     <HStack spacing={8} modifiers={page}>
       <VStack spacing={4}>
         {ring}
-        {portrait(44)}
+        {portrait(more ? 34 : 48)}
         {more}
       </VStack>
       {list}

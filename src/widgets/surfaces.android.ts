@@ -1,6 +1,3 @@
-'use no memo';
-
-import type { ReactElement } from 'react';
 import {
   registerWidgetTaskHandler,
   requestWidgetUpdate,
@@ -8,11 +5,10 @@ import {
   type WidgetRepresentation,
 } from 'react-native-android-widget';
 
-import { DARK, LIGHT, type Colours } from '@/constants/theme';
 import { hideCountdown, showCountdown } from '@/services/reminders/countdown';
 import { currentContext } from '@/store/app';
 
-import { BloomWidget, TasksWidget, TICK } from './AndroidWidgets';
+import { TICK, widgetFor } from './AndroidWidgets';
 import { snapshotOf } from './snapshot';
 import { takeTick } from './ticks';
 import type { Surfaces } from './types';
@@ -20,16 +16,7 @@ import type { Surfaces } from './types';
 /** The names are those in app.config.ts. */
 const NAMES = ['Bloom', 'Tasks'];
 
-function draw({ widgetName, height }: WidgetInfo): WidgetRepresentation {
-  const snapshot = snapshotOf(currentContext());
-  const view = (colours: Colours): ReactElement =>
-    widgetName === 'Bloom' ? (
-      <BloomWidget snapshot={snapshot} colours={colours} />
-    ) : (
-      <TasksWidget snapshot={snapshot} colours={colours} height={height} />
-    );
-  return { light: view(LIGHT), dark: view(DARK) };
-}
+const draw = (info: WidgetInfo): WidgetRepresentation => widgetFor(info, snapshotOf(currentContext()));
 
 export const surfaces: Surfaces = {
   async publish() {
