@@ -9,6 +9,8 @@ export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
 const DAY = 24 * HOUR;
 
+export const MONDAY = 1;
+
 /** Noon keeps day arithmetic clear of daylight-saving changes, whichever zone the engine believes it is in. */
 const atNoon = (day: Day): Date => new Date(`${day}T12:00:00`);
 

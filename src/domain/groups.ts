@@ -2,7 +2,7 @@ import type { AnyRecord, Group } from '@/types/records';
 import type { Day } from '@/types/time';
 
 import { utcDayOf } from './calendar';
-import { isNewer } from './versions';
+import { isNewer, isUserMade } from './versions';
 
 /** The group of everything that is neither a task nor a focus session. */
 export const PROFILE = 'profile';
@@ -56,6 +56,8 @@ export function closingDay(group: Group): Day | null {
   }
   const owner = group.find((record) => record.type === 'task' || record.type === 'focus');
   if (!owner || !(closed || owner.deleted || owner.type === 'focus')) return null;
+  // A withdrawn next copy stays at hand, so that making it again is stamped past it whatever the clock says.
+  if (owner.deleted && !isUserMade(owner) && !closed) return null;
   return lastDay || utcDayOf(owner.type === 'task' ? owner.createdAt : owner.endedAt);
 }
 

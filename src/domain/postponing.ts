@@ -1,7 +1,7 @@
 import { SNOOZE_KINDS, type AnyRecord, type SnoozeKind, type Task } from '@/types/records';
 import type { Day, Instant, Moment, Time } from '@/types/time';
 
-import { HOUR, instantOf, shiftDay } from './calendar';
+import { HOUR, instantOf, MONDAY, shiftDay, weekStartOf } from './calendar';
 import type { Context } from './data';
 import { makeSuccessor } from './successors';
 import { changeTask, deleteTask } from './tasks';
@@ -16,7 +16,7 @@ export interface SnoozeChoice {
   until: Instant;
 }
 
-function snoozeEnd(kind: SnoozeKind, now: Moment): Instant {
+export function snoozeEnd(kind: SnoozeKind, now: Moment): Instant {
   if (kind === 'hour') return now.at + HOUR;
   return kind === 'evening'
     ? instantOf(now.day, EVENING, now.zone)
@@ -37,6 +37,8 @@ export const wake = (context: Context, id: string): Task[] =>
   changeTask(context, id, ({ dueDate }) => ({
     snoozedUntil: dueDate && dueDate < context.now.day ? context.now.at : null,
   }));
+
+export const nextMonday = (today: Day): Day => shiftDay(weekStartOf(today, MONDAY), 7);
 
 export const reschedule = (context: Context, ids: string[], dueDate: Day | null): Task[] =>
   ids.flatMap((id) => changeTask(context, id, { dueDate, snoozedUntil: null }));

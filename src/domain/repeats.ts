@@ -1,12 +1,9 @@
 import type { Repeat } from '@/types/records';
 import type { Day } from '@/types/time';
 
-import { daysBetween, monthDayOf, monthLengthOf, shiftDay, weekdayOf, weekStartOf } from './calendar';
+import { daysBetween, MONDAY, monthDayOf, monthLengthOf, shiftDay, weekdayOf, weekStartOf } from './calendar';
 
 export const REPEAT_KINDS = ['daily', 'weekly', 'weekdays', 'monthlyDay', 'everyNDays', 'custom'] as const;
-
-/** Custom rules count weeks from Monday in every locale, so that all devices agree on their dates. */
-const MONDAY = 1;
 
 export const needsPlus = (kind: Repeat['kind']): boolean => kind !== 'daily' && kind !== 'weekly';
 
@@ -39,6 +36,7 @@ function runsOn(repeat: Repeat, day: Day, due: Day): boolean {
     case 'monthlyDay':
       return monthDayOf(day) === Math.min(repeat.monthDay, monthLengthOf(day));
     case 'custom':
+      // Weeks count from Monday in every locale, so that all devices agree on the dates.
       return (
         repeat.weekdays.includes(weekdayOf(day)) &&
         daysBetween(weekStartOf(repeat.anchor, MONDAY), weekStartOf(day, MONDAY)) % (7 * repeat.interval) === 0

@@ -10,13 +10,18 @@ import { edited, userStamp } from './versions';
 export const BUCKETS = ['today', 'tomorrow', 'someday'] as const;
 export type Bucket = (typeof BUCKETS)[number];
 
-const DEFAULT_REMINDER_TIME: Time = '09:00';
+export const DEFAULT_TIME: Time = '09:00';
 
 export const dayOfBucket = (bucket: Bucket, today: Day): Day | null =>
   bucket === 'someday' ? null : bucket === 'today' ? today : shiftDay(today, 1);
 
 /** Lists show the newest first, so each pasted line is made a millisecond older than the one above it. */
-export function addTasks({ now }: Context, titles: string[], dueDate: Day | null, categoryId: string | null): Task[] {
+export function addTasks(
+  { now }: Context,
+  titles: string[],
+  dueDate: Day | null,
+  categoryId: string | null = null,
+): Task[] {
   return titles.map((title, line) => ({
     type: 'task',
     id: newId(),
@@ -49,7 +54,7 @@ export const setDueTime = (context: Context, id: string, dueTime: Time | null): 
 export const setReminder = (context: Context, id: string, offset: ReminderOffset | null): AnyRecord[] =>
   changeTask(context, id, ({ dueTime }) => ({
     reminderOffsetMin: offset,
-    dueTime: offset === null ? dueTime : (dueTime ?? DEFAULT_REMINDER_TIME),
+    dueTime: offset === null ? dueTime : (dueTime ?? DEFAULT_TIME),
   }));
 
 export const setRepeat = (context: Context, id: string, repeat: Repeat | null): AnyRecord[] =>

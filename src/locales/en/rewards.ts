@@ -1,1 +1,38 @@
-export const rewards = {} as const;
+export const rewards = {
+  bloomLabel: 'Today’s bloom: {{done}} of {{target}}',
+  nameAndStage: '{{name}} · {{stage}}',
+  taskDone: 'Nicely done!',
+  stepDone: 'One small step done.',
+  severalDone: '{{count, number}} things done!',
+  bloomFull: 'Your bloom is full!',
+  grew: 'Your companion grew: {{stage}}!',
+  reopened: 'Back on your list.',
+  resting: {
+    morning: 'Good morning. We can start small.',
+    afternoon: 'Hello! I’m glad you’re here.',
+    evening: 'Good evening. Easy does it.',
+    underway: 'One thing at a time is plenty.',
+    full: 'We’re in full bloom. The rest is extra.',
+  },
+  cheers: {
+    task: [
+      'Yum! Thank you!',
+      'You did it! I felt that.',
+      'Ooh, I’m a tiny bit taller.',
+      'That one counts. They all do.',
+      'One less thing to carry.',
+      'Look at you go!',
+      'That tasted like sunshine.',
+      'I’m so glad we’re a team.',
+    ],
+    step: [
+      'A little sip. Lovely!',
+      'Small step, real progress.',
+      'Starting is the big part.',
+      'Bit by bit, just like that.',
+      'That’s a little lighter now.',
+    ],
+    bloom: ['Every petal is open. Look!', 'What a beautiful bloom!'],
+    stage: ['I grew! You did this!', 'Look how much I’ve grown!'],
+  },
+} as const;

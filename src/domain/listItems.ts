@@ -1,0 +1,83 @@
+import type { Priority, Task } from '@/types/records';
+import type { Day } from '@/types/time';
+
+import type { FinishedTask, OpenList, OpenSegment, Segment } from './lists';
+
+export type Fold = 'snoozed' | 'finished';
+export type Emptiness = Segment | 'allDone' | 'allSnoozed' | 'filtered';
+
+export type Marker =
+  | { kind: 'priority'; value: Priority }
+  | { kind: 'day'; value: Day }
+  | { kind: 'justAdded'; value: '' }
+  | { kind: 'stillAround'; value: ''; ids: string[] }
+  | { kind: 'fold'; value: Fold; count: number }
+  | { kind: 'empty'; value: Emptiness };
+
+/** A line of a list: a task's id, or something that stands between tasks. */
+export type ListItem = string | Marker;
+
+export const keyOfItem = (item: ListItem): string => (typeof item === 'string' ? item : `${item.kind}:${item.value}`);
+
+const idsOf = (tasks: Task[]): string[] => tasks.map(({ id }) => id);
+
+/** Sorted tasks, with a heading before each run that shares a value. */
+function underHeadings<T>(rows: T[], idOf: (row: T) => string, headingOf: (row: T) => Marker): ListItem[] {
+  const items: ListItem[] = [];
+  let last: string | undefined;
+  for (const row of rows) {
+    const heading = headingOf(row);
+    if (heading.value !== last) items.push(heading);
+    last = heading.value;
+    items.push(idOf(row));
+  }
+  return items;
+}
+
+function dueItems(due: Task[], segment: OpenSegment, justAdded: string[]): ListItem[] {
+  const idOf = ({ id }: Task): string => id;
+  if (segment === 'upcoming') return underHeadings(due, idOf, ({ dueDate }) => ({ kind: 'day', value: dueDate ?? '' }));
+  if (due.every(({ priority, dueTime }) => priority === 'none' && !dueTime)) return idsOf(due);
+
+  const recent = new Set(justAdded);
+  const isFresh = ({ id, priority, dueTime }: Task): boolean => recent.has(id) && priority === 'none' && !dueTime;
+  const fresh = idsOf(due.filter(isFresh));
+  const rest = fresh.length > 0 ? due.filter((task) => !isFresh(task)) : due;
+  const heading: Marker[] = fresh.length > 0 ? [{ kind: 'justAdded', value: '' }] : [];
+  const plain = fresh.length === 0 && due[0].priority === 'none';
+  return plain
+    ? idsOf(due)
+    : [...heading, ...fresh, ...underHeadings(rest, idOf, ({ priority }) => ({ kind: 'priority', value: priority }))];
+}
+
+interface Layout {
+  segment: OpenSegment;
+  filtered: boolean;
+  finishedToday: FinishedTask[];
+  justAdded: string[];
+  unfolded: Partial<Record<Fold, boolean>>;
+}
+
+function emptinessOf({ snoozed }: OpenList, { segment, filtered, finishedToday }: Layout): Emptiness {
+  if (snoozed.length > 0) return 'allSnoozed';
+  return finishedToday.length > 0 ? 'allDone' : filtered ? 'filtered' : segment;
+}
+
+export function openItems(list: OpenList, layout: Layout): ListItem[] {
+  const folded = (value: Fold, ids: string[]): ListItem[] =>
+    ids.length > 0 ? [{ kind: 'fold', value, count: ids.length }, ...(layout.unfolded[value] ? ids : [])] : [];
+  const earlier = idsOf(list.stillAround);
+  const open = dueItems(list.due, layout.segment, layout.justAdded).concat(
+    earlier.length > 0 ? [{ kind: 'stillAround', value: '', ids: earlier }, ...earlier] : [],
+  );
+  if (open.length === 0) open.push({ kind: 'empty', value: emptinessOf(list, layout) });
+  const finished = layout.finishedToday.map(({ task }) => task.id);
+  return open.concat(folded('snoozed', idsOf(list.snoozed)), folded('finished', finished));
+}
+
+export const finishedItems = (finished: FinishedTask[]): ListItem[] =>
+  underHeadings(
+    finished,
+    ({ task }) => task.id,
+    ({ finish }) => ({ kind: 'day', value: finish.day }),
+  );
