@@ -8,6 +8,7 @@ import { Platform } from 'react-native';
 
 import { useSetting } from '@/store/app';
 import { followLocale, useFormat, wakeApp } from '@/store/locale';
+import { restoreIfNew } from '@/store/sync';
 
 import { useOnForeground } from './useOnForeground';
 
@@ -15,7 +16,7 @@ void preventAutoHideAsync();
 
 // Both begin as soon as this file is loaded, ahead of the first render. A browser swaps fonts in as they arrive.
 const fonts = loadAsync({ Nunito_500Medium, Nunito_700Bold, Nunito_800ExtraBold }).catch(() => {});
-const started = Promise.allSettled([wakeApp(), Platform.OS !== 'web' && fonts]);
+const started = Promise.allSettled([wakeApp().then(restoreIfNew), Platform.OS !== 'web' && fonts]);
 
 /** False while the splash is up. From then on it keeps the language in step. */
 export function useStartUp(): boolean {

@@ -1,24 +1,42 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CoinCounter } from '@/components/rewards/Counters';
+import { CoinCounter, XpCounter } from '@/components/rewards/Counters';
+import { Garden } from '@/components/rewards/Garden';
+import { RewardStage } from '@/components/rewards/RewardStage';
+import { LaterSheet } from '@/components/tasks/LaterSheet';
+import { OpenTasks } from '@/components/tasks/Lists';
+import { QuickAdd } from '@/components/tasks/QuickAdd';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
+import { useJustAdded } from '@/store/taskActions';
 
 export default function Today(): ReactElement {
   const { t } = useTranslation();
+  useEffect(() => () => useJustAdded.setState({ ids: [] }), []);
   const header = (
-    <Header title={t('common.today')}>
-      <CoinCounter testID="coins" />
-      <IconButton
-        testID="open-settings"
-        icon="settings-outline"
-        label={t('common.appName')}
-        onPress={() => router.push('/settings')}
-      />
-    </Header>
+    <>
+      <Header title={t('common.today')}>
+        <XpCounter testID="xp" />
+        <CoinCounter testID="coins" />
+        <IconButton
+          testID="open-settings"
+          icon="settings-outline"
+          label={t('tasks.openSettings')}
+          onPress={() => router.navigate('/settings')}
+        />
+      </Header>
+      <Garden />
+    </>
   );
-  return <Screen header={header}>{null}</Screen>;
+  return (
+    <RewardStage>
+      <Screen header={header} dock={<QuickAdd />}>
+        <OpenTasks segment="today" categoryId={null} />
+      </Screen>
+      <LaterSheet />
+    </RewardStage>
+  );
 }

@@ -48,7 +48,7 @@ const useStyles = themedStyles((colours) => ({
   choices: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
   choice: {
     flexGrow: 1,
-    minWidth: 80,
+    minWidth: 72,
     alignItems: 'center',
     padding: SPACE.s,
     borderRadius: RADIUS.l,

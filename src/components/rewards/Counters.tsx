@@ -1,35 +1,69 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Art } from '@/components/ui/Art';
 import { Text } from '@/components/ui/Text';
 import { SPOT_ART } from '@/constants/art';
 import { RADIUS, SPACE } from '@/constants/theme';
-import { themedStyles } from '@/hooks/useTheme';
-import { useCoins } from '@/store/app';
+import { useXp } from '@/hooks/useCompanion';
+import { useColours } from '@/hooks/useTheme';
+import { useActiveCompanion, useCoins } from '@/store/app';
 
-export function CoinCounter({ testID }: { testID: string }): ReactElement {
+import { FLIGHT_MS } from './Flight';
+import { Pop } from './Pop';
+import { useTarget } from './targets';
+
+const LOOKS = {
+  xp: { art: SPOT_ART.xp, tint: 'lilac' },
+  coins: { art: SPOT_ART.coin, tint: 'honey' },
+} as const;
+
+interface Props {
+  testID: string;
+  small?: boolean;
+}
+
+function Counter({ of, count, testID, small }: Props & { of: keyof typeof LOOKS; count: number }): ReactElement {
   const { t } = useTranslation();
-  const coins = useCoins();
+  const { art, tint } = LOOKS[of];
+  const backgroundColor = useColours()[`${tint}Soft`];
+  const target = useTarget(of);
   return (
-    <View accessible role="img" aria-label={t('common.coins', { count: coins })} style={useStyles().pill}>
-      <Art source={SPOT_ART.coin} size={20} />
-      <Text testID={testID} variant="label" tone="honey">
-        {coins}
-      </Text>
-    </View>
+    <Pop delay={FLIGHT_MS} swell={0.2}>
+      <View
+        ref={target}
+        accessible
+        role="img"
+        aria-label={t(`common.${of}`, { count })}
+        style={[styles.pill, small && styles.small, { backgroundColor }]}
+      >
+        <Art source={art} size={small ? 14 : 20} />
+        <Text testID={testID} variant={small ? 'tiny' : 'label'} tone={tint} maxFontSizeMultiplier={1.3}>
+          {count}
+        </Text>
+      </View>
+    </Pop>
   );
 }
 
-const useStyles = themedStyles((colours) => ({
+export function CoinCounter(props: Props): ReactElement {
+  return <Counter {...props} of="coins" count={useCoins()} />;
+}
+
+export function XpCounter(props: Props): ReactElement {
+  return <Counter {...props} of="xp" count={useXp(useActiveCompanion())} />;
+}
+
+const styles = StyleSheet.create({
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.xs,
     paddingVertical: SPACE.xs,
-    paddingHorizontal: SPACE.s,
+    paddingLeft: 6,
+    paddingRight: 10,
     borderRadius: RADIUS.round,
-    backgroundColor: colours.honeySoft,
   },
-}));
+  small: { paddingVertical: 2, paddingLeft: SPACE.xs, paddingRight: SPACE.s },
+});

@@ -1,10 +1,63 @@
-import type { ReactElement } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Header } from '@/components/ui/Header';
-import { Screen } from '@/components/ui/Screen';
+import { DeleteButton } from '@/components/detail/DeleteButton';
+import { CategoryCard, PriorityCard } from '@/components/detail/LabelCards';
+import { NotesCard } from '@/components/detail/NotesCard';
+import { StepsCard } from '@/components/detail/StepsCard';
+import { TitleCard } from '@/components/detail/TitleCard';
+import { WhenCard } from '@/components/detail/WhenCard';
+import { RewardStage } from '@/components/rewards/RewardStage';
+import { RewardStrip } from '@/components/rewards/RewardStrip';
+import { Lost } from '@/components/shell/Lost';
+import { Button } from '@/components/ui/Button';
+import { goBack, Header } from '@/components/ui/Header';
+import { Screen, Scroll } from '@/components/ui/Screen';
+import { useLinkedTask } from '@/hooks/useTask';
 
 export default function TaskDetail(): ReactElement {
   const { t } = useTranslation();
-  return <Screen header={<Header title={t('common.appName')} leave="back" />}>{null}</Screen>;
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const view = useLinkedTask(id);
+  const [leaving, setLeaving] = useState(false);
+  if (view === null && !leaving) return <Lost />;
+
+  function leave(): void {
+    setLeaving(true);
+    goBack();
+  }
+
+  const done = Boolean(view?.finish);
+  const header = (
+    <Header title={t('detail.screen')} leave="back">
+      <RewardStrip />
+    </Header>
+  );
+  return (
+    <RewardStage>
+      <Screen header={header}>
+        {view && (
+          <Scroll key={id}>
+            <TitleCard id={id} title={view.task.title} done={done} />
+            <StepsCard taskId={id} steps={view.steps} done={done} />
+            {!done && (
+              <Button
+                testID="start-focus"
+                kind="soft"
+                icon="hourglass"
+                label={t('detail.startFocus')}
+                onPress={() => router.dismissTo({ pathname: '/focus', params: { task: id } })}
+              />
+            )}
+            <WhenCard task={view.task} />
+            <PriorityCard id={id} priority={view.task.priority} />
+            <CategoryCard id={id} categoryId={view.task.categoryId} />
+            <NotesCard id={id} notes={view.task.notes} />
+            <DeleteButton task={view.task} done={done} onLeave={leave} />
+          </Scroll>
+        )}
+      </Screen>
+    </RewardStage>
+  );
 }

@@ -1,0 +1,79 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/ui/Card';
+import { Chip, Chips } from '@/components/ui/Chip';
+import { NameDialog } from '@/components/ui/NameDialog';
+import { TEXT_LIMITS } from '@/constants/limits';
+import { categoryNamed } from '@/domain/categories';
+import { changeTask } from '@/domain/tasks';
+import { perform, useProfile } from '@/store/app';
+import { PRIORITIES, type Priority } from '@/types/records';
+
+const RISING = [...PRIORITIES].reverse();
+
+export function PriorityCard({ id, priority }: { id: string; priority: Priority }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card title={t('detail.priority')}>
+      <Chips label={t('detail.priority')}>
+        {RISING.map((choice) => (
+          <Chip
+            key={choice}
+            testID={`priority-${choice}`}
+            label={t(`detail.priorities.${choice}`)}
+            selected={choice === priority}
+            onPress={() => perform((context) => changeTask(context, id, { priority: choice }))}
+          />
+        ))}
+      </Chips>
+    </Card>
+  );
+}
+
+export function CategoryCard({ id, categoryId }: { id: string; categoryId: string | null }): ReactElement {
+  const { t } = useTranslation();
+  const categories = useProfile((profile) => profile.categories);
+  const [naming, setNaming] = useState(false);
+  const choose = (chosen: string | null): void =>
+    void perform((context) => changeTask(context, id, { categoryId: chosen }));
+
+  function create(name: string): void {
+    perform((context) => {
+      const category = categoryNamed(context, name);
+      return [category, ...changeTask(context, id, { categoryId: category.id })];
+    });
+  }
+
+  return (
+    <Card title={t('detail.category')}>
+      <Chips label={t('detail.category')}>
+        <Chip
+          label={t('detail.noCategory')}
+          selected={categories.every((category) => category.id !== categoryId)}
+          onPress={() => choose(null)}
+        />
+        {categories.map((category) => (
+          <Chip
+            key={category.id}
+            testID="category"
+            label={category.name}
+            dot={category.colour}
+            selected={category.id === categoryId}
+            onPress={() => choose(category.id)}
+          />
+        ))}
+        <Chip testID="category-new" icon="add" label={t('detail.newCategory')} onPress={() => setNaming(true)} />
+      </Chips>
+      {naming && (
+        <NameDialog
+          title={t('detail.newCategory')}
+          initial=""
+          limit={TEXT_LIMITS.category}
+          onSave={create}
+          onClose={() => setNaming(false)}
+        />
+      )}
+    </Card>
+  );
+}

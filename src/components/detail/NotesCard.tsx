@@ -1,0 +1,64 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Hyperlink } from 'react-native-hyperlink';
+
+import { Card } from '@/components/ui/Card';
+import { Chip } from '@/components/ui/Chip';
+import { Field } from '@/components/ui/Field';
+import { Text } from '@/components/ui/Text';
+import { TEXT_LIMITS } from '@/constants/limits';
+import { changeTask } from '@/domain/tasks';
+import { exceeds } from '@/domain/text';
+import { themedStyles } from '@/hooks/useTheme';
+import { perform } from '@/store/app';
+import { setDraft, useDraft } from '@/store/drafts';
+import { hintFor } from '@/store/textHints';
+
+const limit = TEXT_LIMITS.notes;
+
+/** Notes that hold a web address open for reading, where it can be tapped. Others open ready to edit. */
+export function NotesCard({ id, notes }: { id: string; notes: string }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const draft = `notes:${id}`;
+  const tooLong = useDraft(draft);
+  const [linked] = useState(() => tooLong === undefined && /https?:\/\//.test(notes));
+  const [editing, setEditing] = useState(!linked);
+
+  function change(text: string): void {
+    const fits = !exceeds(text, limit);
+    setDraft(draft, fits ? undefined : text);
+    if (fits) perform((context) => changeTask(context, id, { notes: text }));
+  }
+
+  return (
+    <Card title={t('detail.notes')}>
+      {editing ? (
+        <Field
+          testID="detail-notes"
+          multiline
+          autoFocus={linked}
+          label={t('detail.notes')}
+          placeholder={t('detail.notesPlaceholder')}
+          value={tooLong ?? notes}
+          hint={tooLong && hintFor({ problem: 'tooLong', limit })}
+          onChangeText={change}
+          style={styles.notes}
+        />
+      ) : (
+        <>
+          <Hyperlink linkDefault linkStyle={styles.link}>
+            <Text selectable>{notes}</Text>
+          </Hyperlink>
+          <Chip icon="pencil" label={t('detail.editNotes')} onPress={() => setEditing(true)} style={styles.edit} />
+        </>
+      )}
+    </Card>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  notes: { minHeight: 96, maxHeight: 320, textAlignVertical: 'top' },
+  link: { color: colours.accent, textDecorationLine: 'underline' },
+  edit: { alignSelf: 'flex-start' },
+}));

@@ -1,0 +1,99 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Sortable from 'react-native-sortables';
+
+import { Tick } from '@/components/tasks/Tick';
+import { Chip, Chips } from '@/components/ui/Chip';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { TEXT_LIMITS } from '@/constants/limits';
+import { RADIUS, SIZE, SPACE } from '@/constants/theme';
+import { changeStep, moveStep } from '@/domain/steps';
+import type { StepView } from '@/domain/taskView';
+import { themedStyles } from '@/hooks/useTheme';
+import { perform } from '@/store/app';
+import { removeStep } from '@/store/taskActions';
+
+import { SavedName } from './SavedName';
+
+interface Props extends StepView {
+  index: number;
+  isLast: boolean;
+}
+
+export function StepRow({ step, done, index, isLast }: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [open, setOpen] = useState(false);
+  const { id, taskId, title } = step;
+  const options = t('detail.steps.options', { title });
+  const moveTo = (place: number): void => void perform((context) => moveStep(context, taskId, id, place));
+  return (
+    <View testID="step-row" style={styles.step}>
+      <View style={styles.line}>
+        <Tick testID="step-check" label={title} done={done} itemId={id} ownerId={taskId} />
+        <View style={styles.grow}>
+          <SavedName
+            testID="step-title"
+            label={t('detail.steps.name', { number: index + 1 })}
+            draft={id}
+            saved={title}
+            limit={TEXT_LIMITS.step}
+            onSave={(name) => perform((context) => changeStep(context, taskId, id, { title: name }))}
+            style={done && styles.done}
+          />
+        </View>
+        <IconButton
+          testID="step-options"
+          icon="ellipsis-horizontal"
+          size={18}
+          tone="outline"
+          label={options}
+          aria-expanded={open}
+          onPress={() => setOpen(!open)}
+        />
+        <Sortable.Handle>
+          <View testID="step-handle" aria-hidden style={styles.handle}>
+            <Icon name="reorder-two" size={22} tone="outline" />
+          </View>
+        </Sortable.Handle>
+      </View>
+      {open && (
+        <View style={styles.options}>
+          <Chips label={options}>
+            <Chip
+              testID="step-up"
+              icon="arrow-up"
+              label={t('detail.steps.up')}
+              disabled={index === 0}
+              onPress={() => moveTo(index - 1)}
+            />
+            <Chip
+              testID="step-down"
+              icon="arrow-down"
+              label={t('detail.steps.down')}
+              disabled={isLast}
+              onPress={() => moveTo(index + 1)}
+            />
+            <Chip
+              testID="step-remove"
+              icon="trash-outline"
+              label={t('detail.steps.remove')}
+              onPress={() => removeStep(step)}
+            />
+          </Chips>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  step: { borderRadius: RADIUS.m, backgroundColor: colours.card },
+  line: { flexDirection: 'row', alignItems: 'flex-start' },
+  grow: { flex: 1 },
+  done: { color: colours.muted, textDecorationLine: 'line-through' },
+  handle: { width: SIZE.target, height: SIZE.target, alignItems: 'center', justifyContent: 'center' },
+  options: { paddingHorizontal: SPACE.s },
+}));

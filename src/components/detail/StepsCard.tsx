@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Sortable from 'react-native-sortables';
+
+import { FinishOffer } from '@/components/tasks/FinishOffer';
+import { AddField } from '@/components/ui/AddField';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { TEXT_LIMITS } from '@/constants/limits';
+import { SPACE } from '@/constants/theme';
+import { addSteps, moveStep } from '@/domain/steps';
+import type { StepView } from '@/domain/taskView';
+import { perform } from '@/store/app';
+
+import { StepRow } from './StepRow';
+
+const keyOfStep = ({ step }: StepView): string => step.id;
+
+export function StepsCard({ taskId, steps, done }: { taskId: string; steps: StepView[]; done: boolean }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card title={t('detail.steps.heading')}>
+      {steps.length === 0 ? (
+        <Text variant="detail" tone="muted">
+          {t('detail.steps.invite')}
+        </Text>
+      ) : (
+        <View style={styles.list}>
+          <Sortable.Grid
+            customHandle
+            data={steps}
+            keyExtractor={keyOfStep}
+            renderItem={({ item, index }) => <StepRow {...item} index={index} isLast={index === steps.length - 1} />}
+            dragActivationDelay={0}
+            activeItemScale={1.02}
+            overDrag="vertical"
+            itemEntering={null}
+            itemExiting={null}
+            onDragEnd={({ key, toIndex }) => perform((context) => moveStep(context, taskId, key, toIndex))}
+          />
+        </View>
+      )}
+      {!done && steps.length > 0 && steps.every((step) => step.done) && <FinishOffer taskId={taskId} />}
+      <AddField
+        testID="step-add"
+        draft={`steps:${taskId}`}
+        label={t('detail.steps.add')}
+        placeholder={t('detail.steps.placeholder')}
+        submitLabel={t('detail.steps.submit')}
+        limit={TEXT_LIMITS.step}
+        onAdd={(titles) => perform((context) => addSteps(context, taskId, titles))}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ list: { marginHorizontal: -SPACE.s } });

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import { RADIUS, SPACE } from '@/constants/theme';
+import { themedStyles } from '@/hooks/useTheme';
+import { useEngine, useSetting } from '@/store/app';
+import { useCheer } from '@/store/cheer';
+import { useClock } from '@/store/clock';
+
+function useRestingMood(): 'morning' | 'afternoon' | 'evening' | 'underway' | 'full' {
+  const target = useSetting('bloomTarget');
+  const { day, time } = useClock((now) => now);
+  const greeting = time < '05:00' || time >= '18:00' ? 'evening' : time < '12:00' ? 'morning' : 'afternoon';
+  return useEngine(({ data }) => {
+    const done = data.bloom[day] ?? 0;
+    return done >= target ? 'full' : done > 0 ? 'underway' : greeting;
+  });
+}
+
+/** What the companion has to say. It is never sad, and never mentions time away. */
+export function Bubble(): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const cheer = useCheer((state) => state.cheer);
+  const mood = useRestingMood();
+  const lines = cheer && t(`rewards.cheers.${cheer.kind}`, { returnObjects: true });
+  return (
+    <View style={styles.bubble}>
+      <View style={styles.tail} />
+      <Text testID="bubble" variant="label" tone={cheer ? 'accent' : 'text'} maxFontSizeMultiplier={1.1}>
+        {cheer && lines ? lines[cheer.turn % lines.length] : t(`rewards.resting.${mood}`)}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  bubble: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    paddingHorizontal: 10,
+    paddingVertical: SPACE.xs + 1,
+    borderRadius: RADIUS.m,
+    backgroundColor: colours.card,
+  },
+  tail: {
+    position: 'absolute',
+    left: -4,
+    bottom: 10,
+    width: 10,
+    height: 10,
+    borderRadius: 2,
+    backgroundColor: colours.card,
+    transform: [{ rotate: '45deg' }],
+  },
+}));

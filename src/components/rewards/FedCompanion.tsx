@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CompanionArt } from '@/components/companion/CompanionArt';
+import { useCompanion } from '@/hooks/useCompanion';
+import { useActiveCompanion } from '@/store/app';
+import { useCheer } from '@/store/cheer';
+
+import { FLIGHT_MS } from './Flight';
+import { Pop } from './Pop';
+import { useTarget } from './targets';
+
+/** The active companion, glad after each finish. Both faces stay loaded, so that the change never flickers. */
+export function FedCompanion({ size, testID }: { size: number; testID: string }): ReactElement {
+  const look = useCompanion(useActiveCompanion());
+  const glad = useCheer(({ cheer }) => cheer !== null);
+  const target = useTarget('companion');
+  return (
+    <Pop delay={FLIGHT_MS} swell={0.22} style={styles.rooted}>
+      <View ref={target} testID={testID} accessible role="img" aria-label={look.label}>
+        <View style={glad && styles.unseen}>
+          <CompanionArt look={look} size={size} />
+        </View>
+        <View testID={glad ? 'companion-glad' : undefined} style={[StyleSheet.absoluteFill, !glad && styles.unseen]}>
+          <CompanionArt look={look} mood="glad" size={size} />
+        </View>
+      </View>
+    </Pop>
+  );
+}
+
+const styles = StyleSheet.create({ rooted: { transformOrigin: 'bottom' }, unseen: { opacity: 0 } });

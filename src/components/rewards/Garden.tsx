@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { useKeyboardOpen } from '@/components/ui/keyboard';
+import { Text } from '@/components/ui/Text';
+import { RADIUS, SPACE } from '@/constants/theme';
+import { growthOf } from '@/domain/growth';
+import { useCompanion, useXp } from '@/hooks/useCompanion';
+import { useIsShort } from '@/hooks/useIsShort';
+import { themedStyles } from '@/hooks/useTheme';
+import { useActiveCompanion } from '@/store/app';
+
+import { Bloom } from './Bloom';
+import { Bubble } from './Bubble';
+import { FedCompanion } from './FedCompanion';
+
+const NARROW_BELOW = 360;
+
+function Growth(): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { id, name, stage } = useCompanion(useActiveCompanion());
+  const { progress } = growthOf(useXp(id));
+  return (
+    <View aria-hidden style={styles.growth}>
+      <Text variant="tiny" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+        {t('rewards.nameAndStage', { name, stage: t(`common.stages.${stage}`) })}
+      </Text>
+      <View style={styles.track}>
+        <View style={[styles.fill, { width: `${100 * progress}%` }]} />
+      </View>
+    </View>
+  );
+}
+
+/** The top of Today. It never scrolls away, so every reward is seen, and its height is fixed, so the list holds still. */
+export function Garden(): ReactElement {
+  const styles = useStyles();
+  const narrow = useWindowDimensions().width < NARROW_BELOW;
+  const short = useIsShort();
+  const compact = useKeyboardOpen() || short || narrow;
+  return (
+    <View style={[styles.garden, compact && styles.compact]}>
+      <FedCompanion testID="companion" size={compact ? 68 : 104} />
+      <View style={styles.middle}>
+        <Bubble />
+        {!compact && <Growth />}
+      </View>
+      <Bloom size={compact ? 60 : 78} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  garden: {
+    height: 120,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    marginHorizontal: SPACE.l,
+    marginBottom: SPACE.s,
+    paddingRight: SPACE.s,
+    borderRadius: RADIUS.sheet,
+    backgroundColor: colours.accentSoft,
+  },
+  compact: { height: 78, marginBottom: SPACE.xs },
+  middle: { flex: 1, gap: 6, paddingRight: SPACE.xs },
+  growth: { gap: 3, paddingHorizontal: 2 },
+  track: { height: 6, borderRadius: RADIUS.round, backgroundColor: colours.card },
+  fill: { height: 6, minWidth: 6, borderRadius: RADIUS.round, backgroundColor: colours.lilac },
+}));

@@ -1,0 +1,77 @@
+import { useIsFocused } from 'expo-router';
+import { createRef, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { useCheer, type Cheer, type Origin } from '@/store/cheer';
+
+import { FLIGHT_MS, type Point } from './Flight';
+import { CELEBRATION_MS, Flurry, type FlurryProps } from './Flurry';
+import { TargetsContext, type Targets } from './targets';
+
+/** The centre of a view, or of the square at its start when it is wide, and its corner. */
+function locate(ref: Origin | undefined): Promise<{ centre: Point; corner: Point } | null> {
+  return new Promise((resolve) => {
+    if (!ref?.current) return resolve(null);
+    ref.current.measureInWindow((x, y, width, height) =>
+      resolve({ centre: { x: x + Math.min(width, height) / 2, y: y + height / 2 }, corner: { x, y } }),
+    );
+  });
+}
+
+async function plan(cheer: Cheer, sky: Origin, targets: Targets): Promise<FlurryProps | null> {
+  const refs = [sky, cheer.origin, targets.xp, targets.coins, targets.bloom, targets.companion];
+  const [frame, ...spots] = await Promise.all(refs.map(locate));
+  const points = spots.flatMap((spot) =>
+    frame && spot ? { x: spot.centre.x - frame.corner.x, y: spot.centre.y - frame.corner.y } : [],
+  );
+  if (points.length < spots.length) return null;
+  const [origin, xp, coins, bloom, companion] = points;
+  return { cheer, places: { origin, xp, coins, bloom, companion } };
+}
+
+function Sky({ targets }: { targets: Targets }): ReactElement {
+  const sky = useRef<View>(null);
+  const [flurries, setFlurries] = useState<FlurryProps[]>([]);
+  const wanted = useIsFocused();
+  const still = useReducedMotion();
+
+  useEffect(() => {
+    if (!wanted || still) return;
+    return useCheer.subscribe(async ({ cheer }) => {
+      const flurry = cheer && (await plan(cheer, sky, targets));
+      if (!flurry) return;
+      setFlurries((others) => [...others, flurry]);
+      const lasts = cheer.kind === 'bloom' || cheer.kind === 'stage' ? CELEBRATION_MS : FLIGHT_MS;
+      setTimeout(() => setFlurries((all) => all.filter((other) => other !== flurry)), lasts + 100);
+    });
+  }, [still, targets, wanted]);
+
+  return (
+    <View ref={sky} testID="reward-sky" aria-hidden collapsable={false} style={styles.sky}>
+      {flurries.map((flurry) => (
+        <Flurry key={flurry.cheer.turn} {...flurry} />
+      ))}
+    </View>
+  );
+}
+
+/** A screen on which rewards fly from a tick to their counters. They pass over it and catch no touch. */
+export function RewardStage({ children }: { children: ReactNode }): ReactElement {
+  const [targets] = useState<Targets>(() => ({
+    xp: createRef(),
+    coins: createRef(),
+    bloom: createRef(),
+    companion: createRef(),
+  }));
+  return (
+    <TargetsContext value={targets}>
+      {children}
+      <Sky targets={targets} />
+    </TargetsContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  sky: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
+});

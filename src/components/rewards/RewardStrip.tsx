@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACE } from '@/constants/theme';
+
+import { Bloom } from './Bloom';
+import { CoinCounter, XpCounter } from './Counters';
+import { FedCompanion } from './FedCompanion';
+
+/** Today's garden in miniature, for the headers of the other screens where things get finished. */
+export function RewardStrip(): ReactElement {
+  return (
+    <View style={styles.strip}>
+      <FedCompanion testID="strip-companion" size={44} />
+      <Bloom size={34} />
+      <View style={styles.counters}>
+        <XpCounter testID="strip-xp" small />
+        <CoinCounter testID="strip-coins" small />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, paddingRight: SPACE.s },
+  counters: { gap: 2, paddingLeft: SPACE.xs },
+});

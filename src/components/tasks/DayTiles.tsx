@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Tile, Tiles } from '@/components/ui/Tile';
+import { nextMonday } from '@/domain/postponing';
+import { dayOfBucket, type Bucket } from '@/domain/tasks';
+import { useClock } from '@/store/clock';
+import { useFormat } from '@/store/locale';
+import type { Day } from '@/types/time';
+
+interface Props {
+  choices: readonly (Bucket | 'nextWeek')[];
+  onChoose(day: Day | null): void;
+}
+
+export function DayTiles({ choices, onChoose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat((current) => current);
+  const today = useClock((now) => now.day);
+  return (
+    <Tiles>
+      {choices.map((choice) => {
+        const day = choice === 'nextWeek' ? nextMonday(today) : dayOfBucket(choice, today);
+        return (
+          <Tile
+            key={choice}
+            testID={`move-${choice}`}
+            tint="honey"
+            basis={choices.length % 2 ? 84 : 132}
+            title={t(choice === 'nextWeek' ? 'tasks.later.nextWeek' : `common.${choice}`)}
+            subtitle={day ? format.date(day, today) : t('tasks.later.noDate')}
+            onPress={() => onChoose(day)}
+          />
+        );
+      })}
+    </Tiles>
+  );
+}

@@ -1,0 +1,97 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Picker } from '@/components/ui/Picker';
+import { Row } from '@/components/ui/Row';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { Tile, Tiles } from '@/components/ui/Tile';
+import { momentAt } from '@/domain/calendar';
+import { snoozeChoices } from '@/domain/postponing';
+import { useTask } from '@/hooks/useTask';
+import { useSetting } from '@/store/app';
+import { readNow } from '@/store/clock';
+import { usePostponing } from '@/store/listView';
+import { useFormat } from '@/store/locale';
+import { rescheduleTasks, skipTask, snoozeTask } from '@/store/taskActions';
+import type { Task } from '@/types/records';
+import type { Day } from '@/types/time';
+
+import { DayTiles } from './DayTiles';
+
+const SNOOZE_ICONS = { hour: 'cafe', evening: 'moon', tomorrow: 'partly-sunny' } as const;
+const DAYS = ['today', 'tomorrow', 'nextWeek', 'someday'] as const;
+
+const close = (): void => usePostponing.setState({ taskId: null });
+
+function Choices({ task }: { task: Task }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat((current) => current);
+  const preferred = useSetting('defaultSnooze');
+  const [now] = useState(readNow);
+  const [picking, setPicking] = useState(false);
+
+  function choose(action: () => void): void {
+    close();
+    action();
+  }
+  const moveTo = (day: Day | null): void => choose(() => rescheduleTasks([task.id], day));
+
+  return (
+    <Sheet title={t('tasks.later.title')} subtitle={task.title} onClose={close}>
+      <Text role="heading" aria-level={3} variant="label" tone="lilac">
+        {t('tasks.later.snooze')}
+      </Text>
+      <Tiles>
+        {snoozeChoices(now, preferred).map(({ kind, until }) => (
+          <Tile
+            key={kind}
+            testID={`snooze-${kind}`}
+            tint="lilac"
+            basis={84}
+            icon={SNOOZE_ICONS[kind]}
+            title={t(`common.snoozes.${kind}`)}
+            subtitle={format.time(momentAt(until, now.zone).time)}
+            onPress={() => choose(() => snoozeTask(task.id, kind))}
+          />
+        ))}
+      </Tiles>
+      <Text role="heading" aria-level={3} variant="label" tone="honey">
+        {t('tasks.later.reschedule')}
+      </Text>
+      <DayTiles choices={DAYS} onChoose={moveTo} />
+      <Row
+        testID="reschedule"
+        icon="calendar"
+        tint="honey"
+        title={t('tasks.later.pickDate')}
+        onPress={() => setPicking(true)}
+      />
+      {task.repeat && task.dueDate && (
+        <Row
+          testID="skip"
+          icon="play-skip-forward"
+          tint="leaf"
+          title={t('tasks.later.skip')}
+          end={null}
+          onPress={() => choose(() => skipTask(task))}
+        />
+      )}
+      {picking && (
+        <Picker
+          mode="date"
+          title={t('tasks.later.pickDate')}
+          value={task.dueDate && task.dueDate > now.day ? task.dueDate : now.day}
+          onPick={moveTo}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+/** Snooze and Reschedule, for whichever row asked. */
+export function LaterSheet(): ReactElement | null {
+  const view = useTask(usePostponing(({ taskId }) => taskId) ?? '');
+  return view && <Choices task={view.task} />;
+}

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+
+import type { OpenSegment } from '@/domain/lists';
+import { useFinishedItems, useOpenItems } from '@/hooks/useListItems';
+import { useColours } from '@/hooks/useTheme';
+
+import { SwipeHint } from './SwipeHint';
+import { TaskList } from './TaskList';
+
+const HINT = <SwipeHint />;
+
+export function OpenTasks({ segment, categoryId }: { segment: OpenSegment; categoryId: string | null }): ReactElement {
+  const items = useOpenItems(segment, categoryId);
+  const empty = typeof items[0] !== 'string' && items[0].kind === 'empty';
+  return <TaskList items={items} footer={empty ? null : HINT} />;
+}
+
+export function FinishedTasks({ categoryId }: { categoryId: string | null }): ReactElement {
+  const { t } = useTranslation();
+  const { accent } = useColours();
+  const { items, loading, more } = useFinishedItems(categoryId);
+  const spinner = <ActivityIndicator aria-label={t('common.loading')} color={accent} />;
+  return <TaskList items={items} footer={loading ? spinner : null} onEndReached={more} />;
+}

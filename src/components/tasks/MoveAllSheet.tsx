@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Sheet } from '@/components/ui/Sheet';
+import { BUCKETS } from '@/domain/tasks';
+import { rescheduleTasks } from '@/store/taskActions';
+
+import { DayTiles } from './DayTiles';
+
+export function MoveAllSheet({ ids, onClose }: { ids: string[]; onClose(): void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Sheet title={t('tasks.later.moveAllTitle')} subtitle={t('tasks.later.moveAllBody')} onClose={onClose}>
+      <DayTiles
+        choices={BUCKETS}
+        onChoose={(day) => {
+          onClose();
+          rescheduleTasks(ids, day);
+        }}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ReminderMark } from '@/components/reminders/ReminderMark';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { SPACE } from '@/constants/theme';
+import { useClock } from '@/store/clock';
+import { useFormat } from '@/store/locale';
+import type { Task } from '@/types/records';
+
+interface Props {
+  task: Task;
+  categoryName: string | undefined;
+  snoozed: boolean;
+}
+
+/** The one quiet line under a title. It never says how late anything is. */
+export function RowDetail({ task, categoryName, snoozed }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat((current) => current);
+  const now = useClock((moment) => moment);
+  const until = snoozed && task.snoozedUntil;
+  const words = [
+    until ? t('tasks.row.until', { when: format.instant(until, now) }) : task.dueTime && format.time(task.dueTime),
+    categoryName,
+    task.repeat && t('tasks.row.repeats'),
+  ];
+  return (
+    <View style={styles.line}>
+      {task.reminderOffsetMin !== null && <ReminderMark task={task} />}
+      <Text testID="task-detail" variant="detail" tone="muted" style={styles.words}>
+        {words.filter(Boolean).join(' · ')}
+      </Text>
+      {task.notes !== '' && <Icon name="document-text-outline" size={14} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  words: { flexShrink: 1 },
+});

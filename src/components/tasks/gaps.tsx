@@ -1,0 +1,50 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+
+import { keyOfItem, type ListItem } from '@/domain/listItems';
+
+/** The room that departed lines took up, which closes by itself. */
+export interface Gap {
+  kind: 'gap';
+  key: string;
+  height: number;
+}
+
+export type Line = ListItem | Gap;
+
+const CLOSING = { duration: 220, easing: Easing.out(Easing.cubic) };
+
+const isGap = (line: Line): line is Gap => typeof line !== 'string' && line.kind === 'gap';
+
+export const keyOfLine = (line: Line): string => (isGap(line) ? line.key : keyOfItem(line));
+
+function withGaps(before: ListItem[], items: ListItem[], heights: Map<string, number>): Line[] {
+  const keys = new Set(items.map(keyOfItem));
+  const lines: Line[] = [...items];
+  let place = 0;
+  for (const item of before) {
+    const key = keyOfItem(item);
+    const height = heights.get(key);
+    if (keys.has(key)) place++;
+    // An empty list's picture gives way at once to the first task.
+    else if (height && (typeof item === 'string' || item.kind !== 'empty')) {
+      lines.splice(place++, 0, { kind: 'gap', key: `gap:${key}`, height });
+    }
+  }
+  return lines;
+}
+
+/** The items, with a gap wherever one that was on screen has just left. */
+export function useGaps(items: ListItem[], heights: Map<string, number>): Line[] {
+  const [known, setKnown] = useState<{ items: ListItem[]; lines: Line[] }>({ items, lines: items });
+  if (known.items === items) return known.lines;
+  const lines = withGaps(known.items, items, heights);
+  setKnown({ items, lines });
+  return lines;
+}
+
+export function ClosingGap({ height }: { height: number }): ReactElement {
+  const left = useSharedValue(height);
+  useEffect(() => left.set(withTiming(0, CLOSING)), [left]);
+  return <Animated.View style={useAnimatedStyle(() => ({ height: left.get() }))} />;
+}

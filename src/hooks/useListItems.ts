@@ -1,0 +1,51 @@
+import { useEffect, useState } from 'react';
+
+import { finishedItems, openItems, type ListItem } from '@/domain/listItems';
+import { finishedList, openList, type OpenSegment } from '@/domain/lists';
+import { t } from '@/locales';
+import { engine, useEngine } from '@/store/app';
+import { useClock } from '@/store/clock';
+import { useListView } from '@/store/listView';
+import { showNotice } from '@/store/notice';
+import { useShown } from '@/store/shown';
+import { useJustAdded } from '@/store/taskActions';
+
+const PAGE = 40;
+
+export function useOpenItems(segment: OpenSegment, categoryId: string | null): ListItem[] {
+  const groups = useShown((shown) => shown.groups);
+  const now = useClock((moment) => moment);
+  const unfolded = useListView((view) => view.unfolded);
+  const justAdded = useJustAdded(({ ids }) => ids);
+  const finished = segment === 'today' ? finishedList(groups, now.day, categoryId) : [];
+  return openItems(openList(groups, segment, now, categoryId), {
+    segment,
+    filtered: categoryId !== null,
+    finishedToday: finished.filter(({ finish }) => finish.day === now.day),
+    justAdded,
+    unfolded,
+  });
+}
+
+/** Finished tasks, read from storage a page at a time as the list is scrolled. */
+export function useFinishedItems(categoryId: string | null): { items: ListItem[]; loading: boolean; more(): void } {
+  const groups = useShown((shown) => shown.groups);
+  const historyFrom = useEngine((state) => state.historyFrom);
+  const hasOlder = useEngine((state) => state.hasOlder);
+  const [wanted, setWanted] = useState(PAGE / 2);
+  const finished = finishedList(groups, hasOlder ? historyFrom : '', categoryId);
+  const loading = hasOlder && finished.length < wanted;
+
+  useEffect(() => {
+    if (!loading) return;
+    // A category may be rare, so it is looked for in longer strides.
+    engine.loadHistory(categoryId ? 5 * PAGE : PAGE).catch(() => showNotice({ text: t('tasks.historyFailed') }));
+  }, [loading, historyFrom, categoryId]);
+
+  const empty: ListItem[] = loading ? [] : [{ kind: 'empty', value: categoryId ? 'filtered' : 'done' }];
+  return {
+    items: finished.length > 0 ? finishedItems(finished) : empty,
+    loading,
+    more: () => setWanted(finished.length + PAGE),
+  };
+}

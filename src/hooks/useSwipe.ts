@@ -1,0 +1,87 @@
+import { Gesture, type PanGesture } from 'react-native-gesture-handler';
+import { useSharedValue, withSpring, type SharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { haptic } from '@/services/haptics';
+
+export type Side = 'right' | 'left';
+
+/** How far a row has to go for a release to count. */
+export const SWIPE_THRESHOLD = 88;
+
+const FLICK_DISTANCE = 28;
+const FLICK_SPEED = 600;
+/** A browser goes on reporting the last speed of a finger that has come to rest. */
+const RESTED_MS = 120;
+
+/** The swipe starts after this much sideways travel, unless the finger first strays this far up or down. */
+const SIDEWAYS = 16;
+const STRAY = 10;
+/** With the list's own margin, this keeps clear of the system's gestures at the screen's edges. */
+const EDGE = 8;
+
+const SETTLE = { damping: 26, stiffness: 340, mass: 0.8, overshootClamping: true };
+
+let swiping = false;
+const markSwiping = (): void => void (swiping = true);
+const unmarkSwiping = (): void => void setTimeout(() => (swiping = false));
+const feelThreshold = (): void => haptic('light');
+
+/** A browser also sends a click at the end of a mouse drag. Whatever can be pressed in a row checks this first. */
+export const isSwiping = (): boolean => swiping;
+
+interface Drag {
+  direction: number;
+  movedAt: number;
+}
+
+function swipeGesture(
+  offset: SharedValue<number>,
+  drag: SharedValue<Drag>,
+  onSwipe: (side: Side) => void,
+  canGoLeft: boolean,
+): PanGesture {
+  return Gesture.Pan()
+    .withTestId('swipe')
+    .maxPointers(1)
+    .activeOffsetX(canGoLeft ? [-SIDEWAYS, SIDEWAYS] : SIDEWAYS)
+    .failOffsetY([-STRAY, STRAY])
+    .hitSlop({ horizontal: -EDGE })
+    .onStart(() => {
+      'worklet';
+      drag.set({ direction: 0, movedAt: 0 });
+      offset.set(0);
+      scheduleOnRN(markSwiping);
+    })
+    .onUpdate(({ translationX }) => {
+      'worklet';
+      // The first direction holds, so sliding back too far never does the opposite thing.
+      const direction = drag.get().direction || (canGoLeft ? Math.sign(translationX) : 1);
+      const distance = Math.max(0, translationX * direction);
+      const crossed = distance >= SWIPE_THRESHOLD !== Math.abs(offset.get()) >= SWIPE_THRESHOLD;
+      if (crossed) scheduleOnRN(feelThreshold);
+      drag.set({ direction, movedAt: Date.now() });
+      offset.set(distance * direction);
+    })
+    .onEnd(({ velocityX }, completed) => {
+      'worklet';
+      const { direction, movedAt } = drag.get();
+      const distance = Math.abs(offset.get());
+      const speed = Date.now() - movedAt > RESTED_MS ? 0 : velocityX * direction;
+      const counts =
+        distance >= SWIPE_THRESHOLD ? speed > -FLICK_SPEED : distance >= FLICK_DISTANCE && speed >= FLICK_SPEED;
+      if (completed && counts) scheduleOnRN(onSwipe, direction > 0 ? 'right' : 'left');
+      offset.set(withSpring(0, SETTLE));
+      scheduleOnRN(unmarkSwiping);
+    });
+}
+
+/** A row's swipe. It runs on the UI thread, and calls `onSwipe` once on release. */
+export function useSwipe(
+  onSwipe: (side: Side) => void,
+  canGoLeft: boolean,
+): { gesture: PanGesture; offset: SharedValue<number> } {
+  const offset = useSharedValue(0);
+  const drag = useSharedValue<Drag>({ direction: 0, movedAt: 0 });
+  return { gesture: swipeGesture(offset, drag, onSwipe, canGoLeft), offset };
+}
