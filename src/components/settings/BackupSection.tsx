@@ -33,6 +33,9 @@ export function BackupSection(): ReactElement {
 
   return (
     <Card title={t('backup.title')}>
+      {/* Above the rows, which may stand at the very foot of the screen. */}
+      {progress && <BackupProgress {...progress} />}
+      {outcome && <BackupOutcome outcome={outcome} onBringBack={(tasks) => run(bringBack(tasks))} />}
       <Row
         testID="backup-export"
         icon="share-outline"
@@ -51,8 +54,6 @@ export function BackupSection(): ReactElement {
         disabled={progress !== null}
         onPress={() => run(restoreBackup)}
       />
-      {progress && <BackupProgress {...progress} />}
-      {outcome && <BackupOutcome outcome={outcome} onBringBack={(tasks) => run(bringBack(tasks))} />}
     </Card>
   );
 }
