@@ -10,6 +10,8 @@ import { NEW_DEVICE, type DeviceState } from '@/types/device';
 import type { AnyRecord } from '@/types/records';
 import type { Day } from '@/types/time';
 
+import { createQueue } from './queue';
+
 export interface EngineState {
   status: 'loading' | 'ready' | 'unreadable' | 'newerFormat';
   data: Data;
@@ -60,19 +62,13 @@ export function createEngine(storage: KeyValues, today: () => Day): Engine {
   const { getState, setState } = store;
   const db = createDatabase(storage, healFromMemory);
   const outbox = new Outbox();
+  const enqueue = createQueue();
 
-  let queue: Promise<unknown> = Promise.resolve();
   let opening: Promise<boolean> | undefined;
   let retry: ReturnType<typeof setTimeout> | undefined;
   let retryMs = FIRST_RETRY_MS;
   /** The storage may hold something that memory does not. */
   let stale = false;
-
-  function enqueue<T>(work: () => Promise<T>): Promise<T> {
-    const result = queue.then(work);
-    queue = result.catch(() => {});
-    return result;
-  }
 
   async function reload(): Promise<void> {
     const before = getState();
