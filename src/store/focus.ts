@@ -2,6 +2,7 @@ import { create } from 'zustand';
 
 import { DEFAULT_FOCUS_MINUTES, endFocus, newFocus, paused, remainingMs, resumed } from '@/domain/focus';
 import { openTask } from '@/domain/focusTasks';
+import { milestoneOf } from '@/domain/milestones';
 import { paidBy, type Amount } from '@/domain/rewards';
 import { t } from '@/locales';
 import { haptic } from '@/services/haptics';
@@ -82,7 +83,12 @@ export function stopFocus(): void {
   if (session.state === 'completed') setResult({ minutes: session.actualMin, paid, taskId: session.taskId });
   if (session.state === 'completed' && witnessedId !== focus.id) return;
   haptic('success');
-  showNotice({ text: t(`focus.${session.state}`, { count: session.actualMin }), paid: paid.xp > 0 ? paid : undefined });
+  const milestone = milestoneOf(engine.store.getState().data, reward);
+  const text =
+    milestone?.kind === 'stage'
+      ? t('rewards.grew', { stage: t(`common.stages.${milestone.stage}`) })
+      : t(`focus.${session.state}`, { count: session.actualMin });
+  showNotice({ text, paid: paid.xp > 0 ? paid : undefined });
 }
 
 /** Ends a session whose time is up, and carries one on from now when the clock was set back behind it. */

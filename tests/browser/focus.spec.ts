@@ -105,3 +105,17 @@ test('a task is found among many, linked and unlinked', async ({ app }) => {
   await app.tap('focus-unlink');
   await expect(app.id('focus-task')).toContainText('Link a task');
 });
+
+test('starting focus on a second task leaves the running session alone, and lines that task up', async ({ app }) => {
+  await linkTask(app, 'First');
+  for (const id of ['focus-start', 'tab-today']) await app.tap(id);
+  await app.add('Second');
+  await app.open('Second');
+  await app.tap('start-focus');
+  await expect(app.id('toast')).toContainText('One session at a time');
+  await expect(app.id('focus-task')).toContainText('First');
+  await app.tap('focus-stop');
+  await expect(app.id('focus-task')).toContainText('Second');
+  for (const id of ['focus-unlink', 'tab-world', 'tab-focus']) await app.tap(id);
+  await expect(app.id('focus-task')).toContainText('Link a task');
+});

@@ -84,3 +84,25 @@ test('Insights shows the week, days after it happened', async ({ app, page }) =>
   await app.tap('week-earlier');
   await expect(app.id('insights-finished')).toContainText('A quiet week');
 });
+
+test('acceptance check 6: "Every weekday" is locked and opens the paywall; its rule outlives a lapse', async ({
+  app,
+}) => {
+  await app.add('Pack lunch');
+  await app.open('Pack lunch');
+  await app.tap('repeat');
+  await expect(app.id('repeat-weekdays')).toContainText('Every weekday');
+  await expect(app.id('plus-lock', app.id('repeat-weekdays'))).toBeVisible();
+  await app.tap('repeat-weekdays');
+  await subscribe(app);
+  for (const id of ['repeat', 'repeat-weekdays']) await app.tap(id);
+  await expect(app.id('repeat')).toContainText('Every weekday');
+
+  await reopenAt(app, minutesIn(32 * DAY));
+  await app.open('Pack lunch');
+  await expect(app.id('repeat-lapsed')).toBeVisible();
+  for (const id of ['repeat', 'repeat-custom']) await app.tap(id);
+  await subscribe(app);
+  await expect(app.id('repeat-lapsed')).toBeHidden();
+  await expect(app.id('repeat')).toContainText('Every weekday');
+});

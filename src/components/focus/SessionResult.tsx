@@ -5,11 +5,12 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { finish, wholeTask } from '@/domain/finishing';
+import { wholeTask } from '@/domain/finishing';
 import { openTask } from '@/domain/focusTasks';
 import type { CompanionLook } from '@/hooks/useCompanion';
 import { useIsShort } from '@/hooks/useIsShort';
-import { perform, useEngine } from '@/store/app';
+import { useEngine } from '@/store/app';
+import { finishItem } from '@/store/finishing';
 import { dismissResult, type FocusResult } from '@/store/focus';
 
 import { FocusDial } from './FocusDial';
@@ -24,7 +25,7 @@ export function SessionResult({ result, look }: { result: FocusResult; look: Com
   };
 
   function tickOff(taskId: string): void {
-    perform((context) => finish(context, wholeTask(taskId)));
+    finishItem(wholeTask(taskId));
     dismissResult();
   }
 
