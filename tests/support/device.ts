@@ -1,15 +1,9 @@
 import { momentAt } from '@/domain/calendar';
 import { createEngine } from '@/store/engine';
 
-/** async-storage's three calls over a map that the test can look into. */
-export function memoryStorage(values = new Map<string, string>()) {
-  return {
-    values,
-    getMany: async (keys) => Object.fromEntries(keys.map((key) => [key, values.get(key) ?? null])),
-    setMany: async (entries) => void Object.entries<string>(entries).forEach(([key, text]) => values.set(key, text)),
-    getAllKeys: async () => [...values.keys()],
-  };
-}
+import { memoryStorage } from './memoryStorage';
+
+export { memoryStorage };
 
 /** One device on the real engine and write path, with a clock that the test moves. */
 export async function startDevice({ storage = memoryStorage(), at = '2027-01-06T10:00:00Z', zone = 'UTC' } = {}) {

@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
-import { useEffect, type ReactElement } from 'react';
+import { router, useFocusEffect } from 'expo-router';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CoinCounter, XpCounter } from '@/components/rewards/Counters';
@@ -13,9 +13,13 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { useJustAdded } from '@/store/taskActions';
 
+function forgetJustAddedOnLeaving(): () => void {
+  return () => useJustAdded.getState().ids.length > 0 && useJustAdded.setState({ ids: [] });
+}
+
 export default function Today(): ReactElement {
   const { t } = useTranslation();
-  useEffect(() => () => useJustAdded.setState({ ids: [] }), []);
+  useFocusEffect(forgetJustAddedOnLeaving);
   const header = (
     <>
       <Header title={t('common.today')}>

@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import type { TFunction } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { openPlus } from '@/components/plus/openPlus';
 import { Button } from '@/components/ui/Button';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { PlusBadge } from '@/components/ui/PlusBadge';
@@ -65,7 +65,7 @@ export function RepeatField({ task: { id, repeat, dueDate } }: { task: Task }): 
       return save(keepsItsParticulars ? repeat : repeatFrom(kind, day));
     }
     setChoosing(false);
-    router.navigate('/plus');
+    openPlus();
   }
 
   return (

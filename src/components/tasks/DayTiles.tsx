@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Tile, Tiles } from '@/components/ui/Tile';
+import { Tile, TileRow } from '@/components/ui/Tile';
 import { nextMonday } from '@/domain/postponing';
 import { dayOfBucket, type Bucket } from '@/domain/tasks';
 import { useClock } from '@/store/clock';
@@ -18,7 +18,7 @@ export function DayTiles({ choices, onChoose }: Props): ReactElement {
   const format = useFormat((current) => current);
   const today = useClock((now) => now.day);
   return (
-    <Tiles>
+    <TileRow>
       {choices.map((choice) => {
         const day = choice === 'nextWeek' ? nextMonday(today) : dayOfBucket(choice, today);
         return (
@@ -33,6 +33,6 @@ export function DayTiles({ choices, onChoose }: Props): ReactElement {
           />
         );
       })}
-    </Tiles>
+    </TileRow>
   );
 }

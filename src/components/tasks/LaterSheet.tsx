@@ -5,7 +5,7 @@ import { Picker } from '@/components/ui/Picker';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { Tile, Tiles } from '@/components/ui/Tile';
+import { Tile, TileRow } from '@/components/ui/Tile';
 import { momentAt } from '@/domain/calendar';
 import { snoozeChoices } from '@/domain/postponing';
 import { useTask } from '@/hooks/useTask';
@@ -42,7 +42,7 @@ function Choices({ task }: { task: Task }): ReactElement {
       <Text role="heading" aria-level={3} variant="label" tone="lilac">
         {t('tasks.later.snooze')}
       </Text>
-      <Tiles>
+      <TileRow>
         {snoozeChoices(now, preferred).map(({ kind, until }) => (
           <Tile
             key={kind}
@@ -55,7 +55,7 @@ function Choices({ task }: { task: Task }): ReactElement {
             onPress={() => choose(() => snoozeTask(task.id, kind))}
           />
         ))}
-      </Tiles>
+      </TileRow>
       <Text role="heading" aria-level={3} variant="label" tone="honey">
         {t('tasks.later.reschedule')}
       </Text>

@@ -46,7 +46,13 @@ export function TaskList({ items, footer, onEndReached }: Props): ReactElement {
   const [{ heights, Cell }] = useState(measuredCells);
   const lines = useGaps(items, heights);
 
-  useEffect(() => useJustAdded.subscribe(() => list.current?.scrollToOffset({ offset: 0, animated: false })), []);
+  useEffect(
+    () =>
+      useJustAdded.subscribe(
+        ({ ids }) => ids.length > 0 && list.current?.scrollToOffset({ offset: 0, animated: false }),
+      ),
+    [],
+  );
 
   return (
     <FlatList

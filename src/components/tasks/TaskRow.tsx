@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { memo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type GestureResponderEvent } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Press } from '@/components/ui/Press';
@@ -31,6 +31,11 @@ interface CardProps {
   live: TaskView;
   /** The task as the list last laid it out, which shapes the row and says what a swipe does. */
   shown: TaskView;
+}
+
+/** A browser would turn the end of a long press into a click on the sheet that it opened. */
+function keepFromSheet(event: GestureResponderEvent): void {
+  if (usePostponing.getState().taskId) event.preventDefault();
 }
 
 function TaskCard({ live: { task, finish, steps }, shown }: CardProps): ReactElement {
@@ -71,6 +76,7 @@ function TaskCard({ live: { task, finish, steps }, shown }: CardProps): ReactEle
             onAccessibilityAction={({ nativeEvent }) => act(nativeEvent.actionName as Side)}
             onPress={() => isSwiping() || router.navigate(`/task/${id}`)}
             onLongPress={askLater}
+            onTouchEnd={keepFromSheet}
             style={styles.words}
           >
             <Text testID="task-title" variant="strong" tone={done ? 'muted' : 'text'} style={done && styles.struck}>

@@ -33,7 +33,7 @@ export function Tile({ tint, icon, title, subtitle, basis, ...props }: Props): R
   );
 }
 
-export function Tiles({ children }: { children: ReactNode }): ReactElement {
+export function TileRow({ children }: { children: ReactNode }): ReactElement {
   return <View style={styles.tiles}>{children}</View>;
 }
 

@@ -1,0 +1,108 @@
+import { act, fireEvent, within } from '@testing-library/react-native';
+import { renderRouter, screen } from 'expo-router/testing-library';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { openTasks } from '@/domain/taskView';
+import { engine } from '@/store/app';
+
+jest.mock('react-native-modal-datetime-picker', () => ({
+  __esModule: true,
+  default: (props) => require('react').createElement('DatePicker', { ...props, testID: 'native-picker' }),
+}));
+
+const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+const press = (id) => fireEvent.press(screen.getByTestId(id));
+const text = (id) => screen.getByTestId(id);
+const rows = () => screen.queryAllByTestId('task-title').map(({ props }) => props.children);
+const onlyTask = () => openTasks(engine.store.getState().data.groups).at(-1).task;
+
+async function drag(path, velocityX = 0) {
+  const moves = path.map((translationX) => ({ state: State.ACTIVE, translationX }));
+  await act(async () =>
+    fireGestureHandler(getByGestureTestId('swipe'), [
+      { state: State.BEGAN },
+      { state: State.ACTIVE, translationX: 0 },
+      ...moves,
+      { state: State.END, translationX: path.at(-1), velocityX },
+    ]),
+  );
+  await wait(50);
+}
+
+async function add(title) {
+  fireEvent.changeText(screen.getByTestId('quick-add'), title);
+  fireEvent(screen.getByTestId('quick-add'), 'submitEditing');
+  await wait(50);
+}
+
+async function undo() {
+  press('undo');
+  await wait(700);
+}
+
+test('a first day on a phone: onboard, add, swipe every way, and use a screen reader’s actions', async () => {
+  renderRouter('src/app');
+  jest.setSystemTime(new Date(2027, 0, 6, 10));
+  await wait(100);
+  for (const id of ['onboarding-next', 'onboarding-next', 'onboarding-done']) press(id);
+  await wait(100);
+  expect(text('bloom')).toHaveTextContent('0/5');
+  await add('Water plants');
+
+  for (const path of [[40], [140, 10], [-140, 120]]) await drag(path);
+  expect(text('coins')).toHaveTextContent('0');
+  expect(screen.queryByTestId('snooze-hour')).toBeNull();
+
+  for (const [path, speed] of [
+    [[140], 0],
+    [[45], 1200],
+  ]) {
+    await drag(path, speed);
+    expect([text('coins'), text('xp'), text('bloom')].map(({ props }) => `${props.children}`)).toEqual([
+      '5',
+      '10',
+      '1/5',
+    ]);
+    expect(rows()).toEqual(['Water plants']);
+    await wait(700);
+    expect(rows()).toEqual([]);
+    await undo();
+    expect(text('coins')).toHaveTextContent('0');
+  }
+
+  await drag([-140]);
+  press('snooze-evening');
+  expect(rows()).toEqual([]);
+  expect(text('fold-snoozed')).toBeOnTheScreen();
+  await undo();
+
+  fireEvent(screen.getByTestId('task-open'), 'longPress');
+  press('reschedule');
+  await act(async () => screen.getByTestId('native-picker').props.onConfirm(new Date('2027-01-15T12:00:00Z')));
+  expect(onlyTask().dueDate).toBe('2027-01-15');
+  await undo();
+
+  const spoken = (actionName) =>
+    fireEvent(screen.getByTestId('task-open'), 'accessibilityAction', { nativeEvent: { actionName } });
+  expect(screen.getByTestId('task-open').props.accessibilityActions.map(({ label }) => label)).toEqual([
+    'Finish',
+    'Later',
+  ]);
+  spoken('left');
+  press('move-someday');
+  expect(onlyTask().dueDate).toBeNull();
+  await undo();
+
+  press('task-open');
+  await wait(100);
+  fireEvent.changeText(screen.getByTestId('step-add'), '- Fill the can\n- Water');
+  press('step-add-submit');
+  await wait(100);
+  fireEvent.press(within(screen.getAllByTestId('step-row')[0]).getByTestId('step-check'));
+  expect(text('strip-xp')).toHaveTextContent('3');
+  press('back');
+  await wait(700);
+  spoken('right');
+  expect(text('xp')).toHaveTextContent('13');
+});

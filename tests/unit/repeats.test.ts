@@ -1,0 +1,112 @@
+import { finish, reopen, wholeTask } from '@/domain/finishing';
+import { reschedule, skipOccurrence } from '@/domain/postponing';
+import { nextDate } from '@/domain/repeats';
+import { addSteps, changeStep } from '@/domain/steps';
+import { addTasks, changeTask, setRepeat } from '@/domain/tasks';
+import { openTasks } from '@/domain/taskView';
+import { reversalsOf, revert } from '@/domain/undoing';
+
+import { startDevice } from '../support/device';
+
+const daily = { kind: 'daily' };
+
+let device;
+beforeEach(async () => void (device = await startDevice()));
+
+function routine(repeat, day) {
+  const [{ id }] = device.perform(addTasks, ['Stretch'], day);
+  device.perform(setRepeat, id, repeat);
+  return id;
+}
+const open = () => openTasks(device.data.groups);
+const dates = () =>
+  open()
+    .map(({ task }) => task.dueDate)
+    .sort();
+
+test.each([
+  ['2027-01-05', '2027-01-06'],
+  ['2027-01-01', '2027-01-06'],
+  ['2027-01-06', '2027-01-07'],
+  ['2027-01-07', '2027-01-08'],
+])('a daily due %s and finished on 6 January comes back on %s', (due, next) => {
+  device.perform(finish, wholeTask(routine(daily, due)));
+  expect(dates()).toEqual([next]);
+});
+
+test('a weekly on Sunday that was moved to Tuesday comes back on Sunday', () => {
+  const id = routine({ kind: 'weekly', weekday: 0 }, '2027-01-03');
+  device.perform(reschedule, [id], '2027-01-05');
+  device.perform(finish, wholeTask(id));
+  expect(dates()).toEqual(['2027-01-10']);
+});
+
+test('a monthly day does not drift', () => {
+  const monthly = { kind: 'monthlyDay', monthDay: 31 };
+  const february = nextDate(monthly, '2027-01-31', '2027-01-31');
+  expect([february, nextDate(monthly, february, february)]).toEqual(['2027-02-28', '2027-03-31']);
+});
+
+test('finish, reopen and finish again leave one copy, with the steps as they now are, undone', () => {
+  const id = routine(daily, '2027-01-06');
+  const [neck, back] = device.perform(addSteps, id, ['Neck', 'Back']);
+  device.perform(finish, { itemId: neck.id, ownerId: id });
+  device.perform(finish, wholeTask(id));
+  device.perform(reopen, wholeTask(id));
+  expect(dates()).toEqual(['2027-01-06']);
+  device.perform(changeStep, id, back.id, { deleted: true });
+  device.perform(finish, wholeTask(id));
+  expect(open()).toMatchObject([
+    { task: { dueDate: '2027-01-07' }, steps: [{ step: { title: 'Neck' }, done: false }] },
+  ]);
+  expect(device.data.totals.coins).toBe(6);
+});
+
+test('a touched copy survives reopening and is not made twice', () => {
+  const id = routine(daily, '2027-01-06');
+  device.perform(finish, wholeTask(id));
+  device.perform(changeTask, open()[0].task.id, { title: 'Stretch longer' });
+  device.perform(reopen, wholeTask(id));
+  expect(dates()).toEqual(['2027-01-06', '2027-01-07']);
+  device.perform(finish, wholeTask(id));
+  expect(open().map(({ task }) => task.title)).toEqual(['Stretch longer']);
+});
+
+test('two finishes in a row, both taken back, leave the routine as it was', () => {
+  const id = routine(daily, '2027-01-05');
+  device.perform(finish, wholeTask(id));
+  const copy = wholeTask(open()[0].task.id);
+  device.perform(finish, copy);
+  device.perform(reopen, copy);
+  device.perform(reopen, wholeTask(id));
+  expect(dates()).toEqual(['2027-01-05']);
+});
+
+test('a copy that was finished long ago is not brought back by finishing its forerunner again', async () => {
+  const id = routine(daily, '2027-01-06');
+  device.perform(finish, wholeTask(id));
+  device.perform(finish, wholeTask(open()[0].task.id));
+  device.perform(reopen, wholeTask(id));
+  device.at += 2 * 86_400_000;
+  await device.engine.archive();
+  await device.restart();
+  device.perform(finish, wholeTask(id));
+  await device.engine.flush();
+  expect([dates(), device.data.totals.coins]).toEqual([['2027-01-08'], 10]);
+});
+
+test('skipping pays nothing and can be undone', () => {
+  const id = routine(daily, '2027-01-06');
+  const reversals = reversalsOf(device.data, device.perform(skipOccurrence, id));
+  expect([dates(), device.data.totals.coins]).toEqual([['2027-01-07'], 0]);
+  device.perform(revert, reversals);
+  expect(open().map(({ task }) => task.id)).toEqual([id]);
+});
+
+test('a repeat dates a Someday task today, and rests while it has no date', () => {
+  const id = routine(daily, null);
+  expect(dates()).toEqual(['2027-01-06']);
+  device.perform(reschedule, [id], null);
+  device.perform(finish, wholeTask(id));
+  expect(dates()).toEqual([]);
+});

@@ -1,0 +1,107 @@
+import fc from 'fast-check';
+
+import { wholeTask } from '@/domain/finishing';
+import { addSteps } from '@/domain/steps';
+import { taskView } from '@/domain/taskView';
+import { engine, perform } from '@/store/app';
+import { readNow } from '@/store/clock';
+import { finishItem, reopenItem } from '@/store/finishing';
+import { clearNotice, useNotice } from '@/store/notice';
+import { quickAdd, removeTask, useJustAdded } from '@/store/taskActions';
+
+import { startDevice } from '../support/device';
+
+jest.mock('@/db/database', () => {
+  const storage = require('../support/memoryStorage').memoryStorage();
+  return { ...jest.requireActual('@/db/database'), deviceStorage: () => storage };
+});
+
+const ACTIONS = ['add', 'addStep', 'tick', 'untick', 'finish', 'finish', 'reopen', 'delete', 'undo', 'undo', 'wait'];
+const sequences = fc.array(fc.tuple(fc.constantFrom(...ACTIONS), fc.nat(), fc.nat()), { minLength: 10, maxLength: 60 });
+
+/** The independent model: a list of things, each with the day on which it is ticked, or none. */
+function expected(things, today) {
+  const ticked = things.filter(({ day }) => day);
+  const tasks = ticked.filter(({ steps }) => steps).length;
+  const steps = ticked.length - tasks;
+  return {
+    coins: 5 * tasks + steps,
+    xp: 10 * tasks + 3 * steps,
+    bloom: ticked.filter(({ day }) => day === today).length,
+  };
+}
+
+const shown = ({ totals, bloom }, today) => ({
+  coins: totals.coins,
+  xp: totals.xp.blossom ?? 0,
+  bloom: bloom[today] ?? 0,
+});
+
+test('after any sequence of actions the totals equal a simple model’s, before and after a restart', async () => {
+  jest.useFakeTimers({ now: Date.parse('2027-01-06T10:00:00Z') });
+  await engine.open();
+  const things = [];
+
+  const property = fc.asyncProperty(sequences, async (sequence) => {
+    const tasks = [];
+    // What Undo would take back, the latest last. Only finishes in a row pile up.
+    let undos = [];
+    const setDay = (thing, day) => () => (thing.day = day);
+    clearNotice();
+
+    for (const [action, pick, pickStep] of sequence) {
+      const present = tasks.filter(({ deleted }) => !deleted);
+      const task = present[pick % present.length];
+      const thing = action === 'tick' || action === 'untick' ? task?.steps[pickStep % task.steps.length] : task;
+      if (action === 'add') {
+        quickAdd(['Task'], 'today');
+        tasks.push({ item: wholeTask(useJustAdded.getState().ids[0]), steps: [] });
+        things.push(tasks.at(-1));
+      } else if (action === 'wait') {
+        jest.advanceTimersByTime(7 * 3_600_000);
+        await engine.archive();
+        undos = [];
+      } else if (action === 'undo') {
+        const { notice } = useNotice.getState();
+        expect(Boolean(notice?.undo)).toBe(undos.length > 0);
+        clearNotice();
+        notice?.undo?.();
+        undos.pop()?.run();
+      } else if (!thing) {
+        continue;
+      } else if (action === 'addStep') {
+        const [{ id }] = perform((context) => addSteps(context, task.item.itemId, ['Step']));
+        task.steps.push({ item: { itemId: id, ownerId: task.item.itemId } });
+        things.push(task.steps.at(-1));
+      } else if (action === 'delete') {
+        removeTask(task.item.itemId);
+        task.deleted = true;
+        undos = [{ run: () => (task.deleted = false) }];
+      } else if (action === 'tick' || action === 'finish') {
+        finishItem(thing.item);
+        if (thing.day) continue;
+        thing.day = readNow().day;
+        undos = [...undos.filter(({ piles }) => piles), { run: setDay(thing, null), piles: true }];
+      } else {
+        reopenItem(thing.item);
+        if (thing.day) undos = [];
+        thing.day = null;
+      }
+      expect(shown(engine.store.getState().data, readNow().day)).toEqual(expected(things, readNow().day));
+    }
+
+    await engine.flush();
+    const { at, zone, day } = readNow();
+    const storage = require('@/db/database').deviceStorage();
+    const restarted = await startDevice({ storage, at: new Date(at).toISOString(), zone });
+    expect(shown(restarted.data, day)).toEqual(expected(things, day));
+    await restarted.engine.loadTasks(tasks.map(({ item }) => item.itemId));
+    for (const task of tasks) {
+      const view = taskView(restarted.data.groups, task.item.itemId);
+      expect(view && Boolean(view.finish)).toBe(task.deleted ? null : Boolean(task.day));
+    }
+  });
+  // Each sequence goes on from the history that the ones before it left, so a failing one is not shrunk.
+  await fc.assert(property, { seed: 20270106, numRuns: 200, endOnFailure: true });
+  expect(things.length).toBeGreaterThan(300);
+});
