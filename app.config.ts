@@ -10,6 +10,7 @@ const GROUND = { light: '#FFF8F0', dark: '#221A26' };
 /** Expo's template and the libraries ask for these, and the app uses none of them. */
 const UNUSED_PERMISSIONS = [
   'ACCESS_NOTIFICATION_POLICY',
+  'ACCESS_WIFI_STATE',
   'FOREGROUND_SERVICE',
   'FOREGROUND_SERVICE_DATA_SYNC',
   'READ_EXTERNAL_STORAGE',

@@ -19,3 +19,5 @@ jest.mock('expo-widgets/build/ExpoWidgets', () => ({
 // A widget's function is turned into text, so these are imported and never called.
 jest.mock('@expo/ui/swift-ui', () => ({}));
 jest.mock('@expo/ui/swift-ui/modifiers', () => ({}));
+
+require('./cloudMocks');

@@ -86,6 +86,12 @@ describe('Android', () => {
     expect(existsSync(join(scratch, MAIN, 'assets/fonts/Nunito_700Bold.ttf'))).toBe(true);
   });
 
+  test('a device backup holds the sync folder and nothing else', () => {
+    const included = (name) => all(read(`${MAIN}/res/xml/${name}.xml`), /<include (.+?) \/>/g);
+    const sync = 'domain="file" path="sync"';
+    expect([included('backup_rules'), included('data_extraction_rules')]).toEqual([[sync], [sync, sync]]);
+  });
+
   test('it asks only for the permissions that it uses, and removes those that libraries would add', () => {
     const manifest = read(`${MAIN}/AndroidManifest.xml`);
     const permissions = all(manifest, /<uses-permission android:name="android\.permission\.([^>]+)\/>/g);

@@ -45,7 +45,7 @@ test('a refusal gives the note and a link, and allowing in the settings schedule
   await act(async () => listen.mock.calls.at(-1)[1]('active'));
   await waitFor(() => expect(phone.triggers.size).toBe(1), SLOW);
   expect(screen.queryByTestId('reminder-note')).toBeNull();
-  expect(screen.getByText(/^Next nudge/)).toBeVisible();
+  expect(screen.getByText(/^Next:/)).toBeVisible();
 });
 
 test('a tap that came before the screens opens its task once', async () => {

@@ -45,7 +45,7 @@ export function ReminderField({ task }: { task: Task }): ReactElement {
     <>
       <ToggleRow
         testID="reminder-toggle"
-        icon="notifications-outline"
+        icon="notifications"
         tint="honey"
         title={t('reminders.toggle')}
         subtitle={status()}

@@ -21,7 +21,7 @@ export function RemindersSection(): ReactElement {
     <Card title={t('reminders.settings.title')}>
       <Row
         testID="reminder-permission"
-        icon={permission === 'granted' ? 'notifications-outline' : 'notifications-off-outline'}
+        icon={permission === 'granted' ? 'notifications' : 'notifications-off'}
         tint="honey"
         title={t('reminders.settings.notifications')}
         subtitle={status()}
@@ -30,7 +30,7 @@ export function RemindersSection(): ReactElement {
       {Platform.OS === 'android' && permission === 'granted' && (
         <Row
           testID="reminder-alarms"
-          icon="alarm-outline"
+          icon="alarm"
           tint="lilac"
           title={t('reminders.settings.alarms')}
           subtitle={t(punctual ? 'reminders.settings.alarmsOn' : 'reminders.settings.alarmsOff')}

@@ -1,7 +1,7 @@
 export const reminders = {
   toggle: 'Gentle reminder',
   off: 'A soft nudge, only if you’d like one',
-  next: 'Next nudge: {{when}}',
+  next: 'Next: {{when}}',
   passed: 'That time has gone by. Pick a later one for a nudge.',
   resting: 'Resting until this task has a date',
   finished: 'Nothing left to remind you of',
