@@ -1,4 +1,4 @@
-import type { AnyRecord, Group, Task } from '@/types/records';
+import type { Group, Task } from '@/types/records';
 
 import type { Groups } from './data';
 import { groupIdOf, mergeGroup } from './groups';
@@ -6,43 +6,30 @@ import { rewardId, successorId } from './ids';
 import { taskView } from './taskView';
 import { isNewer, isUserMade } from './versions';
 
-/** Another device took back a repeat's next copy, by reopening or by undoing a skip, and the copy is in use here. */
-export interface Withdrawal {
-  copy: Task;
-  /** The occurrence before it, when some of that arrived too. */
-  earlierId: string | undefined;
-}
-
-export function withdrawalsAmong(groups: Groups, arrived: Group): Withdrawal[] {
-  const tasks = arrived.filter((record) => record.type === 'task');
-  const copies = tasks.filter((copy) => {
-    const here = copy.deleted && !isUserMade(copy) && taskView(groups, copy.id);
-    return here && isNewer(copy, here.task);
+/** Next copies of repeats that are in use here, and that another device took back by reopening or undoing a skip. */
+export const withdrawnCopies = (groups: Groups, arrived: Group): Task[] =>
+  arrived.filter((record): record is Task => {
+    const here = record.type === 'task' && record.deleted && !isUserMade(record) && taskView(groups, record.id);
+    return here ? isNewer(record, here.task) : false;
   });
-  if (copies.length === 0) return [];
-  const earlierIds = new Map([...new Set(arrived.map(groupIdOf))].map((id) => [successorId(id), id]));
-  return copies.map((copy) => ({ copy, earlierId: earlierIds.get(copy.id) }));
-}
 
-const isFinished = (group: Group, taskId: string): boolean =>
-  group.some(({ id, deleted }) => id === rewardId(taskId) && !deleted);
-
-function isStillNeeded(groups: Groups, arrived: Group, { copy, earlierId }: Withdrawal): boolean {
-  const incoming = (id: string): Group => arrived.filter((record) => groupIdOf(record) === id);
-  const merged = (id: string): Group => mergeGroup(groups.get(id) ?? [], incoming(id));
-  if (merged(copy.id).some((record) => !record.deleted && isUserMade(record))) return true;
-  if (!earlierId) return false;
-  const earlier = merged(earlierId).find((record) => record.type === 'task');
-  if (!earlier?.repeat || !earlier.dueDate) return false;
-  const skippedHere = earlier.deleted && !incoming(earlierId).some(({ id, deleted }) => id === earlierId && deleted);
-  return skippedHere || isFinished(merged(earlierId), earlierId);
-}
+/** The id of the occurrence before `copy`, if any of these records belongs to it. */
+export const earlierIdAmong = (records: Group, copy: Task): string | undefined =>
+  [...new Set(records.map(groupIdOf))].find((id) => successorId(id) === copy.id);
 
 /**
- * Keeps the copies that were taken back without knowing that this device had finished or skipped the occurrence before,
- * or had worked on the copy. Record by record, the withdrawal would win and the routine would silently end.
+ * Keeps a copy that was taken back without knowing that this device had worked on it, or had finished or skipped the
+ * occurrence before. Record by record, the withdrawal would win and the routine would silently end.
  */
-export const keptCopies = (groups: Groups, arrived: Group, withdrawals: Withdrawal[]): AnyRecord[] =>
-  withdrawals
-    .filter((withdrawal) => isStillNeeded(groups, arrived, withdrawal))
-    .map(({ copy }) => ({ ...copy, deleted: false, updatedAt: copy.updatedAt + 1 }));
+export function keptCopy(groups: Groups, arrived: Group, copy: Task, earlierId = ''): Task[] {
+  const here = (id: string): Group => groups.get(id) ?? [];
+  const incoming = (id: string): Group => arrived.filter((record) => groupIdOf(record) === id);
+  const merged = (id: string): Group => mergeGroup(here(id), incoming(id));
+
+  const workedOn = merged(copy.id).some((record) => !record.deleted && isUserMade(record));
+  const earlier = merged(earlierId).find((record) => record.type === 'task');
+  const finished = merged(earlierId).some(({ id, deleted }) => id === rewardId(earlierId) && !deleted);
+  const skippedHere = earlier?.deleted && here(earlierId).includes(earlier);
+  const needed = workedOn || (earlier?.repeat && earlier.dueDate && (finished || skippedHere));
+  return needed ? [{ ...copy, deleted: false, updatedAt: copy.updatedAt + 1 }] : [];
+}

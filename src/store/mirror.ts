@@ -1,7 +1,7 @@
 import { HOUR } from '@/domain/calendar';
 import type { Groups } from '@/domain/data';
 import { mergeGroup } from '@/domain/groups';
-import { keptCopies, withdrawalsAmong } from '@/domain/mending';
+import { earlierIdAmong, keptCopy, withdrawnCopies } from '@/domain/mending';
 import { movesCoinsOut } from '@/domain/spending';
 import { isNewer } from '@/domain/versions';
 import { newCursor } from '@/services/sync/folderStore';
@@ -64,15 +64,17 @@ export function createMirror(engine: Engine, store: SyncStore, { name, isCloud, 
 
   function startOver(progress: Progress): Promise<void> {
     inStore.clear();
-    return save({ ...progress, sent: null, cursor: { ...progress.cursor, read: [] } });
+    return save({ ...progress, sent: null, cursor: { ...progress.cursor, read: [], astray: [] } });
   }
 
   async function keepRoutines(arrived: readonly AnyRecord[]): Promise<void> {
     const groups = (): Groups => engine.store.getState().data.groups;
-    const withdrawals = withdrawalsAmong(groups(), arrived);
-    if (withdrawals.length === 0) return;
-    await engine.loadTasks(withdrawals.flatMap(({ earlierId }) => earlierId ?? []));
-    engine.commit(keptCopies(groups(), arrived, withdrawals));
+    for (const copy of withdrawnCopies(groups(), arrived)) {
+      // The occurrence before nearly always comes with it, so history is rarely read.
+      const earlierId = earlierIdAmong(arrived, copy) ?? earlierIdAmong((await engine.changes(0, false)).records, copy);
+      if (earlierId) await engine.loadTasks([earlierId]);
+      engine.commit(keptCopy(groups(), arrived, copy, earlierId));
+    }
   }
 
   async function run(): Promise<Outcome> {

@@ -52,7 +52,7 @@ async function check({ phones, log }) {
       sum(live('reward'), ({ source }) => (source === 'task' ? 10 : 3)),
     );
   }
-  if (process.env.ROUTINES) checkRoutines(log, latest);
+  checkRoutines(log, latest);
 }
 
 async function main([first, last]) {

@@ -27,3 +27,5 @@ jest.mock('react-native-cloud-storage/dist/commonjs/specs/NativeCloudStorageClou
     },
   };
 });
+
+jest.mock('expo-network', () => ({ getNetworkStateAsync: jest.fn(async () => ({ isConnected: true })) }));

@@ -4,6 +4,7 @@ import { GoogleSignin } from '@react-native-google-signin/google-signin';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { Directory, Paths } from 'expo-file-system';
+import { getNetworkStateAsync } from 'expo-network';
 import { Platform } from 'react-native';
 
 import { SyncSection } from '@/components/settings/SyncSection';
@@ -56,12 +57,15 @@ if (Platform.OS === 'ios') {
     expect(await store.pull(first.cursor)).toMatchObject({ records: [{ title: 'From the iPad' }], unread: [] });
   });
 
-  test('Settings says Synced with iCloud, and Off when signed out', async () => {
+  test('Settings says Synced with iCloud, Pending in airplane mode, and Off when signed out', async () => {
     icloud.isCloudAvailable.mockResolvedValue(true);
     render(<SyncSection />);
     await act(deviceSync.run);
     expect(screen.getByTestId('sync-status')).toHaveTextContent(/Synced/);
     expect(screen.getByText(/^Last synced/)).toBeTruthy();
+    getNetworkStateAsync.mockResolvedValueOnce({ isConnected: false });
+    await act(deviceSync.run);
+    expect(screen.getByTestId('sync-status')).toHaveTextContent(new RegExp(`Pending${SENTENCE}`));
     icloud.isCloudAvailable.mockResolvedValueOnce(false);
     await act(deviceSync.run);
     expect(screen.getByTestId('sync-status')).toHaveTextContent(new RegExp(`Off${SENTENCE}`));

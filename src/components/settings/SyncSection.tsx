@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
@@ -72,6 +72,9 @@ export function SyncSection(): ReactElement {
   const { status, needs, syncedAt } = useSyncState();
   const format = useFormat();
   const now = useClock();
+  const sync = useShownSync((shown) => shown.sync);
+  // Whoever looks should see how things stand now, not at the last round.
+  useEffect(() => void sync.run(), [sync]);
   return (
     <Card title={t('sync.title')}>
       <Row

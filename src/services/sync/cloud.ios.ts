@@ -1,3 +1,4 @@
+import { getNetworkStateAsync } from 'expo-network';
 import { CloudStorage, CloudStorageProvider } from 'react-native-cloud-storage';
 
 import { folderStore } from './folderStore';
@@ -9,7 +10,11 @@ const PLACEHOLDER = /^\.(.+)\.icloud$/;
 export function platformCloud(): Cloud | null {
   const icloud = new CloudStorage(CloudStorageProvider.ICloud);
   const store = folderStore({
-    status: async () => ((await icloud.isCloudAvailable()) ? 'ok' : 'off'),
+    async status() {
+      if (!(await icloud.isCloudAvailable())) return 'off';
+      // The container takes writes in airplane mode too, which is not yet being synced.
+      return (await getNetworkStateAsync()).isConnected ? 'ok' : 'pending';
+    },
     list: async () => (await icloud.readdir('/')).map((name) => name.replace(PLACEHOLDER, '$1')),
     read: (name) =>
       icloud.readFile(name).catch(async () => {

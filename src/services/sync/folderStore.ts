@@ -4,7 +4,7 @@ import { pull } from './pulling';
 import { push } from './pushing';
 import type { Cursor, Folder, SyncStore } from './types';
 
-export const newCursor = (): Cursor => ({ writer: newId().slice(-12), read: [], heard: {}, spoilt: [] });
+export const newCursor = (): Cursor => ({ writer: newId().slice(-12), read: [], heard: {}, spoilt: [], astray: [] });
 
 /** Every version of `SyncStore` is this one, over a folder of its own kind. */
 export function folderStore(folder: Folder): SyncStore {

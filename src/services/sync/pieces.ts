@@ -44,6 +44,13 @@ export const piecesAmong = (names: Iterable<string>): Piece[] =>
     })
     .sort((a, b) => a.to - b.to || b.from - a.from);
 
+export const ownPieces = ({ read, writer }: Cursor): Piece[] =>
+  piecesAmong(read.filter((name) => name.startsWith(writer)));
+
+/** Whether `outer` was joined from `inner` and others. */
+export const holds = (outer: Piece, inner: Piece): boolean =>
+  outer.from <= inner.from && inner.to <= outer.to && outer.to - outer.from > inner.to - inner.from;
+
 /** The numbers from 1 to `last` that none of these pieces stands for. */
 export function gapsIn(pieces: Piece[], last: number): Span[] {
   const gaps: Span[] = [];

@@ -2,7 +2,7 @@ import { mergeGroup } from '@/domain/groups';
 import { checkRecord } from '@/domain/schema';
 import type { AnyRecord } from '@/types/records';
 
-import { decodePiece, gapsIn, piecesAmong } from './pieces';
+import { decodePiece, gapsIn, holds, ownPieces, piecesAmong } from './pieces';
 import type { Cursor, Folder, Pull } from './types';
 
 /** One bad file should not hide the rest, and a cloud that refuses should not be asked for every file. */
@@ -14,7 +14,7 @@ export async function pull(folder: Folder, since: Cursor, tooNew: Set<string>): 
   if (Object.keys(since.heard).length > 0 && !listed.some(({ writer }) => writer in since.heard)) return null;
 
   const before = new Set(since.read);
-  const cursor: Cursor = { writer: since.writer, read: [], heard: { ...since.heard }, spoilt: [] };
+  const cursor: Cursor = { writer: since.writer, read: [], heard: { ...since.heard }, spoilt: [], astray: [] };
   const hear = (writer: string, last: number): void => {
     cursor.heard[writer] = Math.max(last, cursor.heard[writer] ?? 0);
   };
@@ -51,6 +51,11 @@ export async function pull(folder: Folder, since: Cursor, tooNew: Set<string>): 
     (contents === 'damaged' && writer === since.writer ? cursor.spoilt : unread).push(name);
   }
 
+  const own = ownPieces(cursor);
+  cursor.astray = [...ownPieces(since), ...piecesAmong(since.astray)]
+    .filter((piece) => !own.some((other) => other.name === piece.name || holds(other, piece)))
+    .map(({ name }) => name);
+
   const absentOf = (writer: string): string[] =>
     gapsIn(
       listed.filter((piece) => piece.writer === writer && !cursor.spoilt.includes(piece.name)),
@@ -61,8 +66,8 @@ export async function pull(folder: Folder, since: Cursor, tooNew: Set<string>): 
     records: [...mergeGroup([], records)],
     cursor,
     unread,
-    absent: Object.keys(cursor.heard).flatMap(absentOf),
-    lost: absentOf(since.writer),
+    absent: [...Object.keys(cursor.heard).flatMap(absentOf), ...cursor.astray],
+    lost: [...absentOf(since.writer), ...cursor.astray],
     newer: unread.some((name) => tooNew.has(name)),
   };
 }

@@ -2,15 +2,13 @@ import { mergeGroup } from '@/domain/groups';
 import { movesCoinsOut } from '@/domain/spending';
 import type { AnyRecord } from '@/types/records';
 
-import { decodePiece, encodePiece, gapsIn, inBatches, PIECE_BYTES, piecesAmong, type Piece, type Span } from './pieces';
+import { decodePiece, encodePiece, gapsIn, holds, inBatches, ownPieces, PIECE_BYTES, piecesAmong } from './pieces';
+import type { Piece, Span } from './pieces';
 import type { Cursor, Folder } from './types';
 
 const SMALL_PIECES_KEPT = 16;
 
 const lastNumber = ({ heard, writer }: Cursor): number => heard[writer] ?? 0;
-const ownPieces = ({ read, writer }: Cursor): Piece[] => piecesAmong(read.filter((name) => name.startsWith(writer)));
-const holds = (outer: Piece, inner: Piece): boolean =>
-  outer.from <= inner.from && inner.to <= outer.to && outer.to - outer.from > inner.to - inner.from;
 
 async function write(folder: Folder, cursor: Cursor, span: Span, records: readonly AnyRecord[]): Promise<void> {
   const [name, text] = encodePiece(cursor, span, records);
@@ -38,7 +36,8 @@ async function sweep(folder: Folder, cursor: Cursor): Promise<void> {
 function dueForJoining(cursor: Cursor): Piece[] {
   const own = ownPieces(cursor);
   const small = own.slice(own.findLastIndex(({ bytes }) => bytes >= PIECE_BYTES / 2) + 1);
-  if (small.length < SMALL_PIECES_KEPT || gapsIn(own, lastNumber(cursor)).length > 0) return [];
+  const isIntact = cursor.astray.length === 0 && gapsIn(own, lastNumber(cursor)).length === 0;
+  if (small.length < SMALL_PIECES_KEPT || !isIntact) return [];
   let total = 0;
   const tooMuch = small.find(({ bytes }) => (total += bytes) > PIECE_BYTES);
   // A write whose answer was lost can leave two pieces with one number. They are joined together or not at all.
@@ -56,6 +55,7 @@ async function join(folder: Folder, cursor: Cursor): Promise<void> {
     if (typeof contents === 'string') {
       // The next pull reads it again, and so begins to make it good.
       cursor.read = cursor.read.filter((name) => name !== piece.name);
+      cursor.astray = [piece.name];
       return;
     }
     records.push(...(contents.records as AnyRecord[]));

@@ -12,6 +12,8 @@ export interface Cursor {
   heard: Record<string, number>;
   /** This device's own pieces that were found damaged. */
   spoilt: string[];
+  /** Its own pieces that were there once and are not now. Their numbers may not show it: two can share one. */
+  astray: string[];
 }
 
 export interface Pull {
