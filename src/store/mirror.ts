@@ -96,7 +96,8 @@ export function createMirror(engine: Engine, store: SyncStore, { name, isCloud, 
     const progress = { ...before, cursor: pulled.cursor, missedAt, held: holding ? arrived.filter(movesCoinsOut) : [] };
 
     const whole = progress.sent === null;
-    if (!whole && pulled.lost.some((piece) => waited(piece) >= SHORT_WAIT_MS)) {
+    // A whole push leaves out what was pulled, so it cannot go ahead once some of that is gone again.
+    if (whole ? pulled.cursor.astray.length > 0 : pulled.lost.some((piece) => waited(piece) >= SHORT_WAIT_MS)) {
       await startOver(progress);
       return 'waiting';
     }
