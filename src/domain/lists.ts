@@ -21,7 +21,7 @@ const compare = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);
 const UNTIMED = '24:00';
 
 const withinDay = (a: Task, b: Task): number =>
-  PRIORITIES.indexOf(a.priority) - PRIORITIES.indexOf(b.priority) ||
+  (a.priority === b.priority ? 0 : PRIORITIES.indexOf(a.priority) - PRIORITIES.indexOf(b.priority)) ||
   compare(a.dueTime ?? UNTIMED, b.dueTime ?? UNTIMED) ||
   b.createdAt - a.createdAt ||
   compare(a.id, b.id);

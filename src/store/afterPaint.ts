@@ -1,4 +1,5 @@
-/** Runs once the frame that answers the current tap has been drawn. */
-export function afterPaint(work: () => void): void {
-  requestAnimationFrame(() => setTimeout(work));
+/** Runs in the frame after the one that answers the current tap. Returns a way to call it off. */
+export function afterPaint(work: () => void): () => void {
+  let frame = requestAnimationFrame(() => (frame = requestAnimationFrame(work)));
+  return () => cancelAnimationFrame(frame);
 }

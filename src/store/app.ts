@@ -4,7 +4,6 @@ import type { CompanionId } from '@/constants/catalogue';
 import { deviceStorage } from '@/db/database';
 import type { Context } from '@/domain/data';
 import { activeCompanion, changeSetting, hasPlus, profileOf, type Profile } from '@/domain/profile';
-import { balanceOf } from '@/domain/totals';
 import type { DeviceState } from '@/types/device';
 import type { AnyRecord, Settings } from '@/types/records';
 
@@ -17,7 +16,6 @@ export const useEngine = <T>(select: (state: EngineState) => T): T => useStore(e
 export const useProfile = <T>(select: (profile: Profile) => T): T => useEngine(({ data }) => select(profileOf(data)));
 export const useSetting = <Name extends keyof Settings>(name: Name): Settings[Name] =>
   useProfile(({ settings }) => settings[name]);
-export const useCoins = (): number => useEngine(({ data }) => balanceOf(data.totals));
 
 export function usePlus(): boolean {
   const entitlement = useEngine(({ device }) => device.entitlement);

@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
-import { useBloomCount } from '@/hooks/useBloomCount';
-import { useSetting } from '@/store/app';
+import { useEngine, useSetting } from '@/store/app';
+import { useClock } from '@/store/clock';
 
-import { FLIGHT_MS } from './Flight';
 import { Petals } from './Petals';
 import { Pop } from './Pop';
 import { useTarget } from './targets';
@@ -14,29 +13,31 @@ import { useTarget } from './targets';
 /** Below this size the centre has no room for the count. */
 const COUNTED_FROM = 56;
 
-export function Bloom({ size }: { size: number }): ReactElement {
+function Flower({ size }: { size: number }): ReactElement {
   const { t } = useTranslation();
   const target = useSetting('bloomTarget');
-  const done = useBloomCount();
+  const today = useClock((now) => now.day);
+  const done = useEngine(({ data }) => data.bloom[today] ?? 0);
   const ref = useTarget('bloom');
   const count = `${done}/${target}`;
   return (
-    <Pop delay={FLIGHT_MS} swell={0.18}>
-      <View ref={ref} accessible role="img" aria-label={t('rewards.bloomLabel', { done, target })}>
-        <Petals size={size} petals={target} filled={done} />
-        {size >= COUNTED_FROM && (
-          <View style={styles.centre}>
-            <Text
-              testID="bloom"
-              variant={done > 9 || size < 72 ? 'tiny' : 'label'}
-              tone="honey"
-              allowFontScaling={false}
-            >
-              {count}
-            </Text>
-          </View>
-        )}
-      </View>
+    <View ref={ref} accessible role="img" aria-label={t('rewards.bloomLabel', { done, target })}>
+      <Petals size={size} petals={target} filled={done} />
+      {size >= COUNTED_FROM && (
+        <View style={styles.centre}>
+          <Text testID="bloom" variant={done > 9 || size < 72 ? 'tiny' : 'label'} tone="honey" allowFontScaling={false}>
+            {count}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+export function Bloom({ size }: { size: number }): ReactElement {
+  return (
+    <Pop swell={0.18}>
+      <Flower size={size} />
     </Pop>
   );
 }

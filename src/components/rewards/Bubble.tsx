@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACE } from '@/constants/theme';
+import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { themedStyles } from '@/hooks/useTheme';
 import { useEngine, useSetting } from '@/store/app';
 import { useCheer } from '@/store/cheer';
@@ -13,10 +14,11 @@ function useRestingMood(): 'morning' | 'afternoon' | 'evening' | 'underway' | 'f
   const target = useSetting('bloomTarget');
   const { day, time } = useClock((now) => now);
   const greeting = time < '05:00' || time >= '18:00' ? 'evening' : time < '12:00' ? 'morning' : 'afternoon';
-  return useEngine(({ data }) => {
+  const mood = useEngine(({ data }) => {
     const done = data.bloom[day] ?? 0;
     return done >= target ? 'full' : done > 0 ? 'underway' : greeting;
   });
+  return useAfterPaint(mood);
 }
 
 /** What the companion has to say. It is never sad, and never mentions time away. */

@@ -6,11 +6,10 @@ import { Art } from '@/components/ui/Art';
 import { Text } from '@/components/ui/Text';
 import { SPOT_ART } from '@/constants/art';
 import { RADIUS, SPACE } from '@/constants/theme';
-import { useXp } from '@/hooks/useCompanion';
+import { balanceOf } from '@/domain/totals';
 import { useColours } from '@/hooks/useTheme';
-import { useActiveCompanion, useCoins } from '@/store/app';
+import { useActiveCompanion, useEngine } from '@/store/app';
 
-import { FLIGHT_MS } from './Flight';
 import { Pop } from './Pop';
 import { useTarget } from './targets';
 
@@ -24,35 +23,43 @@ interface Props {
   small?: boolean;
 }
 
-function Counter({ of, count, testID, small }: Props & { of: keyof typeof LOOKS; count: number }): ReactElement {
+function Counter({ of, testID, small }: Props & { of: keyof typeof LOOKS }): ReactElement {
   const { t } = useTranslation();
   const { art, tint } = LOOKS[of];
   const backgroundColor = useColours()[`${tint}Soft`];
   const target = useTarget(of);
+  const companionId = useActiveCompanion();
+  const count = useEngine(({ data: { totals } }) => (of === 'xp' ? (totals.xp[companionId] ?? 0) : balanceOf(totals)));
   return (
-    <Pop delay={FLIGHT_MS} swell={0.2}>
-      <View
-        ref={target}
-        accessible
-        role="img"
-        aria-label={t(`common.${of}`, { count })}
-        style={[styles.pill, small && styles.small, { backgroundColor }]}
-      >
-        <Art source={art} size={small ? 14 : 20} />
-        <Text testID={testID} variant={small ? 'tiny' : 'label'} tone={tint} maxFontSizeMultiplier={1.3}>
-          {count}
-        </Text>
-      </View>
-    </Pop>
+    <View
+      ref={target}
+      accessible
+      role="img"
+      aria-label={t(`common.${of}`, { count })}
+      style={[styles.pill, small && styles.small, { backgroundColor }]}
+    >
+      <Art source={art} size={small ? 14 : 20} />
+      <Text testID={testID} variant={small ? 'tiny' : 'label'} tone={tint} maxFontSizeMultiplier={1.3}>
+        {count}
+      </Text>
+    </View>
   );
 }
 
 export function CoinCounter(props: Props): ReactElement {
-  return <Counter {...props} of="coins" count={useCoins()} />;
+  return (
+    <Pop swell={0.2}>
+      <Counter {...props} of="coins" />
+    </Pop>
+  );
 }
 
 export function XpCounter(props: Props): ReactElement {
-  return <Counter {...props} of="xp" count={useXp(useActiveCompanion())} />;
+  return (
+    <Pop swell={0.2}>
+      <Counter {...props} of="xp" />
+    </Pop>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -6,7 +6,6 @@ import { useCompanion } from '@/hooks/useCompanion';
 import { useActiveCompanion } from '@/store/app';
 import { useCheer } from '@/store/cheer';
 
-import { FLIGHT_MS } from './Flight';
 import { Pop } from './Pop';
 import { useTarget } from './targets';
 
@@ -16,7 +15,7 @@ export function FedCompanion({ size, testID }: { size: number; testID: string })
   const glad = useCheer(({ cheer }) => cheer !== null);
   const target = useTarget('companion');
   return (
-    <Pop delay={FLIGHT_MS} swell={0.22} style={styles.rooted}>
+    <Pop swell={0.22} style={styles.rooted}>
       <View ref={target} testID={testID} accessible role="img" aria-label={look.label}>
         <View style={glad && styles.unseen}>
           <CompanionArt look={look} size={size} />

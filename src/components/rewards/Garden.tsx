@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { useKeyboardOpen } from '@/components/ui/keyboard';
 import { Text } from '@/components/ui/Text';
+import type { CompanionId } from '@/constants/catalogue';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { growthOf } from '@/domain/growth';
 import { useCompanion, useXp } from '@/hooks/useCompanion';
@@ -17,18 +18,21 @@ import { FedCompanion } from './FedCompanion';
 
 const NARROW_BELOW = 360;
 
+function Fill({ id }: { id: CompanionId }): ReactElement {
+  return <View style={[useStyles().fill, { width: `${100 * growthOf(useXp(id)).progress}%` }]} />;
+}
+
 function Growth(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { id, name, stage } = useCompanion(useActiveCompanion());
-  const { progress } = growthOf(useXp(id));
   return (
     <View aria-hidden style={styles.growth}>
       <Text variant="tiny" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.2}>
         {t('rewards.nameAndStage', { name, stage: t(`common.stages.${stage}`) })}
       </Text>
       <View style={styles.track}>
-        <View style={[styles.fill, { width: `${100 * progress}%` }]} />
+        <Fill id={id} />
       </View>
     </View>
   );

@@ -11,26 +11,29 @@ import Animated, {
 
 import { useCheer } from '@/store/cheer';
 
+import { FLIGHT_MS } from './Flight';
+
 interface Props {
-  /** When the reward lands on it. */
-  delay: number;
   /** How much larger it gets for a task. A step gets half of that. */
   swell: number;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-/** Swells and springs back at each finish. Under reduce-motion Reanimated leaves it still. */
-export function Pop({ delay, swell, style, children }: Props): ReactElement {
+/**
+ * Swells and springs back as each reward lands. Under reduce-motion Reanimated leaves it still.
+ * Its children read the totals themselves, because redrawing an animated view is slow.
+ */
+export function Pop({ swell, style, children }: Props): ReactElement {
   const scale = useSharedValue(1);
   useEffect(
     () =>
       useCheer.subscribe(({ cheer }) => {
         if (!cheer) return;
         const peak = withTiming(1 + (cheer.kind === 'step' ? swell / 2 : swell), { duration: 110 });
-        scale.set(withDelay(delay, withSequence(peak, withSpring(1, { duration: 380, dampingRatio: 0.45 }))));
+        scale.set(withDelay(FLIGHT_MS, withSequence(peak, withSpring(1, { duration: 380, dampingRatio: 0.45 }))));
       }),
-    [delay, scale, swell],
+    [scale, swell],
   );
   const swelling = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   return <Animated.View style={[style, swelling]}>{children}</Animated.View>;

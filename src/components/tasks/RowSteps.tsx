@@ -6,9 +6,10 @@ import { Icon } from '@/components/ui/Icon';
 import { Press } from '@/components/ui/Press';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
-import type { StepView } from '@/domain/taskView';
+import { taskView, type StepView } from '@/domain/taskView';
 import { isSwiping } from '@/hooks/useSwipe';
 import { themedStyles } from '@/hooks/useTheme';
+import { useEngine } from '@/store/app';
 import { toggleSteps, useListView } from '@/store/listView';
 
 import { FinishOffer } from './FinishOffer';
@@ -28,15 +29,15 @@ function RowStep({ step, done }: StepView): ReactElement {
 
 interface Props {
   taskId: string;
-  steps: StepView[];
   /** The step to show while the row is folded. It lingers for a moment after it is ticked. */
   nextId: string | undefined;
 }
 
 /** A row's next small step and its progress, which unfolds to all the steps. */
-export function RowSteps({ taskId, steps, nextId }: Props): ReactElement {
+export function RowSteps({ taskId, nextId }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const steps = useEngine(({ data }) => taskView(data.groups, taskId)?.steps) ?? [];
   const expanded = useListView((view) => view.expanded[taskId] ?? false);
   const done = steps.filter((step) => step.done).length;
   const progress = `${done}/${steps.length}`;

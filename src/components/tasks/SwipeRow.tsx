@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -7,6 +7,7 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACE } from '@/constants/theme';
+import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { SWIPE_THRESHOLD, useSwipe, type Side } from '@/hooks/useSwipe';
 import { useColours } from '@/hooks/useTheme';
 
@@ -64,7 +65,7 @@ export function SwipeRow({ finished, onSwipe, children }: Props): ReactElement {
   const { gesture, offset } = useSwipe(onSwipe, !finished);
   const slide = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
   // What lies under the row is drawn just after the row itself, well before a finger can uncover it.
-  const drawn = useDeferredValue(true, false);
+  const drawn = useAfterPaint(true, false);
   const actions = finished ? (['reopen'] as const) : (['finish', 'later'] as const);
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View, type CellRendererProps, type ListRenderItemInfo } from 'react-native';
 
 import { SPACE } from '@/constants/theme';
@@ -31,7 +31,8 @@ function measuredCells() {
       </View>
     );
   }
-  return { heights, Cell };
+  // A line's content follows from its item alone, so a line that only moves is not drawn again.
+  return { heights, Cell: memo(Cell, (before, now) => before.item === now.item) };
 }
 
 interface Props {

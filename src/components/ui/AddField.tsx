@@ -30,7 +30,7 @@ export function AddField({ testID, draft, label, placeholder, submitLabel, limit
   const [hint, setHint] = useState<string | null>(null);
 
   function submit(): void {
-    input.current?.focus();
+    if (!input.current?.isFocused()) input.current?.focus();
     const typed = readDraft(draft);
     // Nothing was typed since the last add, so this is a second Return, or a tap that asks for the keyboard.
     if (typed === undefined) return;

@@ -3,17 +3,21 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Platform, View } from 'react-native';
 
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
+import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { themedStyles } from '@/hooks/useTheme';
-import { clearNotice, useNotice } from '@/store/notice';
+import { clearNotice, useNotice, type Notice } from '@/store/notice';
 
 import { Press } from './Press';
 import { Text } from './Text';
 
 /** Floats just above whatever follows it, and takes no room. */
 export function Toast(): ReactElement {
+  return <Message notice={useAfterPaint(useNotice((state) => state.notice))} />;
+}
+
+function Message({ notice }: { notice: Notice | null }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const notice = useNotice((state) => state.notice);
   const paid = notice?.paid;
   const amounts = paid && [`+${t('common.xp', { count: paid.xp })}`, `+${t('common.coins', { count: paid.coins })}`];
   const spoken = notice && [notice.text, ...(amounts ?? [])].join(' ');

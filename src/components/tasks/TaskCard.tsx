@@ -1,0 +1,112 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type GestureResponderEvent } from 'react-native';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { Press } from '@/components/ui/Press';
+import { Text } from '@/components/ui/Text';
+import { RADIUS, SIZE, SPACE } from '@/constants/theme';
+import { isSnoozed } from '@/domain/lists';
+import { taskView, type TaskView } from '@/domain/taskView';
+import { isSwiping, type Side } from '@/hooks/useSwipe';
+import { themedStyles } from '@/hooks/useTheme';
+import { useEngine, useProfile } from '@/store/app';
+import type { Origin } from '@/store/cheer';
+import { useClock } from '@/store/clock';
+import { usePostponing } from '@/store/listView';
+import { wakeTask } from '@/store/taskActions';
+
+import { RowDetail } from './RowDetail';
+import { RowSteps } from './RowSteps';
+import { Tick } from './Tick';
+
+interface CardProps {
+  /** The task as the list last laid it out, which shapes the row. Only its ticks follow the data at once. */
+  shown: TaskView;
+  tick: Origin;
+  act(side: Side): void;
+}
+
+/** A browser would turn the end of a long press into a click on the sheet that it opened. */
+function keepFromSheet(event: GestureResponderEvent): void {
+  if (usePostponing.getState().taskId) event.preventDefault();
+}
+
+export function TaskCard({ shown, tick, act }: CardProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { task, steps } = shown;
+  const { id, title } = task;
+  const done = useEngine(({ data }) => Boolean(taskView(data.groups, id)?.finish));
+  const filed = shown.finish !== null;
+  const category = useProfile(({ categories }) => categories.find((candidate) => candidate.id === task.categoryId));
+  const snoozed = useClock((now) => !filed && isSnoozed(task, now));
+
+  const askLater = (): void => void (isSwiping() || filed || act('left'));
+  const actions = [
+    { name: 'right', label: t(filed ? 'tasks.row.reopen' : 'tasks.row.finish') },
+    ...(filed ? [] : [{ name: 'left', label: t('tasks.row.later') }]),
+  ];
+
+  return (
+    <View testID="task-row" style={[styles.card, done && !filed && styles.justDone]}>
+      {category && <View style={[styles.stripe, { backgroundColor: category.colour }]} />}
+      <View style={styles.top}>
+        <Tick testID="task-check" label={title} done={done} itemId={id} ownerId={id} originRef={tick} />
+        <Press
+          testID="task-open"
+          accessibilityHint={t('tasks.row.openHint')}
+          accessibilityActions={actions}
+          onAccessibilityAction={({ nativeEvent }) => act(nativeEvent.actionName as Side)}
+          onPress={() => isSwiping() || router.navigate(`/task/${id}`)}
+          onLongPress={askLater}
+          onTouchEnd={keepFromSheet}
+          style={styles.words}
+        >
+          <Text testID="task-title" variant="strong" tone={done ? 'muted' : 'text'} style={done && styles.struck}>
+            {title}
+          </Text>
+          {(snoozed || category || task.dueTime || task.repeat) && (
+            <RowDetail task={task} categoryName={category?.name} snoozed={snoozed} />
+          )}
+        </Press>
+        {snoozed && (
+          <Press
+            testID="wake"
+            aria-label={t('tasks.row.wakeFor', { title })}
+            onPress={() => isSwiping() || wakeTask(id)}
+            style={styles.wake}
+          >
+            <Text variant="label" tone="lilac">
+              {t('tasks.row.wake')}
+            </Text>
+          </Press>
+        )}
+        {!filed && (
+          <IconButton
+            testID="task-later"
+            icon="ellipsis-horizontal"
+            size={18}
+            tone="outline"
+            label={t('tasks.row.laterFor', { title })}
+            onPress={askLater}
+          />
+        )}
+      </View>
+      {!filed && !snoozed && steps.length > 0 && (
+        <RowSteps taskId={id} nextId={steps.find((step) => !step.done)?.step.id} />
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  card: { backgroundColor: colours.card, borderRadius: RADIUS.l, borderWidth: 1, borderColor: colours.line },
+  justDone: { backgroundColor: colours.leafSoft },
+  stripe: { position: 'absolute', left: 0, top: 14, bottom: 14, width: 4, borderRadius: RADIUS.round },
+  top: { flexDirection: 'row', alignItems: 'center', paddingVertical: 6, paddingLeft: SPACE.s, paddingRight: SPACE.xs },
+  words: { flex: 1, minHeight: SIZE.target, justifyContent: 'center', paddingLeft: SPACE.xs },
+  struck: { textDecorationLine: 'line-through' },
+  wake: { minHeight: SIZE.target, minWidth: SIZE.target, justifyContent: 'center', paddingHorizontal: SPACE.s },
+}));
