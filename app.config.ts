@@ -104,6 +104,7 @@ const config: ExpoConfig = {
       },
     ],
     './plugins/withCloud',
+    './plugins/withPrivatePictures',
     // A plugin listed earlier runs later, and these two amend what the widget libraries write.
     './plugins/withLocalNotifications',
     './plugins/withWidgetGallery',

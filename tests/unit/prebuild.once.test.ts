@@ -79,6 +79,26 @@ describe('Android', () => {
     }
   });
 
+  test('the widgets’ pictures are served by our guarded provider, in place of the library’s open one', () => {
+    const library = 'node_modules/react-native-android-widget/android/src/main';
+    const providers = (path) => all(read(path), /<provider\s+([^>]+?)\s*\/>/g).map((it) => it.replace(/\s+/g, ' '));
+    const address = 'android:authorities="${applicationId}.rnwidget.imageprovider" android:exported="true"';
+    expect(providers(`${library}/AndroidManifestNew.xml`)).toEqual([
+      `android:name=".RNWidgetImageProvider" ${address}`,
+    ]);
+    expect(providers(`${MAIN}/AndroidManifest.xml`)).toEqual([
+      'android:name="com.reactnativeandroidwidget.RNWidgetImageProvider" tools:node="remove"',
+      `android:name="app.gentledolist.widget.PrivatePictures" ${address}`,
+    ]);
+    expect(read(`${MAIN}/AndroidManifest.xml`)).toMatch(/<queries>[^]+category\.HOME[^]+<\/queries>/);
+    expect(read(`${MAIN}/java/app/gentledolist/widget/PrivatePictures.java`)).toMatch(
+      /^package app\.gentledolist\.widget;[^]+class PrivatePictures extends RNWidgetImageProvider/,
+    );
+    // A later version that opened files in another method would get past the guard.
+    const theirs = read(`${library}/java/com/reactnativeandroidwidget/RNWidgetImageProvider.java`);
+    expect(all(theirs, /public \w+ (open\w+|call)\(/g)).toEqual(['openFile']);
+  });
+
   test('notifee’s repository, the status bar icon and the widgets’ font are there', () => {
     const [repository] = all(read('android/build.gradle'), /maven \{ url "\$rootDir\/(.+notifee.+)" \}/g);
     expect(existsSync(join(scratch, 'android', repository, 'app/notifee/core'))).toBe(true);
