@@ -9,6 +9,7 @@ import { Themed } from '@/components/shell/Themed';
 import { KeyboardProvider } from '@/components/ui/keyboard';
 import { useRollover } from '@/hooks/useRollover';
 import { useStartUp } from '@/hooks/useStartUp';
+import { WordsContext } from '@/hooks/useT';
 import { useColours } from '@/hooks/useTheme';
 import { useEngine, useSetting } from '@/store/app';
 import { wakeApp } from '@/store/locale';
@@ -50,7 +51,12 @@ function Routes(): ReactElement {
 function Opened(): ReactElement {
   const { t } = useTranslation();
   const status = useEngine((state) => state.status);
-  if (status === 'ready') return <Routes />;
+  if (status === 'ready')
+    return (
+      <WordsContext value={t}>
+        <Routes />
+      </WordsContext>
+    );
   return status === 'newerFormat' ? (
     <Apology title={t('common.trouble.newerTitle')} body={t('common.trouble.newerBody')} />
   ) : (

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { OUTFITS, type CompanionId, type OutfitId, type Stage } from '@/constants/catalogue';
 import { stageOf } from '@/domain/growth';
 import { useEngine, usePlus, useProfile } from '@/store/app';
+
+import { useT } from './useT';
 
 export interface CompanionLook {
   id: CompanionId;
@@ -17,7 +17,7 @@ export interface CompanionLook {
 export const useXp = (id: CompanionId): number => useEngine(({ data }) => data.totals.xp[id] ?? 0);
 
 export function useCompanion(id: CompanionId): CompanionLook {
-  const { t } = useTranslation();
+  const t = useT();
   const plus = usePlus();
   const stage = useEngine(({ data }) => stageOf(data.totals.xp[id] ?? 0));
   const stored = useProfile(({ companions }) => companions[id]);

@@ -1,6 +1,7 @@
 import { Nunito_500Medium } from '@expo-google-fonts/nunito/500Medium';
 import { Nunito_700Bold } from '@expo-google-fonts/nunito/700Bold';
 import { Nunito_800ExtraBold } from '@expo-google-fonts/nunito/800ExtraBold';
+import Ionicons from '@react-native-vector-icons/ionicons/fonts/Ionicons.ttf';
 import { loadAsync } from 'expo-font';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
@@ -15,7 +16,7 @@ import { useOnForeground } from './useOnForeground';
 void preventAutoHideAsync();
 
 // Both begin as soon as this file is loaded, ahead of the first render. A browser swaps fonts in as they arrive.
-const fonts = loadAsync({ Nunito_500Medium, Nunito_700Bold, Nunito_800ExtraBold }).catch(() => {});
+const fonts = loadAsync({ Nunito_500Medium, Nunito_700Bold, Nunito_800ExtraBold, Ionicons }).catch(() => {});
 const started = Promise.allSettled([wakeApp().then(restoreIfNew), Platform.OS !== 'web' && fonts]);
 
 /** False while the splash is up. From then on it keeps the language in step. */

@@ -2,6 +2,7 @@ import { create } from 'zustand';
 
 import type { Fold } from '@/domain/listItems';
 import type { Segment } from '@/domain/lists';
+import type { Task } from '@/types/records';
 
 interface ListView {
   segment: Segment;
@@ -21,4 +22,4 @@ export const toggleSteps = (taskId: string): void =>
   useListView.setState(({ expanded }) => ({ expanded: { ...expanded, [taskId]: !expanded[taskId] } }));
 
 /** The task whose snooze and reschedule sheet is open. */
-export const usePostponing = create<{ taskId: string | null }>(() => ({ taskId: null }));
+export const usePostponing = create<{ task: Task | null }>(() => ({ task: null }));

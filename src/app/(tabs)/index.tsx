@@ -1,6 +1,5 @@
 import { router, useFocusEffect } from 'expo-router';
 import { type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { CoinCounter, XpCounter } from '@/components/rewards/Counters';
 import { Garden } from '@/components/rewards/Garden';
@@ -11,6 +10,7 @@ import { QuickAdd } from '@/components/tasks/QuickAdd';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
+import { useT } from '@/hooks/useT';
 import { useJustAdded } from '@/store/taskActions';
 
 function forgetJustAddedOnLeaving(): () => void {
@@ -18,7 +18,7 @@ function forgetJustAddedOnLeaving(): () => void {
 }
 
 export default function Today(): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   useFocusEffect(forgetJustAddedOnLeaving);
   const header = (
     <>

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { RewardStage } from '@/components/rewards/RewardStage';
 import { RewardStrip } from '@/components/rewards/RewardStrip';
@@ -10,11 +9,12 @@ import { FinishedTasks, OpenTasks } from '@/components/tasks/Lists';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
+import { useT } from '@/hooks/useT';
 import { useProfile } from '@/store/app';
 import { useListView } from '@/store/listView';
 
 export default function Tasks(): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const segment = useListView((view) => view.segment);
   const chosen = useListView((view) => view.categoryId);
   const categoryId = useProfile(({ categories }) => (categories.some(({ id }) => id === chosen) ? chosen : null));

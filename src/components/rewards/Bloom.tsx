@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
+import { useT } from '@/hooks/useT';
 import { useEngine, useSetting } from '@/store/app';
 import { useClock } from '@/store/clock';
 
@@ -14,7 +14,7 @@ import { useTarget } from './targets';
 const COUNTED_FROM = 56;
 
 function Flower({ size }: { size: number }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const target = useSetting('bloomTarget');
   const today = useClock((now) => now.day);
   const done = useEngine(({ data }) => data.bloom[today] ?? 0);

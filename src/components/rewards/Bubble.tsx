@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { useAfterPaint } from '@/hooks/useAfterPaint';
+import { useT } from '@/hooks/useT';
 import { themedStyles } from '@/hooks/useTheme';
 import { useEngine, useSetting } from '@/store/app';
 import { useCheer } from '@/store/cheer';
@@ -23,7 +23,7 @@ function useRestingMood(): 'morning' | 'afternoon' | 'evening' | 'underway' | 'f
 
 /** What the companion has to say. It is never sad, and never mentions time away. */
 export function Bubble(): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const styles = useStyles();
   const cheer = useCheer((state) => state.cheer);
   const mood = useRestingMood();

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Art } from '@/components/ui/Art';
@@ -7,6 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { SPOT_ART } from '@/constants/art';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { balanceOf } from '@/domain/totals';
+import { useT } from '@/hooks/useT';
 import { useColours } from '@/hooks/useTheme';
 import { useActiveCompanion, useEngine } from '@/store/app';
 
@@ -24,7 +24,7 @@ interface Props {
 }
 
 function Counter({ of, testID, small }: Props & { of: keyof typeof LOOKS }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const { art, tint } = LOOKS[of];
   const backgroundColor = useColours()[`${tint}Soft`];
   const target = useTarget(of);

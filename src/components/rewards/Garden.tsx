@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { useKeyboardOpen } from '@/components/ui/keyboard';
@@ -9,6 +8,7 @@ import { RADIUS, SPACE } from '@/constants/theme';
 import { growthOf } from '@/domain/growth';
 import { useCompanion, useXp } from '@/hooks/useCompanion';
 import { useIsShort } from '@/hooks/useIsShort';
+import { useT } from '@/hooks/useT';
 import { themedStyles } from '@/hooks/useTheme';
 import { useActiveCompanion } from '@/store/app';
 
@@ -23,7 +23,7 @@ function Fill({ id }: { id: CompanionId }): ReactElement {
 }
 
 function Growth(): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const styles = useStyles();
   const { id, name, stage } = useCompanion(useActiveCompanion());
   return (

@@ -1,12 +1,13 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+
+import { useT } from '@/hooks/useT';
 
 import { Apology } from './Apology';
 
 /** Where a link leads when its page or its task is not there. */
 export function Lost(): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <Apology
       title={t('common.trouble.lostTitle')}

@@ -1,12 +1,12 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Press } from '@/components/ui/Press';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
+import { useT } from '@/hooks/useT';
 import { themedStyles } from '@/hooks/useTheme';
 
 const TABS = [
@@ -18,7 +18,7 @@ const TABS = [
 ] as const;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const styles = useStyles();
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Tile, TileRow } from '@/components/ui/Tile';
 import { nextMonday } from '@/domain/postponing';
 import { dayOfBucket, type Bucket } from '@/domain/tasks';
+import { useT } from '@/hooks/useT';
 import { useClock } from '@/store/clock';
 import { useFormat } from '@/store/locale';
 import type { Day } from '@/types/time';
@@ -14,7 +14,7 @@ interface Props {
 }
 
 export function DayTiles({ choices, onChoose }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const format = useFormat((current) => current);
   const today = useClock((now) => now.day);
   return (

@@ -1,5 +1,4 @@
 import { useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
@@ -8,12 +7,13 @@ import { Text } from '@/components/ui/Text';
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
 import { wholeTask } from '@/domain/finishing';
 import { isSwiping } from '@/hooks/useSwipe';
+import { useT } from '@/hooks/useT';
 import { themedStyles } from '@/hooks/useTheme';
 import { finishItem } from '@/store/finishing';
 
 /** Shown once every step is ticked. The task is never finished unasked. */
 export function FinishOffer({ taskId }: { taskId: string }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const styles = useStyles();
   const origin = useRef<View>(null);
   return (

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { Dismissed } from '@/components/ui/Overlay';
 import { Picker } from '@/components/ui/Picker';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
@@ -8,7 +8,8 @@ import { Text } from '@/components/ui/Text';
 import { Tile, TileRow } from '@/components/ui/Tile';
 import { momentAt } from '@/domain/calendar';
 import { snoozeChoices } from '@/domain/postponing';
-import { useTask } from '@/hooks/useTask';
+import { useAfterPaint } from '@/hooks/useAfterPaint';
+import { useT } from '@/hooks/useT';
 import { useSetting } from '@/store/app';
 import { readNow } from '@/store/clock';
 import { usePostponing } from '@/store/listView';
@@ -22,16 +23,17 @@ import { DayTiles } from './DayTiles';
 const SNOOZE_ICONS = { hour: 'cafe', evening: 'moon', tomorrow: 'partly-sunny' } as const;
 const DAYS = ['today', 'tomorrow', 'nextWeek', 'someday'] as const;
 
-const close = (): void => usePostponing.setState({ taskId: null });
+const close = (): void => usePostponing.setState({ task: null });
 
 function Choices({ task }: { task: Task }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const format = useFormat((current) => current);
   const preferred = useSetting('defaultSnooze');
   const [now] = useState(readNow);
   const [picking, setPicking] = useState(false);
 
   function choose(action: () => void): void {
+    if (!usePostponing.getState().task) return;
     close();
     action();
   }
@@ -90,8 +92,16 @@ function Choices({ task }: { task: Task }): ReactElement {
   );
 }
 
-/** Snooze and Reschedule, for whichever row asked. */
+/** Snooze and Reschedule, for whichever row asked. Taking a sheet down is slow, so that waits for the list's answer. */
 export function LaterSheet(): ReactElement | null {
-  const view = useTask(usePostponing(({ taskId }) => taskId) ?? '');
-  return view && <Choices task={view.task} />;
+  const asked = usePostponing(({ task }) => task);
+  const lingering = useAfterPaint(asked);
+  const task = asked ?? lingering;
+  return (
+    task && (
+      <Dismissed value={asked === null}>
+        <Choices key={task.id} task={task} />
+      </Dismissed>
+    )
+  );
 }

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
@@ -7,12 +6,13 @@ import { Press } from '@/components/ui/Press';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
 import { SEGMENTS } from '@/domain/lists';
+import { useT } from '@/hooks/useT';
 import { themedStyles } from '@/hooks/useTheme';
 import { useProfile } from '@/store/app';
 import { useListView } from '@/store/listView';
 
 export function Segments(): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const styles = useStyles();
   const current = useListView((view) => view.segment);
   return (
@@ -36,7 +36,7 @@ export function Segments(): ReactElement {
 }
 
 export function CategoryFilter({ categoryId }: { categoryId: string | null }): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useT();
   const styles = useStyles();
   const categories = useProfile((profile) => profile.categories);
   if (categories.length === 0) return null;

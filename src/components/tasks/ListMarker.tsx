@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -9,6 +8,7 @@ import { Text, type Tone } from '@/components/ui/Text';
 import type { SpotId } from '@/constants/art';
 import { SIZE, SPACE } from '@/constants/theme';
 import type { Emptiness, Fold, Marker } from '@/domain/listItems';
+import { useT } from '@/hooks/useT';
 import { useClock } from '@/store/clock';
 import { toggleFold, useListView } from '@/store/listView';
 import { useFormat } from '@/store/locale';
@@ -58,7 +58,7 @@ function DayHeading({ day }: { day: string }): ReactElement {
 }
 
 function StillAround({ ids }: { ids: string[] }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const [moving, setMoving] = useState(false);
   return (
     <View style={styles.split}>
@@ -74,7 +74,7 @@ function StillAround({ ids }: { ids: string[] }): ReactElement {
 }
 
 function FoldHeading({ fold, count }: { fold: Fold; count: number }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const open = useListView(({ unfolded }) => unfolded[fold] ?? false);
   return (
     <Press testID={`fold-${fold}`} aria-expanded={open} onPress={() => toggleFold(fold)} style={styles.button}>
@@ -93,7 +93,7 @@ function FoldHeading({ fold, count }: { fold: Fold; count: number }): ReactEleme
 
 /** Whatever stands between the tasks of a list. */
 export function ListMarker({ marker }: { marker: Marker }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   switch (marker.kind) {
     case 'priority':
       return <Heading title={t(`tasks.priorities.${marker.value}`)} {...PRIORITY_SIGNS[marker.value]} />;

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import type { OpenSegment } from '@/domain/lists';
 import { useFinishedItems, useOpenItems } from '@/hooks/useListItems';
+import { useT } from '@/hooks/useT';
 import { useColours } from '@/hooks/useTheme';
 
 import { SwipeHint } from './SwipeHint';
@@ -18,7 +18,7 @@ export function OpenTasks({ segment, categoryId }: { segment: OpenSegment; categ
 }
 
 export function FinishedTasks({ categoryId }: { categoryId: string | null }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const { accent } = useColours();
   const { items, loading, more } = useFinishedItems(categoryId);
   const spinner = <ActivityIndicator aria-label={t('common.loading')} color={accent} />;

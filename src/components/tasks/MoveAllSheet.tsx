@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Sheet } from '@/components/ui/Sheet';
 import { BUCKETS } from '@/domain/tasks';
+import { useT } from '@/hooks/useT';
 import { rescheduleTasks } from '@/store/taskActions';
 
 import { DayTiles } from './DayTiles';
 
 export function MoveAllSheet({ ids, onClose }: { ids: string[]; onClose(): void }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <Sheet title={t('tasks.later.moveAllTitle')} subtitle={t('tasks.later.moveAllBody')} onClose={onClose}>
       <DayTiles

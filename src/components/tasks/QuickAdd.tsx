@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AddField } from '@/components/ui/AddField';
@@ -7,11 +6,12 @@ import { Chip, Chips } from '@/components/ui/Chip';
 import { TEXT_LIMITS } from '@/constants/limits';
 import { SPACE } from '@/constants/theme';
 import { BUCKETS, type Bucket } from '@/domain/tasks';
+import { useT } from '@/hooks/useT';
 import { themedStyles } from '@/hooks/useTheme';
 import { quickAdd } from '@/store/taskActions';
 
 export function QuickAdd(): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const styles = useStyles();
   const [chosen, setChosen] = useState<Bucket>('today');
   return (

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ReminderMark } from '@/components/reminders/ReminderMark';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/theme';
+import { useT } from '@/hooks/useT';
 import { useClock } from '@/store/clock';
 import { useFormat } from '@/store/locale';
 import type { Task } from '@/types/records';
@@ -18,7 +18,7 @@ interface Props {
 
 /** The one quiet line under a title. It never says how late anything is. */
 export function RowDetail({ task, categoryName, snoozed }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const format = useFormat((current) => current);
   const now = useClock((moment) => moment);
   const until = snoozed && task.snoozedUntil;

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
@@ -8,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
 import { taskView, type StepView } from '@/domain/taskView';
 import { isSwiping } from '@/hooks/useSwipe';
+import { useT } from '@/hooks/useT';
 import { themedStyles } from '@/hooks/useTheme';
 import { useEngine } from '@/store/app';
 import { toggleSteps, useListView } from '@/store/listView';
@@ -35,7 +35,7 @@ interface Props {
 
 /** A row's next small step and its progress, which unfolds to all the steps. */
 export function RowSteps({ taskId, nextId }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const styles = useStyles();
   const steps = useEngine(({ data }) => taskView(data.groups, taskId)?.steps) ?? [];
   const expanded = useListView((view) => view.expanded[taskId] ?? false);

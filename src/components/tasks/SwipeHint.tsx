@@ -1,5 +1,4 @@
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { create } from 'zustand';
 
@@ -7,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACE } from '@/constants/theme';
+import { useT } from '@/hooks/useT';
 import { themedStyles } from '@/hooks/useTheme';
 import { engine } from '@/store/app';
 
@@ -16,7 +16,7 @@ export const dismissSwipeHint = (): void => useHint.setState({ wanted: false });
 
 /** Shown under the first tasks, until the first swipe or the next launch. */
 export function SwipeHint(): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useT();
   const styles = useStyles();
   const wanted = useHint((hint) => hint.wanted);
   useEffect(() => {

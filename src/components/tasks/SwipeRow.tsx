@@ -1,5 +1,4 @@
 import { type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
@@ -9,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { SWIPE_THRESHOLD, useSwipe, type Side } from '@/hooks/useSwipe';
+import { useT } from '@/hooks/useT';
 import { useColours } from '@/hooks/useTheme';
 
 const ACTIONS = {
@@ -25,7 +25,7 @@ interface UnderlayProps {
 }
 
 function Underlay({ action, offset, armed = false }: UnderlayProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const colours = useColours();
   const { direction, tint, icon } = ACTIONS[action];
   const from = armed ? SWIPE_THRESHOLD : 1;

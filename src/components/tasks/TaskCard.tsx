@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View, type GestureResponderEvent } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
@@ -10,6 +9,7 @@ import { RADIUS, SIZE, SPACE } from '@/constants/theme';
 import { isSnoozed } from '@/domain/lists';
 import { taskView, type TaskView } from '@/domain/taskView';
 import { isSwiping, type Side } from '@/hooks/useSwipe';
+import { useT } from '@/hooks/useT';
 import { themedStyles } from '@/hooks/useTheme';
 import { useEngine, useProfile } from '@/store/app';
 import type { Origin } from '@/store/cheer';
@@ -30,11 +30,11 @@ interface CardProps {
 
 /** A browser would turn the end of a long press into a click on the sheet that it opened. */
 function keepFromSheet(event: GestureResponderEvent): void {
-  if (usePostponing.getState().taskId) event.preventDefault();
+  if (usePostponing.getState().task) event.preventDefault();
 }
 
 export function TaskCard({ shown, tick, act }: CardProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const styles = useStyles();
   const { task, steps } = shown;
   const { id, title } = task;

@@ -19,7 +19,7 @@ export const TaskRow = memo(function TaskRow({ id }: { id: string }): ReactEleme
   const finished = Boolean(shown?.finish);
 
   function act(side: Side): void {
-    if (side === 'left') usePostponing.setState({ taskId: id });
+    if (side === 'left') usePostponing.setState({ task: taskView(useShown.getState().groups, id)?.task ?? null });
     else if (finished) reopenItem(wholeTask(id));
     else finishItem(wholeTask(id), tick);
   }

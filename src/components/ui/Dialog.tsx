@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { RADIUS, SPACE } from '@/constants/theme';
+import { useT } from '@/hooks/useT';
 import { themedStyles } from '@/hooks/useTheme';
 
 import { Button } from './Button';
@@ -22,7 +22,7 @@ interface Props {
 
 /** Open for as long as it is mounted. */
 export function Dialog({ title, body, cancelLabel, onClose, children }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const styles = useStyles();
   return (
     <Overlay title={title} onClose={onClose}>

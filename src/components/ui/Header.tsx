@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SIZE, SPACE } from '@/constants/theme';
+import { useT } from '@/hooks/useT';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -20,7 +20,7 @@ interface Props {
 }
 
 export function Header({ title, leave, children }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <View style={[styles.header, leave && styles.withButton]}>
       {leave && (

@@ -1,4 +1,4 @@
-import { Ionicons, type IoniconsIconName } from '@react-native-vector-icons/ionicons';
+import { Ionicons, type IoniconsIconName } from '@react-native-vector-icons/ionicons/static';
 import type { ReactElement } from 'react';
 
 import type { Colours } from '@/constants/theme';

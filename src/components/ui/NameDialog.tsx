@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { isProblem, readName } from '@/domain/text';
+import { useT } from '@/hooks/useT';
 import { hintFor } from '@/store/textHints';
 
 import { Button } from './Button';
@@ -17,7 +17,7 @@ interface Props {
 }
 
 export function NameDialog({ title, initial, limit, onSave, onClose }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const [text, setText] = useState(initial);
   const [hint, setHint] = useState<string | null>(null);
 

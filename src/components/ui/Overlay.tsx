@@ -1,9 +1,12 @@
-import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { useT } from '@/hooks/useT';
 import { useColours } from '@/hooks/useTheme';
+
+/** Hides the overlays inside at once, for an owner that takes them down a frame later. */
+export const Dismissed = createContext(false);
 
 interface Props {
   title: string;
@@ -11,9 +14,17 @@ interface Props {
   children: ReactNode;
 }
 
+function Frame({ onClose, children }: Omit<Props, 'title'>): ReactElement {
+  return (
+    <GestureHandlerRootView style={[styles.root, use(Dismissed) && styles.gone]} onAccessibilityEscape={onClose}>
+      {children}
+    </GestureHandlerRootView>
+  );
+}
+
 /** What sheets and dialogs stand on. The modal keeps focus inside, and closes on Escape and on Android's Back. */
 export function Overlay({ title, onClose, children }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const { scrim } = useColours();
   return (
     <Modal
@@ -24,7 +35,7 @@ export function Overlay({ title, onClose, children }: Props): ReactElement {
       aria-label={title}
       onRequestClose={onClose}
     >
-      <GestureHandlerRootView style={styles.root} onAccessibilityEscape={onClose}>
+      <Frame onClose={onClose}>
         <Pressable
           testID="scrim"
           role="button"
@@ -33,9 +44,9 @@ export function Overlay({ title, onClose, children }: Props): ReactElement {
           style={[StyleSheet.absoluteFill, { backgroundColor: scrim }]}
         />
         {children}
-      </GestureHandlerRootView>
+      </Frame>
     </Modal>
   );
 }
 
-const styles = StyleSheet.create({ root: { flex: 1 } });
+const styles = StyleSheet.create({ root: { flex: 1 }, gone: { opacity: 0, pointerEvents: 'none' } });

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import ModalPicker from 'react-native-modal-datetime-picker';
 
 import { wallAsUtc } from '@/domain/calendar';
+import { useT } from '@/hooks/useT';
 import { useColours } from '@/hooks/useTheme';
 import { useClock } from '@/store/clock';
 import { useFormat } from '@/store/locale';
@@ -18,7 +18,7 @@ export interface PickerProps {
 
 /** The system's date or time picker, open while mounted. It works in UTC, so that no zone can shift a wall-clock value. */
 export function Picker({ mode, value, onPick, onClose }: PickerProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const { accent } = useColours();
   const format = useFormat((current) => current);
   const today = useClock((now) => now.day);

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { RADIUS, SPACE } from '@/constants/theme';
 import { TYPE } from '@/constants/type';
+import { useT } from '@/hooks/useT';
 import { useColours } from '@/hooks/useTheme';
 
 import { Button } from './Button';
@@ -13,7 +13,7 @@ import type { PickerProps } from './Picker';
 const DATES = { min: '2000-01-01', max: '2999-12-31' };
 
 export function Picker({ mode, title, value, onPick, onClose }: PickerProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const colours = useColours();
   const [picked, setPicked] = useState<string | null>(value);
 

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { RADIUS, SPACE } from '@/constants/theme';
+import { useT } from '@/hooks/useT';
 import { themedStyles } from '@/hooks/useTheme';
 
 import { PlusBadge } from './PlusBadge';
@@ -20,7 +20,7 @@ interface Props {
 
 /** A companion, an outfit or a world to choose by its picture. */
 export function PictureChoice({ testID, name, detail, selected, locked, onPress, children }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const styles = useStyles();
   return (
     <Press

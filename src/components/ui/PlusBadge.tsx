@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { RADIUS, SPACE } from '@/constants/theme';
+import { useT } from '@/hooks/useT';
 import { themedStyles } from '@/hooks/useTheme';
 
 import { Icon } from './Icon';
@@ -10,7 +10,7 @@ import { Text } from './Text';
 
 /** The lock on whatever comes with Plus. */
 export function PlusBadge(): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <View testID="plus-lock" style={useStyles().badge}>
       <Icon name="lock-closed" size={12} tone="honey" />

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '@/constants/theme';
+import { useT } from '@/hooks/useT';
 
 import { Field } from './Field';
 import { IconButton } from './IconButton';
@@ -17,7 +17,7 @@ interface Props {
 
 /** A whole number from 1 up, typed or stepped. */
 export function Stepper({ label, value, max, onChange }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const [refused, setRefused] = useState<string | null>(null);
 
   function offer(text: string): void {

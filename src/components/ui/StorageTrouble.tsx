@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { RADIUS, SPACE } from '@/constants/theme';
+import { useT } from '@/hooks/useT';
 import { themedStyles } from '@/hooks/useTheme';
 import { engine, useEngine } from '@/store/app';
 
@@ -11,7 +11,7 @@ import { Text } from './Text';
 
 /** Stays up for as long as changes cannot be saved, and until the user has read that data was set aside. */
 export function StorageTrouble(): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useT();
   const styles = useStyles();
   const trouble = useEngine(({ saveFailing, setAside }) =>
     saveFailing ? 'saveFailing' : setAside ? 'setAside' : null,

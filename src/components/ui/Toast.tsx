@@ -1,9 +1,9 @@
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Platform, View } from 'react-native';
 
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
 import { useAfterPaint } from '@/hooks/useAfterPaint';
+import { useT } from '@/hooks/useT';
 import { themedStyles } from '@/hooks/useTheme';
 import { clearNotice, useNotice, type Notice } from '@/store/notice';
 
@@ -16,7 +16,7 @@ export function Toast(): ReactElement {
 }
 
 function Message({ notice }: { notice: Notice | null }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const styles = useStyles();
   const paid = notice?.paid;
   const amounts = paid && [`+${t('common.xp', { count: paid.xp })}`, `+${t('common.coins', { count: paid.coins })}`];
