@@ -49,6 +49,14 @@ const SHOWN_ATTRIBUTES = [
   'body',
 ];
 
+const SHOWN = `JSXAttribute[name.name=/^(${SHOWN_ATTRIBUTES.join('|')}|placeholder|hint)$/]`;
+const BRACES = `:matches(JSXElement, JSXFragment, ${SHOWN}) > JSXExpressionContainer`;
+const BRANCH = ':matches(ConditionalExpression, LogicalExpression)';
+const LITERAL_WORDS = [SHOWN, BRACES, `${BRACES} > ${BRANCH}`].flatMap((parent) => [
+  `${parent} > Literal[raw=/^['"].*[A-Za-z]/]`,
+  `${parent} > TemplateLiteral > TemplateElement[value.raw=/[A-Za-z]/]`,
+]);
+
 module.exports = defineConfig([
   { ignores: ['dist/', 'build/', '.expo/', 'ios/', 'android/', 'test-results/'] },
   expo,
@@ -69,10 +77,10 @@ module.exports = defineConfig([
       ],
       'no-restricted-syntax': [
         'error',
-        {
-          selector: `JSXAttribute[name.name=/^(${SHOWN_ATTRIBUTES.join('|')}|placeholder)$/] > Literal[value=/[A-Za-z]/]`,
+        ...['JSXText[value=/[A-Za-z]/]', ...LITERAL_WORDS].map((selector) => ({
+          selector,
           message: 'Words that are shown or spoken go through i18next.',
-        },
+        })),
       ],
     },
   },

@@ -6,12 +6,18 @@ import { newId } from './ids';
 import { profileOf } from './profile';
 import { edited, userStamp } from './versions';
 
+const inTurkishLowerCase = (name: string): string => name.replace(/İ/g, 'i').replace(/I/g, 'ı').toLowerCase();
+
+/** Turkish pairs İ with i and I with ı. A name may be in any language, whatever the app's is, so both pairings count. */
+export const isSameName = (one: string, other: string): boolean =>
+  one.toLowerCase() === other.toLowerCase() || inTurkishLowerCase(one) === inTurkishLowerCase(other);
+
 /** The category of that name, made if there is none. */
 export function categoryNamed({ data, now }: Context, name: string): Category {
   const { categories } = profileOf(data);
   const order = (categories.at(-1)?.order ?? -1) + 1;
   return (
-    categories.find((category) => category.name.toLowerCase() === name.toLowerCase()) ?? {
+    categories.find((category) => isSameName(category.name, name)) ?? {
       type: 'category',
       id: newId(),
       updatedAt: userStamp(now.at),

@@ -1,4 +1,4 @@
-import 'intl-pluralrules';
+import './plurals';
 
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
@@ -26,6 +26,18 @@ void i18n.use(initReactI18next).init({
 /** For code outside components. Components use `useTranslation`, so that they follow a change of language. */
 export const t = i18n.t;
 
+/* eslint-disable @typescript-eslint/no-require-imports -- In the bundle, so that switching works offline, but run only when chosen. */
+const WORDS: Record<Language, () => object> = {
+  en: () => en,
+  tr: () => require('./tr').tr,
+  ja: () => require('./ja').ja,
+  ko: () => require('./ko').ko,
+  zh: () => require('./zh').zh,
+};
+/* eslint-enable @typescript-eslint/no-require-imports */
+
 export async function switchLanguage(language: Language): Promise<void> {
+  if (!i18n.hasResourceBundle(language, 'translation'))
+    i18n.addResourceBundle(language, 'translation', WORDS[language]());
   if (i18n.language !== language) await i18n.changeLanguage(language);
 }

@@ -30,10 +30,12 @@ export function createFormat(locale: Locale): Format {
     return known.format(wallAsUtc(day, time));
   }
   const hourCycle = locale.hour12 === undefined ? undefined : locale.hour12 ? 'h12' : 'h23';
+  // Not `timeStyle`, with which Hermes on iOS ignores `hourCycle`.
+  const hour = locale.hour12 === false ? '2-digit' : 'numeric';
 
   const format: Format = {
     ...locale,
-    time: (time) => show({ timeStyle: 'short', hourCycle }, A_SUNDAY, time),
+    time: (time) => show({ hour, minute: '2-digit', hourCycle }, A_SUNDAY, time),
     longDate: (day) => show({ weekday: 'long', month: 'long', day: 'numeric' }, day),
     weekday: (weekday, width) => show({ weekday: width }, shiftDay(A_SUNDAY, weekday)),
     week: () => Array.from({ length: 7 }, (_, index) => (firstWeekday(locale.tag) + index) % 7),

@@ -10,8 +10,9 @@ import { NameDialog } from '@/components/ui/NameDialog';
 import { Text } from '@/components/ui/Text';
 import { TEXT_LIMITS } from '@/constants/limits';
 import { RADIUS, SPACE } from '@/constants/theme';
-import { changeCategory } from '@/domain/categories';
+import { changeCategory, isSameName } from '@/domain/categories';
 import { perform, useProfile } from '@/store/app';
+import { showNotice } from '@/store/notice';
 import type { Category } from '@/types/records';
 
 function CategoryLine({ category: { id, name, colour } }: { category: Category }): ReactElement {
@@ -20,6 +21,14 @@ function CategoryLine({ category: { id, name, colour } }: { category: Category }
   const close = (): void => setAsking(null);
   const change = (changes: Parameters<typeof changeCategory>[2]): void =>
     void perform((context) => changeCategory(context, id, changes));
+  const categories = useProfile((profile) => profile.categories);
+
+  function rename(next: string): void {
+    const taken = categories.some((other) => other.id !== id && isSameName(other.name, next));
+    if (taken) showNotice({ text: t('settings.categories.taken') });
+    else change({ name: next });
+  }
+
   return (
     <View testID="category-row" style={styles.line}>
       <View style={[styles.dot, { backgroundColor: colour }]} />
@@ -45,7 +54,7 @@ function CategoryLine({ category: { id, name, colour } }: { category: Category }
           title={t('settings.categories.renameTitle')}
           initial={name}
           limit={TEXT_LIMITS.category}
-          onSave={(next) => change({ name: next })}
+          onSave={rename}
           onClose={close}
         />
       )}

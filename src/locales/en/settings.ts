@@ -20,6 +20,7 @@ export const settings = {
     delete: 'Delete {{name}}',
     deleteTitle: 'Delete “{{name}}”?',
     deleteBody: 'Its tasks all stay, just without a category.',
+    taken: 'Another category has that name. Try a different one?',
   },
   promise: 'No accounts, no ads, no tracking.',
   version: 'Gentle Do List {{version}}',

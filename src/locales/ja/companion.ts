@@ -1,0 +1,18 @@
+export const companion = {
+  pet: '{{name}}をなでる',
+  play: 'あそぶ',
+  invitation: 'タップでなでる、長押しであそぶ。',
+  petted: '{{name}}はうれしそう。',
+  played: '{{name}}はとっても楽しそう！',
+  rename: '名前を変える',
+  growth: '成長',
+  toNext: '「{{stage}}」まであと{{count, number}} XP',
+  fullyGrown: 'とびきりとくべつ',
+  fed_other: 'おやつ{{count, number}}回',
+  fedHow: '終えたタスクが、小さなおやつになります。',
+  friends: 'なかま',
+  outfits: 'きせかえ',
+  freeOutfits: 'ふだん着',
+  rareOutfits: 'レア',
+  noOutfit: 'そのまま',
+};

@@ -1,0 +1,16 @@
+export const insights = {
+  title: 'ふりかえり',
+  thisWeek: '今週',
+  range: '{{from}}〜{{to}}',
+  earlier: '前の週',
+  later: '次の週',
+  finished_other: '{{count, number}}個できました',
+  quiet: '静かな一週間も、いい一週間',
+  counted: 'タスクもステップも数えます。',
+  day_other: '{{day}}：{{count, number}}個できました',
+  focus_other: '{{count, number}}分の集中',
+  focusBody: '短い集中も数えます。',
+  categories: 'よく進んだカテゴリ',
+  noCategories: 'カテゴリのあるタスクを終えると、ここに表示されます。',
+  unread: 'この週を読み込めませんでした',
+};

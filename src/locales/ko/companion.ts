@@ -1,0 +1,18 @@
+export const companion = {
+  pet: '{{name}} 쓰다듬기',
+  play: '놀기',
+  invitation: '톡 누르면 쓰다듬고, 꾹 누르면 놀아요.',
+  petted: '{{name}}, 기분이 좋대요.',
+  played: '{{name}}, 정말 신났어요!',
+  rename: '이름 바꾸기',
+  growth: '성장',
+  toNext: '{{stage}} 단계까지 {{count, number}} XP',
+  fullyGrown: '더없이 특별해요',
+  fed_other: '간식 {{count, number}}번',
+  fedHow: '끝낸 일 하나하나가 작은 간식이 돼요.',
+  friends: '친구들',
+  outfits: '옷장',
+  freeOutfits: '평상복',
+  rareOutfits: '희귀',
+  noOutfit: '그냥 나',
+};

@@ -1,0 +1,16 @@
+export const insights = {
+  title: '돌아보기',
+  thisWeek: '이번 주',
+  range: '{{from}} ~ {{to}}',
+  earlier: '이전 주',
+  later: '다음 주',
+  finished_other: '{{count, number}}개 해냈어요',
+  quiet: '조용한 한 주도 좋은 한 주예요',
+  counted: '할 일도 단계도 모두 포함돼요.',
+  day_other: '{{day}}: {{count, number}}개 완료',
+  focus_other: '{{count, number}}분 집중',
+  focusBody: '짧은 집중도 소중해요.',
+  categories: '많이 한 카테고리',
+  noCategories: '카테고리가 있는 할 일을 끝내면 여기에 보여요.',
+  unread: '이 주를 불러오지 못했어요',
+};

@@ -1,0 +1,20 @@
+export const sync = {
+  title: 'Eşitleme',
+  status: { ok: 'Eşitlendi', pending: 'Bekliyor', off: 'Kapalı' },
+  staysHere: 'Eşitleme kapalı — veriler bu cihazda kalır',
+  inStep: 'Listen kişisel bulutunda.',
+  lastSync: 'Son eşitleme: {{when}}',
+  willRetry: 'Değişikliklerin burada duruyor, denemeye devam edeceğiz.',
+  needsUpdate:
+    'Başka bir cihazda uygulamanın daha yeni bir sürümü var. Oradaki değişiklikleri görmek için bunu güncelle.',
+  icloudHint: 'Eşitlemek için cihaz ayarlarından bu uygulamaya iCloud Drive’ı aç.',
+  drive: 'Google Drive ile eşitle',
+  driveHint: 'Kendi Drive’ında, yalnızca bu uygulamanın açabildiği gizli bir klasör kullanır.',
+  driveTrouble: 'Google yanıt vermedi, hiçbir şey değişmedi. İstediğin zaman yeniden deneyebilirsin.',
+  otherAccount: 'Bu farklı ya da boşaltılmış bir bulut hesabına benziyor. Sen onaylamadan hiçbir şey paylaşılmaz.',
+  useAccount: 'Bu hesapla eşitle',
+  askTitle: 'Bu hesapla eşitlensin mi?',
+  askBody: 'Bu cihazdaki liste bu hesaba kopyalanır; orada bir liste varsa o da buraya eklenir.',
+  askConfirm: 'Birleştir ve eşitle',
+  notNow: 'Şimdi değil',
+};

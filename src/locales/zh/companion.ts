@@ -1,0 +1,18 @@
+export const companion = {
+  pet: '摸摸{{name}}',
+  play: '玩耍',
+  invitation: '轻点摸一摸，长按一起玩。',
+  petted: '{{name}}很喜欢这样。',
+  played: '{{name}}玩得好开心！',
+  rename: '改名字',
+  growth: '成长',
+  toNext: '距“{{stage}}”还有 {{count, number}} XP',
+  fullyGrown: '特别得不得了',
+  fed_other: '已喂食 {{count, number}} 次',
+  fedHow: '你完成的每个任务，都是一份小点心。',
+  friends: '伙伴',
+  outfits: '装扮',
+  freeOutfits: '日常',
+  rareOutfits: '稀有',
+  noOutfit: '本来的我',
+};

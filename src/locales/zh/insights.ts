@@ -1,0 +1,16 @@
+export const insights = {
+  title: '回顾',
+  thisWeek: '本周',
+  range: '{{from}} – {{to}}',
+  earlier: '上一周',
+  later: '下一周',
+  finished_other: '完成了 {{count, number}} 件事',
+  quiet: '安静的一周也是美好的一周',
+  counted: '任务和步骤都算数。',
+  day_other: '{{day}}：完成了 {{count, number}} 件事',
+  focus_other: '专注了 {{count, number}} 分钟',
+  focusBody: '短短的专注也算数。',
+  categories: '常做的分类',
+  noCategories: '完成带分类的任务后，就会显示在这里。',
+  unread: '这一周没能加载',
+};

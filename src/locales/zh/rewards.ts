@@ -1,0 +1,32 @@
+export const rewards = {
+  bloomLabel: '今日小花：{{done}}/{{target}}',
+  nameAndStage: '{{name}} · {{stage}}',
+  taskDone: '做得好！',
+  stepDone: '完成了一小步。',
+  severalDone: '完成了 {{count, number}} 件事！',
+  bloomFull: '你的小花盛开啦！',
+  grew: '伙伴长大了：{{stage}}！',
+  reopened: '已回到清单。',
+  resting: {
+    morning: '早上好，从小事开始吧。',
+    afternoon: '你好呀！你来了真好。',
+    evening: '晚上好，慢慢来。',
+    underway: '一次做一件就很好。',
+    full: '花开满啦，再做都是惊喜。',
+  },
+  cheers: {
+    task: [
+      '好吃！谢谢你！',
+      '你做到了！我感觉到啦。',
+      '哇，我长高了一点点。',
+      '这件算数，件件都算。',
+      '又放下了一件事。',
+      '你真棒！',
+      '是阳光的味道。',
+      '和你一起真好。',
+    ],
+    step: ['喝了一小口，真好！', '一小步也是进步。', '开始就很了不起。', '一点一点，就是这样。', '现在轻松一点了。'],
+    bloom: ['看！花瓣全开了。', '开得真漂亮！'],
+    stage: ['我长大啦！多亏了你！', '看我长了这么多！'],
+  },
+};
