@@ -8,6 +8,7 @@ import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 
 import { useSetting } from '@/store/app';
+import { tickClock } from '@/store/clock';
 import { followLocale, useFormat, wakeApp } from '@/store/locale';
 import { restoreIfNew } from '@/store/sync';
 
@@ -25,7 +26,13 @@ export function useStartUp(): boolean {
   const choice = useSetting('language');
   const tag = useFormat((format) => format.tag);
 
-  useEffect(() => void started.then(() => setReady(true)), []);
+  useEffect(() => {
+    // Android can keep this code alive with no screen, so the clock may be from yesterday.
+    void started.then(() => {
+      tickClock();
+      setReady(true);
+    });
+  }, []);
   useEffect(() => void (ready && hide()), [ready]);
   useEffect(() => void followLocale(), [choice]);
   useOnForeground(followLocale);

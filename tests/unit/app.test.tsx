@@ -1,5 +1,6 @@
 import { act, fireEvent, within } from '@testing-library/react-native';
 import { renderRouter, screen } from 'expo-router/testing-library';
+import { Platform } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -37,6 +38,7 @@ async function add(title) {
 }
 
 async function undo() {
+  await wait(100);
   press('undo');
   await wait(700);
 }
@@ -80,6 +82,7 @@ test('a first day on a phone: onboard, add, swipe every way, and use a screen re
   fireEvent(screen.getByTestId('task-open'), 'longPress');
   press('reschedule');
   await act(async () => screen.getByTestId('native-picker').props.onConfirm(new Date('2027-01-15T12:00:00Z')));
+  if (Platform.OS === 'ios') await act(async () => screen.getByTestId('native-picker').props.modalPropsIOS.onDismiss());
   expect(onlyTask().dueDate).toBe('2027-01-15');
   await undo();
 

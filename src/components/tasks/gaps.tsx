@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { keyOfItem, type ListItem } from '@/domain/listItems';
+import { afterPaint } from '@/store/afterPaint';
 
 /** The room that departed lines took up, which closes by itself. */
 export interface Gap {
@@ -45,6 +46,6 @@ export function useGaps(items: ListItem[], heights: Map<string, number>): Line[]
 
 export function ClosingGap({ height }: { height: number }): ReactElement {
   const left = useSharedValue(height);
-  useEffect(() => left.set(withTiming(0, CLOSING)), [left]);
+  useEffect(() => afterPaint(() => left.set(withTiming(0, CLOSING))), [left]);
   return <Animated.View style={useAnimatedStyle(() => ({ height: left.get() }))} />;
 }

@@ -5,7 +5,7 @@ import { RADIUS, SIZE, SPACE } from '@/constants/theme';
 import { TYPE } from '@/constants/type';
 import { themedStyles, useColours } from '@/hooks/useTheme';
 
-import { Text } from './Text';
+import { LiveText } from './LiveText';
 
 export interface FieldProps extends TextInputProps {
   label: string;
@@ -56,9 +56,9 @@ export function Field({ label, hint, onReturn, end, style, ...props }: FieldProp
         {end}
       </View>
       {hint ? (
-        <Text testID="field-hint" role="alert" aria-live="polite" variant="detail" tone="accent">
+        <LiveText testID="field-hint" role="alert" variant="detail" tone="accent">
           {hint}
-        </Text>
+        </LiveText>
       ) : null}
     </View>
   );

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 import ModalPicker from 'react-native-modal-datetime-picker';
 
 import { wallAsUtc } from '@/domain/calendar';
@@ -22,9 +23,20 @@ export function Picker({ mode, value, onPick, onClose }: PickerProps): ReactElem
   const { accent } = useColours();
   const format = useFormat((current) => current);
   const today = useClock((now) => now.day);
+  const [open, setOpen] = useState(true);
+  const answer = useRef<Day | Time | null>(null);
+
+  function finish(): void {
+    onClose();
+    if (answer.current) onPick(answer.current);
+  }
+  // iOS cannot dismiss two modals at once, so the picker goes before a sheet under it hears the answer.
+  const leave = (): void => (Platform.OS === 'ios' ? setOpen(false) : finish());
+
   return (
     <ModalPicker
-      isVisible
+      isVisible={open}
+      modalPropsIOS={{ onDismiss: finish, supportedOrientations: ['portrait', 'landscape'] }}
       mode={mode}
       date={new Date(mode === 'date' ? wallAsUtc(value) : wallAsUtc(today, value))}
       timeZoneName="UTC"
@@ -33,10 +45,10 @@ export function Picker({ mode, value, onPick, onClose }: PickerProps): ReactElem
       confirmTextIOS={t('common.done')}
       cancelTextIOS={t('common.cancel')}
       buttonTextColorIOS={accent}
-      onCancel={onClose}
+      onCancel={leave}
       onConfirm={(picked) => {
-        onClose();
-        onPick(mode === 'date' ? picked.toISOString().slice(0, 10) : picked.toISOString().slice(11, 16));
+        answer.current = mode === 'date' ? picked.toISOString().slice(0, 10) : picked.toISOString().slice(11, 16);
+        leave();
       }}
     />
   );

@@ -10,6 +10,8 @@ import { KeyboardAvoidingView, KeyboardAwareScrollView } from './keyboard';
 import { StorageTrouble } from './StorageTrouble';
 import { Toast } from './Toast';
 
+const ROOM_FOR_A_HINT = 72;
+
 interface Props {
   testID?: string;
   /** Stays at the top. */
@@ -51,7 +53,11 @@ function FocusedToast(): ReactElement | null {
 /** A screen's scrolling content: a padded column of cards, with room at its end for the toast. */
 export function Scroll({ children }: { children: ReactNode }): ReactElement {
   return (
-    <KeyboardAwareScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={useStyles().scroll}>
+    <KeyboardAwareScrollView
+      bottomOffset={ROOM_FOR_A_HINT}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={useStyles().scroll}
+    >
       {children}
     </KeyboardAwareScrollView>
   );

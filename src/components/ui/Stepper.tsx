@@ -6,6 +6,7 @@ import { useT } from '@/hooks/useT';
 
 import { Field } from './Field';
 import { IconButton } from './IconButton';
+import { LiveText } from './LiveText';
 import { Text } from './Text';
 
 interface Props {
@@ -60,9 +61,9 @@ export function Stepper({ label, value, max, onChange }: Props): ReactElement {
         />
       </View>
       {refused !== null && (
-        <Text role="alert" variant="detail" tone="accent">
+        <LiveText role="alert" variant="detail" tone="accent">
           {t('detail.stepper.range', { max })}
-        </Text>
+        </LiveText>
       )}
     </View>
   );

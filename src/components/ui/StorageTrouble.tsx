@@ -7,7 +7,7 @@ import { themedStyles } from '@/hooks/useTheme';
 import { engine, useEngine } from '@/store/app';
 
 import { IconButton } from './IconButton';
-import { Text } from './Text';
+import { LiveText } from './LiveText';
 
 /** Stays up for as long as changes cannot be saved, and until the user has read that data was set aside. */
 export function StorageTrouble(): ReactElement | null {
@@ -18,10 +18,10 @@ export function StorageTrouble(): ReactElement | null {
   );
   if (!trouble) return null;
   return (
-    <View testID="storage-trouble" role="alert" aria-live="polite" style={styles.banner}>
-      <Text variant="detail" tone="honey" style={styles.words}>
+    <View testID="storage-trouble" style={styles.banner}>
+      <LiveText role="alert" variant="detail" tone="honey" style={styles.words}>
         {t(`common.trouble.${trouble}`)}
-      </Text>
+      </LiveText>
       {trouble === 'saveFailing' ? (
         <IconButton icon="refresh" tone="honey" label={t('common.tryAgain')} onPress={engine.flush} />
       ) : (

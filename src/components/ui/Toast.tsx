@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, Platform, View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
 import { useAfterPaint } from '@/hooks/useAfterPaint';
@@ -7,6 +7,7 @@ import { useT } from '@/hooks/useT';
 import { themedStyles } from '@/hooks/useTheme';
 import { clearNotice, useNotice, type Notice } from '@/store/notice';
 
+import { speak } from './LiveText';
 import { Press } from './Press';
 import { Text } from './Text';
 
@@ -22,9 +23,8 @@ function Message({ notice }: { notice: Notice | null }): ReactElement {
   const amounts = paid && [`+${t('common.xp', { count: paid.xp })}`, `+${t('common.coins', { count: paid.coins })}`];
   const spoken = notice && [notice.text, ...(amounts ?? [])].join(' ');
 
-  // Android and browsers speak the live region below. iOS has none.
   useEffect(() => {
-    if (spoken && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibilityWithOptions(spoken, { queue: true });
+    if (spoken) speak(spoken);
   }, [notice, spoken]);
 
   function undo(): void {
@@ -34,7 +34,7 @@ function Message({ notice }: { notice: Notice | null }): ReactElement {
   }
 
   return (
-    <View aria-live="polite" collapsable={false} style={styles.anchor}>
+    <View aria-live={Platform.OS === 'web' ? 'polite' : undefined} style={styles.anchor}>
       {notice && (
         <View testID="toast" style={styles.toast}>
           <View style={styles.words}>
