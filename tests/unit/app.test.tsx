@@ -1,5 +1,6 @@
-import { act, fireEvent, within } from '@testing-library/react-native';
-import { renderRouter, screen } from 'expo-router/testing-library';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { ExpoRoot } from 'expo-router';
+import { getMockContext } from 'expo-router/build/testing-library/mock-config';
 import { Platform } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -11,6 +12,8 @@ jest.mock('react-native-modal-datetime-picker', () => ({
   __esModule: true,
   default: (props) => require('react').createElement('DatePicker', { ...props, testID: 'native-picker' }),
 }));
+
+jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), createURL: (path) => `app://${path}` }));
 
 const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 const press = (id) => fireEvent.press(screen.getByTestId(id));
@@ -44,8 +47,9 @@ async function undo() {
 }
 
 test('a first day on a phone: onboard, add, swipe every way, and use a screen reader’s actions', async () => {
-  renderRouter('src/app');
-  jest.setSystemTime(new Date(2027, 0, 6, 10));
+  jest.useFakeTimers({ now: new Date(2027, 0, 6, 10) });
+  // The router's own `renderRouter` would swap Reanimated for a mock.
+  render(<ExpoRoot context={getMockContext('src/app')} location="/" />);
   await wait(100);
   for (const id of ['onboarding-next', 'onboarding-next', 'onboarding-done']) press(id);
   await wait(100);

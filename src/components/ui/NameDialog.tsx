@@ -12,11 +12,13 @@ interface Props {
   title: string;
   initial: string;
   limit: number;
+  /** Why a name will not do, if it will not. */
+  refuse?(name: string): string | null;
   onSave(name: string): void;
   onClose(): void;
 }
 
-export function NameDialog({ title, initial, limit, onSave, onClose }: Props): ReactElement {
+export function NameDialog({ title, initial, limit, refuse, onSave, onClose }: Props): ReactElement {
   const t = useT();
   const [text, setText] = useState(initial);
   const [hint, setHint] = useState<string | null>(null);
@@ -24,7 +26,9 @@ export function NameDialog({ title, initial, limit, onSave, onClose }: Props): R
   function save(): void {
     const name = readName(text, limit);
     if (isProblem(name)) return setHint(hintFor(name));
-    onSave(name);
+    /** Why a name will not do, if it will not. */
+  refuse?(name: string): string | null;
+  onSave(name);
     onClose();
   }
 

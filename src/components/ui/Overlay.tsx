@@ -49,4 +49,4 @@ export function Overlay({ title, onClose, children }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ root: { flex: 1 }, gone: { opacity: 0, pointerEvents: 'none' } });
+const styles = StyleSheet.create({ root: { flex: 1 }, gone: { display: 'none' } });
