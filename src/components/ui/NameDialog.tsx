@@ -26,9 +26,9 @@ export function NameDialog({ title, initial, limit, refuse, onSave, onClose }: P
   function save(): void {
     const name = readName(text, limit);
     if (isProblem(name)) return setHint(hintFor(name));
-    /** Why a name will not do, if it will not. */
-  refuse?(name: string): string | null;
-  onSave(name);
+    const refusal = refuse?.(name);
+    if (refusal) return setHint(refusal);
+    onSave(name);
     onClose();
   }
 
