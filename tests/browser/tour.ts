@@ -1,0 +1,70 @@
+import { expect, type App } from './app';
+import { subscribe } from './plusSteps';
+
+const TASK = 'Write to the landlord about the heating';
+
+/** Walks a new user through the screens, sheets and dialogs, and calls `look` at each. */
+export async function tour(app: App, look: (stop: string) => Promise<void>) {
+  const { page } = app;
+  async function tap(...ids: string[]) {
+    for (const id of ids) await app.id(id).first().tap();
+  }
+  async function visit(stop: string, ...ids: string[]) {
+    await tap(...ids);
+    // Sheets slide in, and colours are judged at rest.
+    await page.waitForTimeout(350);
+    await look(stop);
+  }
+  const dismiss = () =>
+    app
+      .id('scrim')
+      .last()
+      .tap({ position: { x: 5, y: 5 } });
+  async function peek(stop: string, ...ids: string[]) {
+    await visit(stop, ...ids);
+    await dismiss();
+  }
+
+  await page.goto('/');
+  await expect(app.id('onboarding-next')).toBeVisible();
+  await visit('welcome');
+  await visit('naming', 'onboarding-next');
+  await visit('bloom target', 'onboarding-next');
+  await visit('empty today', 'onboarding-done');
+  await app.add([TASK, 'Water the plants', 'Drink some water']);
+  await app.tick('Drink some water');
+  await visit('today');
+  await peek('later', 'task-later');
+
+  await app.open(TASK);
+  await app.addSteps(['Find the address', 'Write one line']);
+  await peek('new category', 'category-new');
+  await tap('category-new');
+  await app.id('name-field').fill('Home');
+  await visit('detail', 'confirm');
+  await peek('time picker', 'detail-time');
+  await peek('repeat', 'repeat');
+  await peek('delete', 'delete');
+
+  await visit('tasks', 'back', 'tab-tasks');
+  await visit('done', 'segment-done');
+  await visit('focus', 'tab-focus');
+  await visit('task picker', 'focus-task');
+  await visit('focus running', 'focus-option', 'focus-start');
+  await visit('focus result', 'focus-stop');
+  await visit('companion', 'tab-companion');
+  await peek('rename companion', 'rename-companion');
+  await peek('outfits', 'open-outfits');
+  await visit('paywall', 'choose-cat');
+  await subscribe(app);
+  await visit('world', 'tab-world');
+  await visit('decorating', 'world-edit');
+  await visit('shop', 'world-done', 'open-shop');
+
+  await visit('settings', 'back', 'tab-today', 'open-settings');
+  for (const setting of ['defaultSnooze', 'theme', 'language']) await peek(setting, `setting-${setting}`);
+  await peek('delete category', 'category-delete');
+  await visit('insights', 'settings-insights');
+  await visit('membership', 'back', 'manage-plus');
+  await peek('end plus', 'plus-end');
+}
