@@ -4,7 +4,7 @@ import { shareAsync } from 'expo-sharing';
 
 export interface ChosenFile {
   size: number;
-  text(): Promise<string>;
+  bytes(): Promise<ArrayBuffer | Uint8Array>;
   /** Removes the copy that the picker made. */
   release(): void;
 }
@@ -22,5 +22,5 @@ export async function chooseFile(): Promise<ChosenFile | null> {
   const { assets } = await getDocumentAsync({ copyToCacheDirectory: true });
   if (!assets) return null;
   const file = new File(assets[0].uri);
-  return { size: file.size, text: () => file.text(), release: () => file.delete() };
+  return { size: file.size, bytes: () => file.bytes(), release: () => file.delete() };
 }

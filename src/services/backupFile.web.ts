@@ -1,7 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
-import { RefusedBackup } from '@/domain/backupFormat';
-
 import type { ChosenFile } from './backupFile';
 
 /** A browser does not say when a download has been read. */
@@ -16,16 +14,5 @@ export async function offerFile(name: string, text: string): Promise<void> {
 export async function chooseFile(): Promise<ChosenFile | null> {
   const { file, uri } = (await getDocumentAsync({ base64: false })).assets?.[0] ?? {};
   if (!file || !uri) return null;
-  return {
-    size: file.size,
-    release: () => URL.revokeObjectURL(uri),
-    async text() {
-      const bytes = await file.arrayBuffer();
-      try {
-        return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-      } catch {
-        throw new RefusedBackup({ cause: 'notUtf8' });
-      }
-    },
-  };
+  return { size: file.size, bytes: () => file.arrayBuffer(), release: () => URL.revokeObjectURL(uri) };
 }

@@ -47,10 +47,18 @@ async function restoreText(text: string, report: Parameters<BackupJob>[0]): Prom
   return { kind, tasks: records.filter(isLiveTask).length, deleted: deletedSince(records, known) };
 }
 
+function decode(bytes: ArrayBuffer | Uint8Array): string {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    throw new RefusedBackup({ cause: 'notUtf8' });
+  }
+}
+
 async function textOf(file: ChosenFile): Promise<string> {
   try {
     if (file.size > MAX_BACKUP_BYTES) throw new RefusedBackup({ cause: 'tooLarge' });
-    return await file.text();
+    return decode(await file.bytes());
   } finally {
     file.release();
   }

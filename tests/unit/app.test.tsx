@@ -15,6 +15,9 @@ jest.mock('react-native-modal-datetime-picker', () => ({
 
 jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), createURL: (path) => `app://${path}` }));
 
+// The widgets have tests of their own, with a file system for their pictures.
+jest.mock('@/hooks/useWidgets', () => ({ useWidgets() {} }));
+
 const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 const press = (id) => fireEvent.press(screen.getByTestId(id));
 const text = (id) => screen.getByTestId(id);

@@ -33,7 +33,7 @@ jest.mock('expo-file-system', () => ({
       size: mockFiles.get(uri)?.length,
       create: () => mockFiles.set(uri, ''),
       write: (text) => mockFiles.set(uri, text),
-      text: async () => mockFiles.get(uri).toString(),
+      bytes: async () => new Uint8Array(Buffer.from(mockFiles.get(uri))),
       delete: () => mockFiles.delete(uri),
     };
   },
@@ -108,6 +108,7 @@ const badEntry = (field) => ({ cause: 'badEntry', entry, field });
 
 test.each([
   ['empty', ' \n', { cause: 'empty' }],
+  ['UTF-16', Buffer.from('\uFEFF{}', 'utf16le'), { cause: 'notUtf8' }],
   ['plain text', 'Buy milk', { cause: 'foreign' }],
   ['another app’s', '{"tasks":[]}', { cause: 'foreign' }],
   ['just null', 'null', { cause: 'foreign' }],
