@@ -48,7 +48,7 @@ function Counter({ of, testID, small }: Props & { of: keyof typeof LOOKS }): Rea
 
 export function CoinCounter(props: Props): ReactElement {
   return (
-    <Pop swell={0.2}>
+    <Pop swell={0.12}>
       <Counter {...props} of="coins" />
     </Pop>
   );
@@ -56,7 +56,7 @@ export function CoinCounter(props: Props): ReactElement {
 
 export function XpCounter(props: Props): ReactElement {
   return (
-    <Pop swell={0.2}>
+    <Pop swell={0.12}>
       <Counter {...props} of="xp" />
     </Pop>
   );

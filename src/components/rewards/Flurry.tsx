@@ -14,6 +14,7 @@ import type { Target } from './targets';
 export const CELEBRATION_MS = 1600;
 
 const CONFETTI = 14;
+const PRIZES_WIDTH = 160;
 
 export interface FlurryProps {
   cheer: Cheer;
@@ -51,7 +52,8 @@ function Celebration({ centre }: { centre: Point }): ReactElement[] {
 
 /** All that flies for one finish: XP and coins to their counters, a petal to the bloom, and a treat to the companion. */
 export const Flurry = memo(function Flurry({ cheer: { kind, paid }, places }: FlurryProps): ReactElement {
-  const { origin } = places;
+  // After a swipe the tick is still on its way back, and the prizes must not open out past the screen's edge.
+  const origin = { ...places.origin, x: Math.min(places.origin.x, places.coins.x - PRIZES_WIDTH) };
   const small = kind === 'step';
   const beside = (x: number, y: number): Point => ({ x: origin.x + x, y: origin.y + y });
   return (

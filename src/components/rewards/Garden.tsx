@@ -48,7 +48,9 @@ export function Garden(): ReactElement {
     <View style={[styles.garden, compact && styles.compact]}>
       <FedCompanion testID="companion" size={compact ? 68 : 104} />
       <View style={styles.middle}>
-        <Bubble />
+        <View style={styles.speech}>
+          <Bubble />
+        </View>
         {!compact && <Growth />}
       </View>
       <Bloom size={compact ? 60 : 78} />
@@ -69,8 +71,9 @@ const useStyles = themedStyles((colours) => ({
     backgroundColor: colours.accentSoft,
   },
   compact: { height: 78, marginBottom: SPACE.xs },
-  middle: { flex: 1, gap: 6, paddingRight: SPACE.xs },
-  growth: { gap: 3, paddingHorizontal: 2 },
+  speech: { flex: 1, justifyContent: 'center' },
+  middle: { flex: 1, alignSelf: 'stretch', paddingVertical: SPACE.xs, paddingRight: SPACE.xs },
+  growth: { gap: 3, paddingBottom: SPACE.m, paddingHorizontal: 2 },
   track: { height: 6, borderRadius: RADIUS.round, backgroundColor: colours.card },
   fill: { height: 6, minWidth: 6, borderRadius: RADIUS.round, backgroundColor: colours.lilac },
 }));

@@ -11,7 +11,7 @@ import { TaskRow } from './TaskRow';
 
 function renderLine({ item }: ListRenderItemInfo<Line>): ReactElement {
   if (typeof item === 'string') return <TaskRow id={item} />;
-  return item.kind === 'gap' ? <ClosingGap height={item.height} /> : <ListMarker marker={item} />;
+  return item.kind === 'gap' ? <ClosingGap gap={item} /> : <ListMarker marker={item} />;
 }
 
 /** Cells that note their height for as long as they are mounted. */

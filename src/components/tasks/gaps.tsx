@@ -1,7 +1,10 @@
 import { useEffect, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
+import { RADIUS, SPACE } from '@/constants/theme';
 import { keyOfItem, type ListItem } from '@/domain/listItems';
+import { themedStyles } from '@/hooks/useTheme';
 import { afterPaint } from '@/store/afterPaint';
 
 /** The room that departed lines took up, which closes by itself. */
@@ -9,6 +12,8 @@ export interface Gap {
   kind: 'gap';
   key: string;
   height: number;
+  /** A task leaves the outline of its card, which fades as the gap closes. */
+  ofTask: boolean;
 }
 
 export type Line = ListItem | Gap;
@@ -29,7 +34,7 @@ function withGaps(before: ListItem[], items: ListItem[], heights: Map<string, nu
     if (keys.has(key)) place++;
     // An empty list's picture gives way at once to the first task.
     else if (height && (typeof item === 'string' || item.kind !== 'empty')) {
-      lines.splice(place++, 0, { kind: 'gap', key: `gap:${key}`, height });
+      lines.splice(place++, 0, { kind: 'gap', key: `gap:${key}`, height, ofTask: typeof item === 'string' });
     }
   }
   return lines;
@@ -44,8 +49,20 @@ export function useGaps(items: ListItem[], heights: Map<string, number>): Line[]
   return lines;
 }
 
-export function ClosingGap({ height }: { height: number }): ReactElement {
+export function ClosingGap({ gap: { height, ofTask } }: { gap: Gap }): ReactElement {
   const left = useSharedValue(height);
   useEffect(() => afterPaint(() => left.set(withTiming(0, CLOSING))), [left]);
-  return <Animated.View style={useAnimatedStyle(() => ({ height: left.get() }))} />;
+  const closing = useAnimatedStyle(() => ({ height: left.get(), opacity: left.get() / height }));
+  const { card } = useStyles();
+  return <Animated.View style={closing}>{ofTask && <View style={card} />}</Animated.View>;
 }
+
+const useStyles = themedStyles((colours) => ({
+  card: {
+    flex: 1,
+    marginHorizontal: SPACE.l,
+    marginBottom: SPACE.s,
+    borderRadius: RADIUS.l,
+    backgroundColor: colours.sunken,
+  },
+}));
