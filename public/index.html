@@ -8,6 +8,9 @@
     />
     <title>%WEB_TITLE%</title>
     <style>
+      * {
+        font-synthesis: none !important;
+      }
       html,
       body,
       #root {

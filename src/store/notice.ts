@@ -10,6 +10,8 @@ export interface Notice {
 }
 
 const SHOWN_MS = 6000;
+/** A message with nothing to undo or to count has less need to stay in the way. */
+const BRIEF_MS = 4000;
 
 export const useNotice = create<{ notice: Notice | null }>(() => ({ notice: null }));
 
@@ -23,6 +25,6 @@ export function clearNotice(): void {
 /** The toast. A new one replaces the last, and its Undo with it. */
 export function showNotice(notice: Notice): void {
   clearTimeout(timer);
-  timer = setTimeout(clearNotice, SHOWN_MS);
+  timer = setTimeout(clearNotice, notice.undo || notice.paid ? SHOWN_MS : BRIEF_MS);
   useNotice.setState({ notice });
 }
