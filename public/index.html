@@ -24,6 +24,9 @@
       #root {
         display: flex;
       }
+      :lang(ko) {
+        word-break: keep-all;
+      }
       textarea {
         field-sizing: content;
       }

@@ -3,7 +3,7 @@ import { existsSync, statSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
-export const root = fileURLToPath(new URL('..', import.meta.url));
+const root = fileURLToPath(new URL('..', import.meta.url));
 
 /** Expo's tools run with no account, no telemetry and no downloads. */
 const quietExpo = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };

@@ -17,7 +17,7 @@ const COMPLETION_COINS = 5;
 export const plannedMs = (focus: RunningFocus): number => focus.plannedMin * MINUTE;
 
 /** Pauses are left out, and whatever the clock says it stays between nothing and the plan. */
-export function focusedMs(focus: RunningFocus, at: Instant): number {
+function focusedMs(focus: RunningFocus, at: Instant): number {
   const stretch = focus.resumedAt === null ? 0 : Math.max(0, at - focus.resumedAt);
   return Math.min(plannedMs(focus), focus.earlierMs + stretch);
 }
@@ -51,7 +51,7 @@ export const paused = (focus: RunningFocus, at: Instant): RunningFocus => ({
 
 export const resumed = (focus: RunningFocus, at: Instant): RunningFocus => ({ ...paused(focus, at), resumedAt: at });
 
-export function focusReward(minutes: number, completed: boolean): Amount {
+function focusReward(minutes: number, completed: boolean): Amount {
   const blocks = Math.floor(minutes / MINUTES_PER_REWARD);
   return { xp: blocks, coins: blocks + (completed ? COMPLETION_COINS : 0) };
 }

@@ -23,7 +23,7 @@ void i18n.use(initReactI18next).init({
   interpolation: { escapeValue: false, skipOnVariables: true },
 });
 
-/** For code outside components. Components use `useTranslation`, so that they follow a change of language. */
+/** For code outside components. Components use `useT`, so that they follow a change of language. */
 export const t = i18n.t;
 
 /* eslint-disable @typescript-eslint/no-require-imports -- In the bundle, so that switching works offline, but run only when chosen. */

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { WeekReport } from '@/components/insights/WeekReport';
@@ -7,14 +6,15 @@ import { Paywall } from '@/components/plus/Paywall';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen, Scroll } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
+import { LiveText } from '@/components/ui/LiveText';
 import { shiftDay, weekStartOf } from '@/domain/calendar';
+import { useT } from '@/hooks/useT';
 import { usePlus } from '@/store/app';
 import { useClock } from '@/store/clock';
 import { useFormat } from '@/store/locale';
 
 export default function Insights(): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const format = useFormat();
   const today = useClock(({ day }) => day);
   const [weeksBack, setWeeksBack] = useState(0);
@@ -32,9 +32,9 @@ export default function Insights(): ReactElement {
             label={t('insights.earlier')}
             onPress={() => setWeeksBack(weeksBack + 1)}
           />
-          <Text aria-live="polite" variant="strong" centred style={styles.range}>
+          <LiveText variant="strong" centred style={styles.range}>
             {weeksBack === 0 ? t('insights.thisWeek') : range}
-          </Text>
+          </LiveText>
           <IconButton
             testID="week-later"
             icon="chevron-forward"

@@ -1,6 +1,5 @@
 import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { BackupSection } from '@/components/settings/BackupSection';
@@ -13,9 +12,10 @@ import { Header } from '@/components/ui/Header';
 import { Screen, Scroll } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { DebugPanel } from '@/debug/DebugPanel';
+import { useT } from '@/hooks/useT';
 
 export default function Settings(): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <Screen testID="settings" header={<Header title={t('settings.title')} leave="back" />}>
       <Scroll>

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Paywall } from '@/components/plus/Paywall';
@@ -11,13 +10,14 @@ import { ShopItem } from '@/components/world/ShopItem';
 import { DECORATION_CATEGORIES } from '@/constants/catalogue';
 import { SPACE } from '@/constants/theme';
 import { canDecorate, decorationsOf, layoutOf, owns } from '@/domain/world';
+import { useT } from '@/hooks/useT';
 import { usePlus, useProfile } from '@/store/app';
 import { useWorldId } from '@/store/world';
 
 const THREE_ACROSS_FROM = 375;
 
 export default function Shop(): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const worldId = useWorldId();
   const profile = useProfile((whole) => whole);
   const columns = useWindowDimensions().width < THREE_ACROSS_FROM ? 2 : 3;

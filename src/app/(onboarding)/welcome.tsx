@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { CompanionArt } from '@/components/companion/CompanionArt';
@@ -17,6 +16,7 @@ import { TEXT_LIMITS } from '@/constants/limits';
 import { SIZE, SPACE } from '@/constants/theme';
 import { finishOnboarding } from '@/domain/profile';
 import { isProblem, readName } from '@/domain/text';
+import { useT } from '@/hooks/useT';
 import { perform } from '@/store/app';
 import { hintFor } from '@/store/textHints';
 import type { BloomTarget } from '@/types/records';
@@ -25,7 +25,7 @@ const PAGES = ['welcome', 'companion', 'bloom'] as const;
 const SPROUT = { id: 'blossom', stage: 'baby', outfitId: null } as const;
 
 export default function Welcome(): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const [index, setIndex] = useState(0);
   const [text, setText] = useState<string>(t('onboarding.suggestedName'));
   const [hint, setHint] = useState<string | null>(null);

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { CompanionSwitcher } from '@/components/companion/CompanionSwitcher';
 import { GrowthCard } from '@/components/companion/GrowthCard';
@@ -9,10 +8,11 @@ import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
 import { Screen, Scroll } from '@/components/ui/Screen';
 import { useCompanion } from '@/hooks/useCompanion';
+import { useT } from '@/hooks/useT';
 import { useActiveCompanion } from '@/store/app';
 
 export default function Companion(): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const look = useCompanion(useActiveCompanion());
   const [dressing, setDressing] = useState(false);
   return (

@@ -1,6 +1,5 @@
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Countdown } from '@/components/focus/Countdown';
@@ -14,6 +13,7 @@ import { Screen, Scroll } from '@/components/ui/Screen';
 import { SPACE } from '@/constants/theme';
 import { MINUTE } from '@/domain/calendar';
 import { useCompanion } from '@/hooks/useCompanion';
+import { useT } from '@/hooks/useT';
 import { useActiveCompanion, useEngine } from '@/store/app';
 import { lineUpTask, startFocus, useFocusPlan } from '@/store/focus';
 
@@ -29,7 +29,7 @@ function useTaskFromLink(): void {
 }
 
 export default function Focus(): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const look = useCompanion(useActiveCompanion());
   const focus = useEngine(({ device }) => device.focus);
   const { minutes, result } = useFocusPlan();

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CoinCounter } from '@/components/rewards/Counters';
@@ -10,11 +9,12 @@ import { WorldEditor } from '@/components/world/WorldEditor';
 import { WorldView } from '@/components/world/WorldView';
 import { SPACE } from '@/constants/theme';
 import { canDecorate, layoutOf, worldOf } from '@/domain/world';
+import { useT } from '@/hooks/useT';
 import { usePlus, useProfile } from '@/store/app';
 import { useWorldId } from '@/store/world';
 
 export default function World(): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const world = worldOf(useWorldId());
   const profile = useProfile((whole) => whole);
   const layout = layoutOf(profile, world.id);

@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { openPlus } from '@/components/plus/openPlus';
 import { PictureChoice } from '@/components/ui/PictureChoice';
 import { Tiles } from '@/components/ui/Tiles';
 import { COMPANION_IDS, type CompanionId } from '@/constants/catalogue';
 import { useCompanion, useXp } from '@/hooks/useCompanion';
+import { useT } from '@/hooks/useT';
 import { setSetting, useActiveCompanion, usePlus } from '@/store/app';
 
 import { CompanionArt } from './CompanionArt';
 
 function Friend({ id }: { id: CompanionId }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const look = useCompanion(id);
   const xp = useXp(id);
   const active = useActiveCompanion() === id;
@@ -32,7 +32,7 @@ function Friend({ id }: { id: CompanionId }): ReactElement {
 }
 
 export function CompanionSwitcher(): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <Tiles label={t('companion.friends')} columns={2}>
       {COMPANION_IDS.map((id) => (

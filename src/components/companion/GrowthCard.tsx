@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
@@ -13,11 +12,12 @@ import { SPACE } from '@/constants/theme';
 import { growthOf, STAGE_XP } from '@/domain/growth';
 import { changeCompanion } from '@/domain/profile';
 import { useXp, type CompanionLook } from '@/hooks/useCompanion';
+import { useT } from '@/hooks/useT';
 import { useColours } from '@/hooks/useTheme';
 import { perform, useEngine } from '@/store/app';
 
 export function GrowthCard({ look: { id, name } }: { look: CompanionLook }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const { lilac } = useColours();
   const [renaming, setRenaming] = useState(false);
   const xp = useXp(id);

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { openPlus } from '@/components/plus/openPlus';
 import { Button } from '@/components/ui/Button';
@@ -9,6 +8,7 @@ import { Tiles } from '@/components/ui/Tiles';
 import { OUTFITS, type OutfitId } from '@/constants/catalogue';
 import { changeCompanion } from '@/domain/profile';
 import type { CompanionLook } from '@/hooks/useCompanion';
+import { useT } from '@/hooks/useT';
 import { haptic } from '@/services/haptics';
 import { perform, usePlus } from '@/store/app';
 
@@ -17,7 +17,7 @@ import { CompanionArt } from './CompanionArt';
 const outfitIds = (rare: boolean): OutfitId[] => OUTFITS.filter((outfit) => outfit.rare === rare).map(({ id }) => id);
 
 export function OutfitsDrawer({ look, onClose }: { look: CompanionLook; onClose(): void }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const plus = usePlus();
 
   function wear(outfitId: OutfitId | null): void {

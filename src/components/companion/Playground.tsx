@@ -1,6 +1,5 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Platform, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -12,10 +11,11 @@ import Animated, {
 import { Button } from '@/components/ui/Button';
 import { Press } from '@/components/ui/Press';
 import { SideBySide } from '@/components/ui/SideBySide';
-import { Text } from '@/components/ui/Text';
+import { LiveText } from '@/components/ui/LiveText';
 import { RADIUS } from '@/constants/theme';
 import type { CompanionLook } from '@/hooks/useCompanion';
 import { useIsShort } from '@/hooks/useIsShort';
+import { useT } from '@/hooks/useT';
 import { themedStyles } from '@/hooks/useTheme';
 import { haptic } from '@/services/haptics';
 
@@ -27,7 +27,7 @@ const to = (value: number, duration: number): number => withTiming(value, { dura
 
 /** The large companion, to pet and to play with. `children` stand beside the Play button. */
 export function Playground({ look, children }: { look: CompanionLook; children: ReactNode }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const styles = useStyles();
   const size = useIsShort() ? 150 : 230;
   const [happy, setHappy] = useState<{ reaction: Reaction; turn: number } | null>(null);
@@ -46,9 +46,6 @@ export function Playground({ look, children }: { look: CompanionLook; children: 
     haptic(reaction === 'petted' ? 'light' : 'firm');
     if (reaction === 'petted') tilt.set(withSequence(to(-6, 120), to(6, 200), to(-3, 180), to(0, 160)));
     else hop.set(withSequence(to(0, 40), withRepeat(withSequence(to(-size / 9, 200), to(0, 180)), 3)));
-    // Android and browsers speak the live region below. iOS has none.
-    if (Platform.OS === 'ios')
-      AccessibilityInfo.announceForAccessibility(t(`companion.${reaction}`, { name: look.name }));
   }
   const play = (): void => react('played');
 
@@ -71,9 +68,9 @@ export function Playground({ look, children }: { look: CompanionLook; children: 
           {happy && <Flourish key={happy.turn} reaction={happy.reaction} size={size} />}
         </View>
       </Press>
-      <Text testID="reaction" aria-live="polite" variant="detail" tone={happy ? 'accent' : 'muted'} centred>
+      <LiveText testID="reaction" variant="detail" tone={happy ? 'accent' : 'muted'} centred>
         {t(`companion.${happy?.reaction ?? 'invitation'}`, { name: look.name })}
-      </Text>
+      </LiveText>
       <SideBySide>
         <Button testID="play" icon="tennisball-outline" label={t('companion.play')} onPress={play} onLongPress={play} />
         {children}

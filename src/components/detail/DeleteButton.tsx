@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
+import { useT } from '@/hooks/useT';
 import { removeTask, skipTask } from '@/store/taskActions';
 import type { Task } from '@/types/records';
 
@@ -14,7 +14,7 @@ interface Props {
 }
 
 export function DeleteButton({ task, done, onLeave }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const [asking, setAsking] = useState(false);
   const repeating = !done && task.repeat !== null && task.dueDate !== null;
 

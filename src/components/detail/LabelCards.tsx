@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
 import { Chip, Chips } from '@/components/ui/Chip';
@@ -7,13 +6,14 @@ import { NameDialog } from '@/components/ui/NameDialog';
 import { TEXT_LIMITS } from '@/constants/limits';
 import { categoryNamed } from '@/domain/categories';
 import { changeTask } from '@/domain/tasks';
+import { useT } from '@/hooks/useT';
 import { perform, useProfile } from '@/store/app';
 import { PRIORITIES, type Priority } from '@/types/records';
 
 const RISING = [...PRIORITIES].reverse();
 
 export function PriorityCard({ id, priority }: { id: string; priority: Priority }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <Card title={t('detail.priority')}>
       <Chips label={t('detail.priority')}>
@@ -32,7 +32,7 @@ export function PriorityCard({ id, priority }: { id: string; priority: Priority 
 }
 
 export function CategoryCard({ id, categoryId }: { id: string; categoryId: string | null }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const categories = useProfile((profile) => profile.categories);
   const [naming, setNaming] = useState(false);
   const choose = (chosen: string | null): void =>

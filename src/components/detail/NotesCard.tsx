@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
 import { Hyperlink } from 'react-native-hyperlink';
 
 import { Card } from '@/components/ui/Card';
@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { TEXT_LIMITS } from '@/constants/limits';
 import { changeTask } from '@/domain/tasks';
 import { exceeds } from '@/domain/text';
+import { useT } from '@/hooks/useT';
 import { themedStyles } from '@/hooks/useTheme';
 import { perform } from '@/store/app';
 import { setDraft, useDraft } from '@/store/drafts';
@@ -16,9 +17,12 @@ import { hintFor } from '@/store/textHints';
 
 const limit = TEXT_LIMITS.notes;
 
+/** The library's own opener first asks Android whether it can, which says no to `http:`. */
+const openLink = (url: string): void => void Linking.openURL(url).catch(() => {});
+
 /** Notes that hold a web address open for reading, where it can be tapped. Others open ready to edit. */
 export function NotesCard({ id, notes }: { id: string; notes: string }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const styles = useStyles();
   const draft = `notes:${id}`;
   const tooLong = useDraft(draft);
@@ -47,7 +51,7 @@ export function NotesCard({ id, notes }: { id: string; notes: string }): ReactEl
         />
       ) : (
         <>
-          <Hyperlink linkDefault linkStyle={styles.link}>
+          <Hyperlink onPress={openLink} linkStyle={styles.link}>
             <Text selectable>{notes}</Text>
           </Hyperlink>
           <Chip icon="pencil" label={t('detail.editNotes')} onPress={() => setEditing(true)} style={styles.edit} />

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Chip, Chips } from '@/components/ui/Chip';
 import { Stepper } from '@/components/ui/Stepper';
 import { MAX_REPEAT_INTERVAL } from '@/constants/limits';
+import { useT } from '@/hooks/useT';
 import { useFormat } from '@/store/locale';
 import type { Repeat } from '@/types/records';
 import type { Day } from '@/types/time';
@@ -15,7 +15,7 @@ interface WeekdaysProps {
 }
 
 function Weekdays({ chosen, role, onPress }: WeekdaysProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const format = useFormat((current) => current);
   return (
     <Chips label={t('detail.repeat.weekdays')}>
@@ -42,7 +42,7 @@ interface Props {
 
 /** The particulars of a rule, for the kinds that have any. */
 export function RepeatEditor({ repeat, day, onChange }: Props): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useT();
   switch (repeat.kind) {
     case 'weekly':
       return (

@@ -1,6 +1,5 @@
 import type { TFunction } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { openPlus } from '@/components/plus/openPlus';
 import { Button } from '@/components/ui/Button';
@@ -11,6 +10,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { needsPlus, REPEAT_KINDS, repeatFrom } from '@/domain/repeats';
 import { setRepeat } from '@/domain/tasks';
+import { useT } from '@/hooks/useT';
 import type { Format } from '@/services/format';
 import { perform, usePlus } from '@/store/app';
 import { useClock } from '@/store/clock';
@@ -47,7 +47,7 @@ function describe(repeat: Repeat, t: TFunction, format: Format): string {
 }
 
 export function RepeatField({ task: { id, repeat, dueDate } }: { task: Task }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const format = useFormat((current) => current);
   const plus = usePlus();
   const day = useClock((now) => dueDate ?? now.day);

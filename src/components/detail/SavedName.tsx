@@ -1,10 +1,10 @@
 import { useEffect, useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import { Field, type FieldProps } from '@/components/ui/Field';
 import { SIZE, SPACE } from '@/constants/theme';
 import { isProblem, readName } from '@/domain/text';
+import { useT } from '@/hooks/useT';
 import { readDraft, setDraft, useDraft } from '@/store/drafts';
 import { hintFor } from '@/store/textHints';
 
@@ -24,7 +24,7 @@ interface Props extends FieldProps {
 
 /** A title that is saved as it is typed. Emptied, it goes back to what it was; too long, it stays in the field. */
 export function SavedName({ draft, saved, limit, onSave, style, ...props }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const typed = useDraft(draft);
   const original = useRef(saved);
   const reading = readName(typed ?? saved, limit);

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Sortable from 'react-native-sortables';
 
@@ -11,6 +10,7 @@ import { TEXT_LIMITS } from '@/constants/limits';
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
 import { changeStep, moveStep } from '@/domain/steps';
 import type { StepView } from '@/domain/taskView';
+import { useT } from '@/hooks/useT';
 import { themedStyles } from '@/hooks/useTheme';
 import { perform } from '@/store/app';
 import { removeStep } from '@/store/taskActions';
@@ -23,7 +23,7 @@ interface Props extends StepView {
 }
 
 export function StepRow({ step, done, index, isLast }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const styles = useStyles();
   const [open, setOpen] = useState(false);
   const { id, taskId, title } = step;

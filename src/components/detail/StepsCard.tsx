@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 
@@ -11,6 +10,7 @@ import { TEXT_LIMITS } from '@/constants/limits';
 import { SPACE } from '@/constants/theme';
 import { addSteps, moveStep } from '@/domain/steps';
 import type { StepView } from '@/domain/taskView';
+import { useT } from '@/hooks/useT';
 import { perform } from '@/store/app';
 
 import { StepRow } from './StepRow';
@@ -18,7 +18,7 @@ import { StepRow } from './StepRow';
 const keyOfStep = ({ step }: StepView): string => step.id;
 
 export function StepsCard({ taskId, steps, done }: { taskId: string; steps: StepView[]; done: boolean }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <Card title={t('detail.steps.heading')}>
       {steps.length === 0 ? (

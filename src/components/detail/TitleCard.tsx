@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Tick } from '@/components/tasks/Tick';
@@ -8,12 +7,13 @@ import { TEXT_LIMITS } from '@/constants/limits';
 import { SPACE } from '@/constants/theme';
 import { TYPE } from '@/constants/type';
 import { changeTask } from '@/domain/tasks';
+import { useT } from '@/hooks/useT';
 import { perform } from '@/store/app';
 
 import { SavedName } from './SavedName';
 
 export function TitleCard({ id, title, done }: { id: string; title: string; done: boolean }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <Card style={styles.card}>
       <Tick testID="detail-check" label={title} done={done} itemId={id} ownerId={id} />

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ReminderField } from '@/components/reminders/ReminderField';
@@ -11,6 +10,7 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { reschedule } from '@/domain/postponing';
 import { BUCKETS, dayOfBucket, DEFAULT_TIME, setDueTime } from '@/domain/tasks';
+import { useT } from '@/hooks/useT';
 import { perform } from '@/store/app';
 import { useClock } from '@/store/clock';
 import { useFormat } from '@/store/locale';
@@ -20,7 +20,7 @@ import type { Day, Time } from '@/types/time';
 import { RepeatField } from './RepeatField';
 
 export function WhenCard({ task }: { task: Task }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const format = useFormat((current) => current);
   const today = useClock((now) => now.day);
   const [picking, setPicking] = useState<'date' | 'time' | null>(null);

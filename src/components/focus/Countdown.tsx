@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { LiveText } from '@/components/ui/LiveText';
 import { Text } from '@/components/ui/Text';
 import { countdownText } from '@/domain/focus';
+import { useT } from '@/hooks/useT';
 
 export function Countdown({ ms, caption }: { ms: number; caption: string }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const time = countdownText(ms);
   return (
     <View>
@@ -21,9 +22,9 @@ export function Countdown({ ms, caption }: { ms: number; caption: string }): Rea
       >
         {time}
       </Text>
-      <Text aria-live="polite" tone="muted" centred>
+      <LiveText tone="muted" centred>
         {caption}
-      </Text>
+      </LiveText>
     </View>
   );
 }

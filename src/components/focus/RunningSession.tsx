@@ -1,5 +1,4 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -9,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { plannedMs, remainingMs } from '@/domain/focus';
 import { openTask } from '@/domain/focusTasks';
 import type { CompanionLook } from '@/hooks/useCompanion';
+import { useT } from '@/hooks/useT';
 import { useEngine } from '@/store/app';
 import { checkFocus, stopFocus, togglePause } from '@/store/focus';
 import type { RunningFocus } from '@/types/device';
@@ -36,7 +36,7 @@ function useRemaining(focus: RunningFocus): number {
 }
 
 export function RunningSession({ focus, look }: { focus: RunningFocus; look: CompanionLook }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const remaining = useRemaining(focus);
   const title = useEngine(({ data }) => openTask(data.groups, focus.taskId)?.title);
   const isPaused = focus.resumedAt === null;

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
@@ -10,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
 import { FOCUS_MINUTES } from '@/domain/focus';
 import { openTask } from '@/domain/focusTasks';
+import { useT } from '@/hooks/useT';
 import { themedStyles } from '@/hooks/useTheme';
 import { useEngine } from '@/store/app';
 import { planFocus, useFocusPlan } from '@/store/focus';
@@ -18,7 +18,7 @@ import { TaskPicker } from './TaskPicker';
 
 /** The length and the task of the next session. */
 export function SessionPlan(): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const styles = useStyles();
   const { minutes, taskId } = useFocusPlan();
   const title = useEngine(({ data }) => openTask(data.groups, taskId)?.title);

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -9,6 +8,7 @@ import { wholeTask } from '@/domain/finishing';
 import { openTask } from '@/domain/focusTasks';
 import type { CompanionLook } from '@/hooks/useCompanion';
 import { useIsShort } from '@/hooks/useIsShort';
+import { useT } from '@/hooks/useT';
 import { useEngine } from '@/store/app';
 import { finishItem } from '@/store/finishing';
 import { dismissResult, type FocusResult } from '@/store/focus';
@@ -16,7 +16,7 @@ import { dismissResult, type FocusResult } from '@/store/focus';
 import { FocusDial } from './FocusDial';
 
 export function SessionResult({ result, look }: { result: FocusResult; look: CompanionLook }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const short = useIsShort();
   const task = useEngine(({ data }) => openTask(data.groups, result.taskId));
   const earned = {

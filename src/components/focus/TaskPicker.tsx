@@ -1,13 +1,14 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Dialog } from '@/components/ui/Dialog';
 import { Field } from '@/components/ui/Field';
 import { Press } from '@/components/ui/Press';
+import { LiveText } from '@/components/ui/LiveText';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
 import { linkableTasks, matching } from '@/domain/focusTasks';
+import { useT } from '@/hooks/useT';
 import { themedStyles } from '@/hooks/useTheme';
 import { useEngine } from '@/store/app';
 import { useClock } from '@/store/clock';
@@ -17,7 +18,7 @@ import { useFormat } from '@/store/locale';
 const SHOWN = 6;
 
 export function TaskPicker({ onPick, onClose }: { onPick(taskId: string): void; onClose(): void }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const styles = useStyles();
   const format = useFormat();
   const now = useClock();
@@ -56,9 +57,9 @@ export function TaskPicker({ onPick, onClose }: { onPick(taskId: string): void; 
         ))}
       </View>
       {(more > 0 || (query !== '' && found.length === 0)) && (
-        <Text aria-live="polite" variant="detail" tone="muted" centred>
+        <LiveText variant="detail" tone="muted" centred>
           {more > 0 ? t('focus.task.more', { count: more }) : t('focus.task.noMatch')}
-        </Text>
+        </LiveText>
       )}
     </Dialog>
   );

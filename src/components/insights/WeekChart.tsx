@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { weekdayOf } from '@/domain/calendar';
 import type { Week } from '@/domain/insights';
+import { useT } from '@/hooks/useT';
 import { themedStyles } from '@/hooks/useTheme';
 import { useFormat } from '@/store/locale';
 import type { Day } from '@/types/time';
@@ -16,7 +16,7 @@ const STUB = 6;
 const LEAST_SCALE = 5;
 
 export function WeekChart({ days, today }: { days: Week['days']; today: Day }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const styles = useStyles();
   const format = useFormat();
   const scale = Math.max(LEAST_SCALE, ...days.map(({ finished }) => finished));

@@ -1,5 +1,4 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -10,13 +9,14 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/theme';
 import { weekFrom, type Week } from '@/domain/insights';
+import { useT } from '@/hooks/useT';
 import { engine, useEngine } from '@/store/app';
 import type { Day } from '@/types/time';
 
 import { WeekChart } from './WeekChart';
 
 function TopCategories({ top }: { top: Week['topCategories'] }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <Card title={t('insights.categories')}>
       {top.length === 0 && <Text tone="muted">{t('insights.noCategories')}</Text>}
@@ -38,7 +38,7 @@ function TopCategories({ top }: { top: Week['topCategories'] }): ReactElement {
 }
 
 export function WeekReport({ start, today }: { start: Day; today: Day }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const data = useEngine((state) => state.data);
   const loaded = useEngine(({ historyFrom }) => historyFrom <= start);
   const [failed, setFailed] = useState(false);

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Press } from '@/components/ui/Press';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACE } from '@/constants/theme';
+import { useT } from '@/hooks/useT';
 import { themedStyles } from '@/hooks/useTheme';
 import { BLOOM_TARGETS, type BloomTarget } from '@/types/records';
 
@@ -14,7 +14,7 @@ interface Props {
 }
 
 export function TargetChoice({ target, onChange }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const styles = useStyles();
   return (
     <View role="radiogroup" style={styles.choices}>

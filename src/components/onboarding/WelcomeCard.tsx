@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useKeyboardOpen } from '@/components/ui/keyboard';
+import { LiveText } from '@/components/ui/LiveText';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { useIsShort } from '@/hooks/useIsShort';
@@ -21,9 +22,9 @@ export function WelcomeCard({ picture, title, body, children }: Props): ReactEle
   return (
     <View style={styles.card}>
       <View style={[styles.disc, { width: disc, height: disc }]}>{picture(disc * 0.76)}</View>
-      <Text role="heading" aria-live="polite" variant="title" centred>
+      <LiveText role="heading" variant="title" centred>
         {title}
-      </Text>
+      </LiveText>
       <Text tone="muted" centred>
         {body}
       </Text>

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { CompanionArt } from '@/components/companion/CompanionArt';
@@ -9,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { WorldThumb } from '@/components/world/WorldSwitcher';
 import { WORLDS } from '@/constants/catalogue';
 import { RADIUS, SPACE } from '@/constants/theme';
+import { useT } from '@/hooks/useT';
 import { themedStyles } from '@/hooks/useTheme';
 
 const FRIENDS = [
@@ -27,7 +27,7 @@ const BENEFITS = [
 
 /** The real companions and worlds that come with Plus. */
 export function Preview(): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const styles = useStyles();
   const width = Math.min(useWindowDimensions().width, 460) - 2 * (SPACE.l + SPACE.m);
   const worlds = WORLDS.filter(({ premium }) => premium);
@@ -57,7 +57,7 @@ export function Preview(): ReactElement {
 }
 
 export function Benefits(): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <Card>
       {BENEFITS.map(({ name, icon, tint }) => (

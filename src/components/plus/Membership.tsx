@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Dialog } from '@/components/ui/Dialog';
 import { Row } from '@/components/ui/Row';
 import { momentAt } from '@/domain/calendar';
+import { useT } from '@/hooks/useT';
 import { useEngine } from '@/store/app';
 import { useClock } from '@/store/clock';
 import { useFormat } from '@/store/locale';
@@ -13,7 +13,7 @@ import { endPlus } from '@/store/plus';
 
 /** How long the running plan lasts, in words. */
 export function usePlusUntil(): string {
-  const { t } = useTranslation();
+  const t = useT();
   const format = useFormat();
   const now = useClock();
   const expiresAt = useEngine(({ device }) => device.entitlement.expiresAt);
@@ -23,7 +23,7 @@ export function usePlusUntil(): string {
 }
 
 export function Membership(): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const until = usePlusUntil();
   const [ending, setEnding] = useState(false);
 

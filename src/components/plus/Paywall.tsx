@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
 import { Screen, Scroll } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { useT } from '@/hooks/useT';
 import { usePlus } from '@/store/app';
 import { restorePlus } from '@/store/plus';
 
@@ -14,7 +14,7 @@ import { Plans } from './Plans';
 
 /** A whole screen: the offer, or for a subscriber the plan that is running. */
 export function Paywall({ onUnlocked }: { onUnlocked?(): void }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const plus = usePlus();
   return (
     <Screen testID="paywall" header={<Header title={t('plus.title')} leave="close" />}>

@@ -1,5 +1,4 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -7,12 +6,13 @@ import { Icon } from '@/components/ui/Icon';
 import { Press } from '@/components/ui/Press';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACE } from '@/constants/theme';
+import { useT } from '@/hooks/useT';
 import { themedStyles } from '@/hooks/useTheme';
 import type { Period, Product } from '@/services/billing';
 import { billing, subscribe } from '@/store/plus';
 
 export function Plans({ onSubscribed }: { onSubscribed?(): void }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const styles = useStyles();
   const [products, setProducts] = useState<Product[] | 'loading' | 'failed'>('loading');
   const [period, setPeriod] = useState<Period>('monthly');

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Chip, Chips } from '@/components/ui/Chip';
 import { ToggleRow } from '@/components/ui/ToggleRow';
 import { nextRing } from '@/domain/reminders';
 import { setReminder } from '@/domain/tasks';
 import { taskView } from '@/domain/taskView';
+import { useT } from '@/hooks/useT';
 import { perform, useEngine } from '@/store/app';
 import { readNow } from '@/store/clock';
 import { useFormat } from '@/store/locale';
@@ -17,7 +17,7 @@ import { ReminderNote } from './ReminderNote';
 export function ReminderField({ task }: { task: Task }): ReactElement {
   // The next nudge depends on the present minute, which no prop carries.
   'use no memo';
-  const { t } = useTranslation();
+  const t = useT();
   const format = useFormat();
   const finished = useEngine(({ data }) => Boolean(taskView(data.groups, task.id)?.finish));
   const granted = useReminderState(({ permission }) => permission === 'granted');

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
+import { useT } from '@/hooks/useT';
 import { useReminderState } from '@/store/reminders';
 import type { Task } from '@/types/records';
 
 /** A bell, crossed out while notifications are off. A reminder that rests in Someday has none. */
 export function ReminderMark({ task }: { task: Task }): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useT();
   const quiet = useReminderState(({ permission }) => permission !== null && permission !== 'granted');
   if (task.dueDate === null) return null;
   return (

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { Text } from '@/components/ui/Text';
+import { LiveText } from '@/components/ui/LiveText';
 import { RADIUS, SPACE } from '@/constants/theme';
+import { useT } from '@/hooks/useT';
 import { themedStyles } from '@/hooks/useTheme';
 import { askPermission, useReminderState } from '@/store/reminders';
 
 /** Says why a reminder would not arrive, or not on time, with the way to mend it where there is one. */
 export function ReminderNote(): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useT();
   const styles = useStyles();
   const { permission, punctual, service } = useReminderState();
   if (permission === null || (permission === 'granted' && punctual)) return null;
@@ -18,9 +18,9 @@ export function ReminderNote(): ReactElement | null {
 
   return (
     <View style={styles.note}>
-      <Text testID="reminder-note" role="status" aria-live="polite" variant="detail">
+      <LiveText testID="reminder-note" role="status" variant="detail">
         {t(`reminders.notes.${trouble}`)}
-      </Text>
+      </LiveText>
       {trouble === 'undetermined' ? (
         <Button testID="reminder-allow" kind="soft" label={t('reminders.allow')} onPress={askPermission} />
       ) : (

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useKeyboardOpen } from '@/components/ui/keyboard';
 import { Text } from '@/components/ui/Text';
@@ -7,6 +7,7 @@ import type { CompanionId } from '@/constants/catalogue';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { growthOf } from '@/domain/growth';
 import { useCompanion, useXp } from '@/hooks/useCompanion';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useIsShort } from '@/hooks/useIsShort';
 import { useT } from '@/hooks/useT';
 import { themedStyles } from '@/hooks/useTheme';
@@ -15,8 +16,6 @@ import { useActiveCompanion } from '@/store/app';
 import { Bloom } from './Bloom';
 import { Bubble } from './Bubble';
 import { FedCompanion } from './FedCompanion';
-
-const NARROW_BELOW = 360;
 
 function Fill({ id }: { id: CompanionId }): ReactElement {
   return <View style={[useStyles().fill, { width: `${100 * growthOf(useXp(id)).progress}%` }]} />;
@@ -38,10 +37,10 @@ function Growth(): ReactElement {
   );
 }
 
-/** The top of Today. It never scrolls away, so every reward is seen, and its height is fixed, so the list holds still. */
+/** The top of Today. It never scrolls away, so every reward is seen, and it has room for any line, so the list holds still. */
 export function Garden(): ReactElement {
   const styles = useStyles();
-  const narrow = useWindowDimensions().width < NARROW_BELOW;
+  const narrow = useIsNarrow();
   const short = useIsShort();
   const compact = useKeyboardOpen() || short || narrow;
   return (
@@ -60,7 +59,7 @@ export function Garden(): ReactElement {
 
 const useStyles = themedStyles((colours) => ({
   garden: {
-    height: 120,
+    minHeight: 120,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.xs,
@@ -70,8 +69,8 @@ const useStyles = themedStyles((colours) => ({
     borderRadius: RADIUS.sheet,
     backgroundColor: colours.accentSoft,
   },
-  compact: { height: 78, marginBottom: SPACE.xs },
-  speech: { flex: 1, justifyContent: 'center' },
+  compact: { minHeight: 78, marginBottom: SPACE.xs },
+  speech: { flexGrow: 1, justifyContent: 'center' },
   middle: { flex: 1, alignSelf: 'stretch', paddingVertical: SPACE.xs, paddingRight: SPACE.xs },
   growth: { gap: 3, paddingBottom: SPACE.m, paddingHorizontal: 2 },
   track: { height: 6, borderRadius: RADIUS.round, backgroundColor: colours.card },

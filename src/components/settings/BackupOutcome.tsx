@@ -1,12 +1,13 @@
 import type { TFunction } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { LiveText } from '@/components/ui/LiveText';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { MAX_BACKUP_MB } from '@/domain/backupFormat';
+import { useT } from '@/hooks/useT';
 import { themedStyles } from '@/hooks/useTheme';
 import type { Outcome } from '@/store/backup';
 import type { Task } from '@/types/records';
@@ -39,7 +40,7 @@ interface Props {
 
 /** How a backup or a restore went, with the offer to bring back tasks that were deleted since. */
 export function BackupOutcome({ outcome, onBringBack }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const styles = useStyles();
   const [declined, setDeclined] = useState(false);
   const { kind } = outcome;
@@ -50,9 +51,9 @@ export function BackupOutcome({ outcome, onBringBack }: Props): ReactElement {
       testID={kind === 'exported' || kind === 'exportFailed' ? 'backup-export-result' : 'backup-result'}
       style={[styles.box, wentWrong && styles.wentWrong]}
     >
-      <Text role="alert" variant="detail">
+      <LiveText role="alert" variant="detail">
         {describeOutcome(t, outcome)}
-      </Text>
+      </LiveText>
       {deleted.length > 0 && (
         <>
           <Text variant="detail">{t('backup.deletedSince', { count: deleted.length })}</Text>

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACE } from '@/constants/theme';
+import { useT } from '@/hooks/useT';
 import { themedStyles, useColours } from '@/hooks/useTheme';
 import type { Progress } from '@/store/backup';
 
 export function BackupProgress({ stage, fraction }: Progress): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const styles = useStyles();
   const { accent } = useColours();
   const label = t(`backup.stages.${stage}`);

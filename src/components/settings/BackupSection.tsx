@@ -1,9 +1,8 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
+import { useT } from '@/hooks/useT';
 import { bringBack, exportBackup, restoreBackup, type BackupJob, type Outcome, type Progress } from '@/store/backup';
 import { showNotice } from '@/store/notice';
 
@@ -11,7 +10,7 @@ import { BackupOutcome, describeOutcome } from './BackupOutcome';
 import { BackupProgress } from './BackupProgress';
 
 export function BackupSection(): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const [progress, setProgress] = useState<Progress | null>(null);
   const [outcome, setOutcome] = useState<Outcome | null>(null);
   const shown = useRef(false);
@@ -27,8 +26,7 @@ export function BackupSection(): ReactElement {
     setOutcome(result);
     if (!result) return;
     // Long work can outlast the screen.
-    if (shown.current) AccessibilityInfo.announceForAccessibility(describeOutcome(t, result));
-    else showNotice({ text: describeOutcome(t, result) });
+    if (!shown.current) showNotice({ text: describeOutcome(t, result) });
   }
 
   return (

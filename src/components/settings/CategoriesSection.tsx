@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -11,23 +10,20 @@ import { Text } from '@/components/ui/Text';
 import { TEXT_LIMITS } from '@/constants/limits';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { changeCategory, isSameName } from '@/domain/categories';
+import { useT } from '@/hooks/useT';
 import { perform, useProfile } from '@/store/app';
-import { showNotice } from '@/store/notice';
 import type { Category } from '@/types/records';
 
 function CategoryLine({ category: { id, name, colour } }: { category: Category }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const [asking, setAsking] = useState<'rename' | 'delete' | null>(null);
   const close = (): void => setAsking(null);
   const change = (changes: Parameters<typeof changeCategory>[2]): void =>
     void perform((context) => changeCategory(context, id, changes));
   const categories = useProfile((profile) => profile.categories);
 
-  function rename(next: string): void {
-    const taken = categories.some((other) => other.id !== id && isSameName(other.name, next));
-    if (taken) showNotice({ text: t('settings.categories.taken') });
-    else change({ name: next });
-  }
+  const refuse = (next: string): string | null =>
+    categories.some((other) => other.id !== id && isSameName(other.name, next)) ? t('settings.categories.taken') : null;
 
   return (
     <View testID="category-row" style={styles.line}>
@@ -54,7 +50,8 @@ function CategoryLine({ category: { id, name, colour } }: { category: Category }
           title={t('settings.categories.renameTitle')}
           initial={name}
           limit={TEXT_LIMITS.category}
-          onSave={rename}
+          refuse={refuse}
+          onSave={(next) => change({ name: next })}
           onClose={close}
         />
       )}
@@ -72,7 +69,7 @@ function CategoryLine({ category: { id, name, colour } }: { category: Category }
 }
 
 export function CategoriesSection(): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const categories = useProfile((profile) => profile.categories);
   return (
     <Card title={t('settings.categories.title')}>

@@ -1,16 +1,16 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { usePlusUntil } from '@/components/plus/Membership';
 import { openPlus } from '@/components/plus/openPlus';
 import { Card } from '@/components/ui/Card';
 import { PlusBadge } from '@/components/ui/PlusBadge';
 import { Row } from '@/components/ui/Row';
+import { useT } from '@/hooks/useT';
 import { usePlus } from '@/store/app';
 
 export function PlusSection(): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const plus = usePlus();
   const until = usePlusUntil();
   return (

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { TargetChoice } from '@/components/onboarding/TargetChoice';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
+import { useT } from '@/hooks/useT';
 import { LANGUAGE_NAMES, LANGUAGES } from '@/locales/languages';
 import { setSetting, useSetting } from '@/store/app';
 import { SNOOZE_KINDS, THEME_CHOICES } from '@/types/records';
@@ -11,7 +11,7 @@ import { SNOOZE_KINDS, THEME_CHOICES } from '@/types/records';
 import { ChoiceRow } from './ChoiceRow';
 
 export function DaySection(): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const target = useSetting('bloomTarget');
   return (
     <Card title={t('settings.day')}>
@@ -30,7 +30,7 @@ export function DaySection(): ReactElement {
 }
 
 export function LookSection(): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <Card title={t('settings.look')}>
       <ChoiceRow

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
+import { useT } from '@/hooks/useT';
 import { askPermission, useReminderState } from '@/store/reminders';
 
 export function RemindersSection(): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const { permission, punctual, service } = useReminderState();
   const openSettings = service.openSettings && (() => service.openSettings?.('notifications'));
 

@@ -1,5 +1,4 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -7,6 +6,7 @@ import { Dialog } from '@/components/ui/Dialog';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { ToggleRow } from '@/components/ui/ToggleRow';
+import { useT } from '@/hooks/useT';
 import type { Cloud } from '@/services/sync/types';
 import { useClock } from '@/store/clock';
 import { useFormat } from '@/store/locale';
@@ -30,7 +30,7 @@ function Note({ children }: { children: string }): ReactElement {
 }
 
 function DriveSwitch({ optIn, on }: { optIn: NonNullable<Cloud['optIn']>; on: boolean }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const sync = useShownSync((shown) => shown.sync);
   const change = (wanted: boolean): void =>
     void (wanted ? optIn.turnOn() : optIn.turnOff()).then(sync.run, () => showNotice({ text: t('sync.driveTrouble') }));
@@ -47,7 +47,7 @@ function DriveSwitch({ optIn, on }: { optIn: NonNullable<Cloud['optIn']>; on: bo
 }
 
 function AccountQuestion(): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const sync = useShownSync((shown) => shown.sync);
   const [asking, setAsking] = useState(false);
   return (
@@ -68,7 +68,7 @@ function AccountQuestion(): ReactElement {
 }
 
 export function SyncSection(): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const { status, needs, syncedAt } = useSyncState();
   const format = useFormat();
   const now = useClock();

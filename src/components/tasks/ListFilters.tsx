@@ -6,6 +6,7 @@ import { Press } from '@/components/ui/Press';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
 import { SEGMENTS } from '@/domain/lists';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useT } from '@/hooks/useT';
 import { themedStyles } from '@/hooks/useTheme';
 import { useProfile } from '@/store/app';
@@ -14,6 +15,7 @@ import { useListView } from '@/store/listView';
 export function Segments(): ReactElement {
   const t = useT();
   const styles = useStyles();
+  const narrow = useIsNarrow();
   const current = useListView((view) => view.segment);
   return (
     <View role="tablist" style={styles.segments}>
@@ -26,7 +28,11 @@ export function Segments(): ReactElement {
           onPress={() => useListView.setState({ segment })}
           style={[styles.segment, segment === current && styles.current]}
         >
-          <Text variant="label" tone={segment === current ? 'onFill' : 'muted'} maxFontSizeMultiplier={1.4}>
+          <Text
+            variant={narrow ? 'tiny' : 'label'}
+            tone={segment === current ? 'onFill' : 'muted'}
+            maxFontSizeMultiplier={1.4}
+          >
             {t(`tasks.segments.${segment}`)}
           </Text>
         </Press>
@@ -79,7 +85,7 @@ const useStyles = themedStyles((colours) => ({
     minWidth: SIZE.target,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 6,
+    paddingHorizontal: SPACE.xs,
     borderRadius: RADIUS.m,
   },
   current: { backgroundColor: colours.accent },

@@ -10,6 +10,9 @@ import { useT } from '@/hooks/useT';
 import { themedStyles } from '@/hooks/useTheme';
 import { quickAdd } from '@/store/taskActions';
 
+/** The bar never scrolls away, so at the largest text it must still leave room for the list. */
+const DOCKED_TEXT_SCALE = 1.2;
+
 export function QuickAdd(): ReactElement {
   const t = useT();
   const styles = useStyles();
@@ -22,6 +25,7 @@ export function QuickAdd(): ReactElement {
             key={bucket}
             testID={`quick-add-${bucket}`}
             label={t(`common.${bucket}`)}
+            maxFontSizeMultiplier={DOCKED_TEXT_SCALE}
             selected={bucket === chosen}
             onPress={() => setChosen(bucket)}
           />

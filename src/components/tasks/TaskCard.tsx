@@ -83,7 +83,7 @@ export function TaskCard({ shown, tick, act }: CardProps): ReactElement {
             </Text>
           </Press>
         )}
-        {!filed && (
+        {!filed && !snoozed && (
           <IconButton
             testID="task-later"
             icon="ellipsis-horizontal"

@@ -14,9 +14,10 @@ interface Props extends PressProps {
   selected?: boolean;
   icon?: IconName;
   dot?: string;
+  maxFontSizeMultiplier?: number;
 }
 
-export function Chip({ label, selected, icon, dot, style, ...props }: Props): ReactElement {
+export function Chip({ label, selected, icon, dot, maxFontSizeMultiplier, style, ...props }: Props): ReactElement {
   const styles = useStyles();
   const tone = selected ? 'accent' : 'muted';
   return (
@@ -29,7 +30,7 @@ export function Chip({ label, selected, icon, dot, style, ...props }: Props): Re
       <View style={[styles.chip, selected && styles.selected]}>
         {icon && <Icon name={icon} size={16} tone={tone} />}
         {dot && <View style={[styles.dot, { backgroundColor: dot }]} />}
-        <Text variant="label" tone={tone} centred style={styles.label}>
+        <Text variant="label" tone={tone} centred maxFontSizeMultiplier={maxFontSizeMultiplier} style={styles.label}>
           {label}
         </Text>
       </View>

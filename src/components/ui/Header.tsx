@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SIZE, SPACE } from '@/constants/theme';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useT } from '@/hooks/useT';
 
 import { IconButton } from './IconButton';
@@ -21,6 +22,7 @@ interface Props {
 
 export function Header({ title, leave, children }: Props): ReactElement {
   const t = useT();
+  const narrow = useIsNarrow();
   return (
     <View style={[styles.header, leave && styles.withButton]}>
       {leave && (
@@ -35,7 +37,7 @@ export function Header({ title, leave, children }: Props): ReactElement {
       )}
       <View style={styles.title}>
         {title && (
-          <Text role="heading" variant={leave ? 'heading' : 'title'} maxFontSizeMultiplier={1.3}>
+          <Text role="heading" variant={leave || narrow ? 'heading' : 'title'} maxFontSizeMultiplier={1.3}>
             {title}
           </Text>
         )}

@@ -26,5 +26,11 @@ interface Props extends TextProps {
 
 export function Text({ variant = 'body', tone = 'text', centred, style, ...props }: Props): ReactElement {
   const tones = useTones();
-  return <NativeText {...props} style={[variants[variant], tones[tone], centred && variants.centred, style]} />;
+  return (
+    <NativeText
+      lineBreakStrategyIOS="hangul-word"
+      {...props}
+      style={[variants[variant], tones[tone], centred && variants.centred, style]}
+    />
+  );
 }

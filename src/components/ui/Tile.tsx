@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { RADIUS, SIZE, SPACE, type Tint } from '@/constants/theme';
 import { useColours } from '@/hooks/useTheme';
@@ -20,8 +20,9 @@ interface Props extends PressProps {
 /** A large, one-tap choice in a sheet, with what it leads to. */
 export function Tile({ tint, icon, title, subtitle, basis, ...props }: Props): ReactElement {
   const backgroundColor = useColours()[`${tint}Soft`];
+  const { fontScale } = useWindowDimensions();
   return (
-    <Press {...props} style={[styles.tile, { backgroundColor, flexBasis: basis }]}>
+    <Press {...props} style={[styles.tile, { backgroundColor, flexBasis: basis * fontScale }]}>
       {icon && <Icon name={icon} size={22} tone={tint} />}
       <Text variant="label" centred>
         {title}

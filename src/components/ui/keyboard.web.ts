@@ -1,9 +1,5 @@
 // A browser resizes the page for its keyboard (see public/index.html), so plain views do.
 export { Fragment as KeyboardProvider } from 'react';
-export {
-  View as KeyboardAvoidingView,
-  ScrollView as KeyboardAwareScrollView,
-  View as KeyboardStickyView,
-} from 'react-native';
+export { View as KeyboardAvoidingView, ScrollView as KeyboardAwareScrollView } from 'react-native';
 
 export const useKeyboardOpen = (): boolean => false;

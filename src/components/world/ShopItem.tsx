@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Art } from '@/components/ui/Art';
@@ -10,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { DECORATION_ART, SPOT_ART } from '@/constants/art';
 import type { Decoration } from '@/constants/catalogue';
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
+import { useT } from '@/hooks/useT';
 import { themedStyles } from '@/hooks/useTheme';
 import { buyDecoration, placeDecoration } from '@/store/world';
 
@@ -20,7 +20,7 @@ interface Props {
 }
 
 export function ShopItem({ decoration, owned, placed }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const styles = useStyles();
   const name = t(`catalogue.decorations.${decoration.id}`);
   const price = t('common.coins', { count: decoration.price });

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
@@ -7,6 +6,7 @@ import { Text } from '@/components/ui/Text';
 import type { Decoration } from '@/constants/catalogue';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { useIsShort } from '@/hooks/useIsShort';
+import { useT } from '@/hooks/useT';
 import { themedStyles } from '@/hooks/useTheme';
 
 const COLUMNS = 5;
@@ -19,7 +19,7 @@ interface Props {
 
 /** What is owned and not placed. It turns pages, because scrolling would compete with dragging things out of it. */
 export function Tray({ decorations, width, children }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const styles = useStyles();
   const [turns, setTurns] = useState(0);
   const size = Math.floor((width - (COLUMNS + 1) * SPACE.xs) / COLUMNS);

@@ -1,15 +1,15 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { Art } from '@/components/ui/Art';
 import { Chip } from '@/components/ui/Chip';
-import { Text } from '@/components/ui/Text';
+import { LiveText } from '@/components/ui/LiveText';
 import { DECORATION_ART } from '@/constants/art';
 import { SLOT_SIZE, type Decoration, type World } from '@/constants/catalogue';
 import { SIZE, SPACE } from '@/constants/theme';
 import { ownedIn, type Layout } from '@/domain/world';
+import { useT } from '@/hooks/useT';
 import { useProfile } from '@/store/app';
 import { moveDecoration } from '@/store/world';
 
@@ -32,7 +32,7 @@ function Carried({ carrying: { carried, point }, size }: { carrying: Carrying; s
 }
 
 export function WorldEditor({ world, layout }: { world: World; layout: Layout }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const side = useSceneSide();
   const scene = useRef<View>(null);
   const [chosen, setChosen] = useState<Decoration | null>(null);
@@ -71,9 +71,9 @@ export function WorldEditor({ world, layout }: { world: World; layout: Layout })
         <Carried carrying={carrying} size={SLOT_SIZE * side * 1.2} />
       </View>
       <View style={styles.help}>
-        <Text aria-live="polite" variant="detail" tone={chosen ? 'accent' : 'muted'} style={styles.words}>
+        <LiveText variant="detail" tone={chosen ? 'accent' : 'muted'} style={styles.words}>
           {t(chosen ? 'world.edit.chosen' : 'world.edit.hint')}
-        </Text>
+        </LiveText>
         {chosen && layout.includes(chosen) && (
           <Chip
             testID="put-away"

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { openPlus } from '@/components/plus/openPlus';
@@ -10,6 +9,7 @@ import { WORLD_ART } from '@/constants/art';
 import { WORLDS, type WorldId } from '@/constants/catalogue';
 import { RADIUS } from '@/constants/theme';
 import { canDecorate, layoutOf } from '@/domain/world';
+import { useT } from '@/hooks/useT';
 import { useEngine, usePlus, useProfile } from '@/store/app';
 import { useWorldId } from '@/store/world';
 
@@ -18,7 +18,7 @@ export function WorldThumb({ id, size }: { id: WorldId; size: number }): ReactEl
 }
 
 function WorldChoice({ id }: { id: WorldId }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const selected = useWorldId() === id;
   const locked = !canDecorate(id, usePlus());
   const hadPlus = useEngine(({ device }) => device.entitlement.productId !== null);
@@ -38,7 +38,7 @@ function WorldChoice({ id }: { id: WorldId }): ReactElement {
 }
 
 export function WorldSwitcher(): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <Tiles label={t('world.worlds')} columns={3}>
       {WORLDS.map(({ id }) => (

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { openPlus } from '@/components/plus/openPlus';
@@ -13,6 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { DECORATION_ART } from '@/constants/art';
 import { SLOT_SIZE, type World } from '@/constants/catalogue';
 import type { Layout } from '@/domain/world';
+import { useT } from '@/hooks/useT';
 
 import { around, Scene, useSceneSide } from './Scene';
 import { WorldSwitcher } from './WorldSwitcher';
@@ -25,7 +25,7 @@ interface Props {
 }
 
 export function WorldView({ world, layout, locked, onEdit }: Props): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const side = useSceneSide();
   return (
     // The key scrolls back up to a newly chosen world.

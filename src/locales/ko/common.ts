@@ -18,7 +18,7 @@ export const common = {
   dayAndTime: '{{day}} {{time}}',
   listSeparator: ', ',
   xp: '{{count, number}} XP',
-  coins_other: '코인 {{count, number}}개',
+  coins_other: '{{count, number}}코인',
   tabs: { today: '오늘', tasks: '할 일', focus: '집중', companion: '친구', world: '세상' },
   kinds: { blossom: '벚꽃', cat: '고양이', capybara: '카피바라', bunny: '토끼' },
   stages: { baby: '아기', young: '어린이', grown: '어른', special: '특별' },

@@ -1,6 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { DeleteButton } from '@/components/detail/DeleteButton';
 import { CategoryCard, PriorityCard } from '@/components/detail/LabelCards';
@@ -14,10 +13,11 @@ import { Lost } from '@/components/shell/Lost';
 import { Button } from '@/components/ui/Button';
 import { goBack, Header } from '@/components/ui/Header';
 import { Screen, Scroll } from '@/components/ui/Screen';
-import { useLinkedTask } from '@/hooks/useTask';
+import { useT } from '@/hooks/useT';
+import { useLinkedTask } from '@/hooks/useLinkedTask';
 
 export default function TaskDetail(): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const { id } = useLocalSearchParams<{ id: string }>();
   const view = useLinkedTask(id);
   const [leaving, setLeaving] = useState(false);

@@ -3,11 +3,9 @@ import { useEffect, useState } from 'react';
 import { taskView, type TaskView } from '@/domain/taskView';
 import { engine, useEngine } from '@/store/app';
 
-export const useTask = (id: string): TaskView | null => useEngine(({ data }) => taskView(data.groups, id));
-
 /** For a link, whose task may be in the past or nowhere. Undefined while that is being found out. */
 export function useLinkedTask(id: string): TaskView | null | undefined {
-  const view = useTask(id);
+  const view = useEngine(({ data }) => taskView(data.groups, id));
   const [sought, setSought] = useState<string>();
   const missing = view === null;
   useEffect(() => {
