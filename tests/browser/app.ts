@@ -99,6 +99,11 @@ export class App {
     await this.page.clock.resume();
   }
 
+  /** Runs the page's time on until rows have closed their gaps, so that the next touch lands where it is aimed. */
+  async settle() {
+    for (const ms of [700, 100, 400]) await this.page.clock.runFor(ms);
+  }
+
   /** From here on the page's time moves only by `page.clock.runFor`. */
   pauseClock = async () => this.page.clock.pauseAt((await this.page.evaluate(() => Date.now())) + 8000);
 

@@ -19,7 +19,9 @@ test('Settings switches mounted screens and their formats at once, offline too, 
   context,
 }) => {
   await app.add('Tea');
-  for (const id of ['task-later', 'snooze-evening', 'fold-snoozed']) await app.tap(id);
+  for (const id of ['task-later', 'snooze-evening']) await app.tap(id);
+  await app.settle();
+  await app.tap('fold-snoozed');
   await expect(app.row('Tea')).toContainText(/Until \d:00\sPM/);
   for (const id of ['tab-focus', 'tab-today', 'open-settings', 'setting-language']) await app.tap(id);
   await context.setOffline(true);
@@ -33,3 +35,25 @@ test('Settings switches mounted screens and their formats at once, offline too, 
   await page.reload();
   await expect(app.id('tab-today')).toContainText('Bugün');
 });
+
+for (const [locale, date, firstDay] of [
+  ['en-US', 'Mon, Jan 11', 'weekday-0'],
+  ['en-GB', 'Mon 11 Jan', 'weekday-1'],
+  ['tr-TR', '11 Oca Pzt', 'weekday-1'],
+  ['ja-JP', '1月11日(月)', 'weekday-0'],
+]) {
+  test.describe(`in ${locale}`, () => {
+    test.use({ locale });
+
+    test('dates and the first day of the week follow the locale', async ({ app, page }) => {
+      await app.add('Tea');
+      await app.tap('task-later');
+      await expect(app.id('move-nextWeek')).toContainText(date);
+      await app.tap('move-today');
+      await app.open('Tea');
+      await app.tap('repeat');
+      await app.tap('repeat-weekly');
+      await expect(page.getByTestId(/^weekday-/).first()).toHaveAttribute('data-testid', firstDay);
+    });
+  });
+}

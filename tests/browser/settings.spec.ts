@@ -21,6 +21,10 @@ test('a category can be renamed, and deleting one keeps its tasks', async ({ app
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.tap('backup-import')]);
   await chooser.setFiles({ name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(file) });
   await app.id('category-rename').first().tap();
+  const taken = await app.id('category-row').nth(1).locator('[dir=auto]').first().textContent();
+  await app.id('name-field').fill(taken.toUpperCase());
+  await app.tap('confirm');
+  await expect(app.id('field-hint')).toBeVisible();
   await app.id('name-field').fill('Nest');
   await app.tap('confirm');
   await expect(app.id('category-row').first()).toContainText('Nest');

@@ -102,6 +102,7 @@ test('left snoozes into the Snoozed group, with Undo and Wake', async ({ app }) 
   await app.tap('undo');
   await app.touch(app.row('Tea'), [[1, 0]], { holdMs: 900 });
   await app.tap('snooze-tomorrow');
+  await app.settle();
   await app.tap('fold-snoozed');
   await expect(app.row('Tea')).toContainText(/Until Tomorrow, 9:00\sAM/);
   await app.tap('wake');
@@ -109,12 +110,12 @@ test('left snoozes into the Snoozed group, with Undo and Wake', async ({ app }) 
   await expect(app.titles()).toHaveText(['Tea']);
 });
 
-test('left reschedules at one tap or by the date picker', async ({ app, page }) => {
+test('left reschedules at one tap or by the date picker', async ({ app }) => {
   await app.add(['Tea', 'Taxes']);
   await app.swipe('Tea', 'left');
   await app.tap('move-nextWeek');
   await expect(app.id('toast')).toContainText('Moved to Mon, Jan 11.');
-  await page.waitForTimeout(400);
+  await app.settle();
   await app.swipe('Taxes', 'left');
   await app.tap('reschedule');
   await app.id('date-input').fill('2027-01-08');

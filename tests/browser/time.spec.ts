@@ -64,6 +64,7 @@ test('an open app rolls over when a snooze ends and at midnight', async ({ app, 
   await expect(app.titles()).toHaveText(['Next', 'Left', 'Snoozed']);
   await app.expectTotals({ coins: 5, bloom: '0/5' });
 
+  await app.settle();
   await app.tap('move-all');
   await app.tap('move-someday');
   await expect(app.titles()).toHaveText(['Next']);

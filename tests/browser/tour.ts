@@ -34,10 +34,18 @@ export async function tour(app: App, look: (stop: string) => Promise<void>) {
   await app.add([TASK, 'Water the plants', 'Drink some water']);
   await app.tick('Drink some water');
   await visit('today');
-  await peek('later', 'task-later');
+  await visit('later', 'task-later');
+  await peek('date picker', 'reschedule');
+  await visit('snoozed', 'snooze-hour');
+  await app.settle();
+  await visit('snoozed group', 'fold-snoozed');
+  await tap('wake');
+  await app.settle();
 
   await app.open(TASK);
   await app.addSteps(['Find the address', 'Write one line']);
+  await visit('step options', 'step-options');
+  await visit('reminder', 'reminder-toggle');
   await peek('new category', 'category-new');
   await tap('category-new');
   await app.id('name-field').fill('Home');
@@ -51,7 +59,8 @@ export async function tour(app: App, look: (stop: string) => Promise<void>) {
   await visit('focus', 'tab-focus');
   await visit('task picker', 'focus-task');
   await visit('focus running', 'focus-option', 'focus-start');
-  await visit('focus result', 'focus-stop');
+  await page.clock.fastForward('26:00');
+  await visit('focus result');
   await visit('companion', 'tab-companion');
   await peek('rename companion', 'rename-companion');
   await peek('outfits', 'open-outfits');
@@ -61,10 +70,21 @@ export async function tour(app: App, look: (stop: string) => Promise<void>) {
   await visit('decorating', 'world-edit');
   await visit('shop', 'world-done', 'open-shop');
 
-  await visit('settings', 'back', 'tab-today', 'open-settings');
+  await tap('back', 'tab-today');
+  await page.clock.fastForward('24:00:00');
+  await expect(app.id('still-around')).toBeVisible();
+  await app.settle();
+  await peek('move all', 'move-all');
+  await app.open(TASK);
+  await visit('custom repeat', 'repeat', 'repeat-custom', 'weekday-1');
+
+  await visit('settings', 'back', 'open-settings');
+  await visit('backup', 'backup-export');
   for (const setting of ['defaultSnooze', 'theme', 'language']) await peek(setting, `setting-${setting}`);
   await peek('delete category', 'category-delete');
   await visit('insights', 'settings-insights');
   await visit('membership', 'back', 'manage-plus');
   await peek('end plus', 'plus-end');
+  await page.goto('/no/such/page');
+  await visit('lost');
 }

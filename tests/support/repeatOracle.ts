@@ -1,7 +1,7 @@
 // Checks `nextDate` against rrule in the time zone that this process was started in, and prints how many cases ran.
 import assert from 'node:assert/strict';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { RRule } from 'rrule';
 
 import { nextDate } from '@/domain/repeats';

@@ -10,7 +10,7 @@ import { engine } from '@/store/app';
 
 jest.mock('react-native-modal-datetime-picker', () => ({
   __esModule: true,
-  default: (props) => require('react').createElement('DatePicker', { ...props, testID: 'native-picker' }),
+  default: (props) => jest.requireActual('react').createElement('DatePicker', { ...props, testID: 'native-picker' }),
 }));
 
 jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), createURL: (path) => `app://${path}` }));

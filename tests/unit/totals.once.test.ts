@@ -1,5 +1,6 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
+import { deviceStorage } from '@/db/database';
 import { wholeTask } from '@/domain/finishing';
 import { addSteps } from '@/domain/steps';
 import { taskView } from '@/domain/taskView';
@@ -12,7 +13,7 @@ import { quickAdd, removeTask, useJustAdded } from '@/store/taskActions';
 import { startDevice } from '../support/device';
 
 jest.mock('@/db/database', () => {
-  const storage = require('../support/memoryStorage').memoryStorage();
+  const storage = jest.requireActual('../support/memoryStorage').memoryStorage();
   return { ...jest.requireActual('@/db/database'), deviceStorage: () => storage };
 });
 
@@ -92,7 +93,7 @@ test('after any sequence of actions the totals equal a simple model’s, before 
 
     await engine.flush();
     const { at, zone, day } = readNow();
-    const storage = require('@/db/database').deviceStorage();
+    const storage = deviceStorage();
     const restarted = await startDevice({ storage, at: new Date(at).toISOString(), zone });
     expect(shown(restarted.data, day)).toEqual(expected(things, day));
     await restarted.engine.loadTasks(tasks.map(({ item }) => item.itemId));
