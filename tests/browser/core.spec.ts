@@ -68,8 +68,10 @@ test('a double tap finishes one task, and five quick ticks add up while the list
 
   await app.id('undo').dispatchEvent('click');
   await expect(app.titles()).toHaveText(['E', 'F']);
+  await page.clock.runFor(200);
   await expect(app.id('toast')).toContainText('4 things done!');
   await page.clock.runFor(6100);
+  await page.clock.resume();
   await expect(app.id('undo')).toHaveCount(0);
 });
 

@@ -72,6 +72,7 @@ test('steps are renamed, reordered by button and by drag, and removed with Undo'
   await app.addSteps(['C']);
   await expectSteps(['A', 'B', 'C']);
   await app.id('step-title').nth(1).fill('Bee');
+  await app.settle();
   await app.touch(app.id('step-handle').first(), [[0, 100]], { holdMs: 400, restMs: 400, stepMs: 40, inset: 22 });
   await expectSteps(['Bee', 'C', 'A']);
   await app.id('step-options').nth(1).tap();

@@ -15,6 +15,9 @@ import { perform } from '@/store/app';
 
 import { StepRow } from './StepRow';
 
+/** How far a quick finger may get from the handle in the frame before its step lifts. */
+const QUICK_START = 80;
+
 const keyOfStep = ({ step }: StepView): string => step.id;
 
 export function StepsCard({ taskId, steps, done }: { taskId: string; steps: StepView[]; done: boolean }): ReactElement {
@@ -33,6 +36,7 @@ export function StepsCard({ taskId, steps, done }: { taskId: string; steps: Step
             keyExtractor={keyOfStep}
             renderItem={({ item, index }) => <StepRow {...item} index={index} isLast={index === steps.length - 1} />}
             dragActivationDelay={0}
+            dragActivationFailOffset={QUICK_START}
             activeItemScale={1.02}
             overDrag="vertical"
             itemEntering={null}

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 
 import { Dismissed } from '@/components/ui/Overlay';
 import { Picker } from '@/components/ui/Picker';
@@ -38,6 +39,18 @@ function Choices({ task }: { task: Task }): ReactElement {
     action();
   }
   const moveTo = (day: Day | null): void => choose(() => rescheduleTasks([task.id], day));
+
+  const picker = picking && (
+    <Picker
+      mode="date"
+      title={t('tasks.later.pickDate')}
+      value={task.dueDate && task.dueDate > now.day ? task.dueDate : now.day}
+      onPick={moveTo}
+      onClose={() => setPicking(false)}
+    />
+  );
+  // iOS cannot show one modal while it dismisses another, so there the picker opens over the sheet.
+  if (picker && Platform.OS !== 'ios') return picker;
 
   return (
     <Sheet title={t('tasks.later.title')} subtitle={task.title} onClose={close}>
@@ -79,15 +92,7 @@ function Choices({ task }: { task: Task }): ReactElement {
           onPress={() => choose(() => skipTask(task))}
         />
       )}
-      {picking && (
-        <Picker
-          mode="date"
-          title={t('tasks.later.pickDate')}
-          value={task.dueDate && task.dueDate > now.day ? task.dueDate : now.day}
-          onPick={moveTo}
-          onClose={() => setPicking(false)}
-        />
-      )}
+      {picker}
     </Sheet>
   );
 }
