@@ -36,6 +36,8 @@ export async function tour(app: App, look: (stop: string) => Promise<void>) {
   await visit('today');
   await visit('later', 'task-later');
   await peek('date picker', 'reschedule');
+  await expect(app.id('reschedule')).toBeInViewport({ ratio: 1 });
+  await app.settle();
   await visit('snoozed', 'snooze-hour');
   await app.settle();
   await visit('snoozed group', 'fold-snoozed');
