@@ -9,7 +9,7 @@ config.transformer.getTransformOptions = async () => ({
 
 // The debug panel is in development builds and in `npm run build:test`. A release never even bundles it.
 config.resolver.resolveRequest = (context, name, platform) => {
-  const absent = name === '@/debug/DebugPanel' && !context.dev && !process.env.DEBUG_PANEL;
+  const absent = name === '@/debug/DebugCard' && !context.dev && !process.env.DEBUG_PANEL;
   return context.resolveRequest(context, absent ? '@/debug/absent' : name, platform);
 };
 

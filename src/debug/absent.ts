@@ -1,2 +1,2 @@
 /** What a release build gets in place of the debug panel; see metro.config.js. */
-export const DebugPanel = (): null => null;
+export const DebugCard = (): null => null;

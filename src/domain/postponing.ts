@@ -4,7 +4,7 @@ import type { Day, Instant, Moment, Time } from '@/types/time';
 import { HOUR, instantOf, MONDAY, shiftDay, weekStartOf } from './calendar';
 import type { Context } from './data';
 import { makeSuccessor } from './successors';
-import { changeTask, deleteTask } from './tasks';
+import { changeTask, discardTask } from './tasks';
 import { taskView } from './taskView';
 
 const EVENING: Time = '18:00';
@@ -47,6 +47,6 @@ export const reschedule = (context: Context, ids: string[], dueDate: Day | null)
 export function skipOccurrence(context: Context, id: string): AnyRecord[] {
   const view = taskView(context.data.groups, id);
   if (!view?.task.repeat || !view.task.dueDate || view.finish) return [];
-  const [skipped] = deleteTask(context, id);
+  const [skipped] = discardTask(context, id);
   return [skipped, ...makeSuccessor(context, view, skipped)];
 }

@@ -60,4 +60,4 @@ export const setReminder = (context: Context, id: string, offset: ReminderOffset
 export const setRepeat = (context: Context, id: string, repeat: Repeat | null): AnyRecord[] =>
   changeTask(context, id, ({ dueDate }) => ({ repeat, dueDate: repeat ? (dueDate ?? context.now.day) : dueDate }));
 
-export const deleteTask = (context: Context, id: string): Task[] => changeTask(context, id, { deleted: true });
+export const discardTask = (context: Context, id: string): Task[] => changeTask(context, id, { deleted: true });

@@ -64,7 +64,7 @@ async function textOf(file: ChosenFile): Promise<string> {
   }
 }
 
-export const restoreBackup: BackupJob = async (report) => {
+export const restoreFromFile: BackupJob = async (report) => {
   let otherwise: Outcome = { kind: 'refused', fault: { cause: 'unreadable' } };
   try {
     const file = await chooseFile();

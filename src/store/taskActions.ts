@@ -4,7 +4,7 @@ import type { Context } from '@/domain/data';
 import { reschedule, skipOccurrence, snooze, snoozeEnd, wake } from '@/domain/postponing';
 import { nextDate } from '@/domain/repeats';
 import { changeStep } from '@/domain/steps';
-import { addTasks, dayOfBucket, deleteTask, type Bucket } from '@/domain/tasks';
+import { addTasks, dayOfBucket, discardTask, type Bucket } from '@/domain/tasks';
 import { reversalsOf, revert } from '@/domain/undoing';
 import { t } from '@/locales';
 import type { AnyRecord, SnoozeKind, Step, Task } from '@/types/records';
@@ -62,7 +62,8 @@ export function skipTask({ id, repeat, dueDate }: Task): void {
   undoably(t('tasks.said.skipped', { day }), (context) => skipOccurrence(context, id));
 }
 
-export const removeTask = (id: string): void => undoably(t('tasks.said.deleted'), (context) => deleteTask(context, id));
+export const removeTask = (id: string): void =>
+  undoably(t('tasks.said.deleted'), (context) => discardTask(context, id));
 
 export const removeStep = ({ taskId, id }: Step): void =>
   undoably(t('tasks.said.stepDeleted'), (context) => changeStep(context, taskId, id, { deleted: true }));

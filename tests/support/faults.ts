@@ -5,7 +5,7 @@ import { mergeGroup } from '@/domain/groups';
 import { reschedule, skipOccurrence, snooze } from '@/domain/postponing';
 import { changeSetting, put } from '@/domain/profile';
 import { addSteps } from '@/domain/steps';
-import { addTasks, changeTask, deleteTask, setRepeat } from '@/domain/tasks';
+import { addTasks, changeTask, discardTask, setRepeat } from '@/domain/tasks';
 import { viewOfGroup } from '@/domain/taskView';
 
 import { memoryStorage, startDevice } from './device';
@@ -99,7 +99,7 @@ export function randomUser(device, seed: number) {
         [snooze, task.id, device.at + 1000],
         [reschedule, [task.id], null],
         [skipOccurrence, task.id],
-        [deleteTask, task.id],
+        [discardTask, task.id],
       ]),
       pick([[buy], [changeSetting, 'bloomTarget', pick([3, 5, 8])], [(context) => [categoryNamed(context, 'Home')]]]),
     ]);

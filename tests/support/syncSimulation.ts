@@ -3,7 +3,7 @@ import { finish, reopen, wholeTask } from '@/domain/finishing';
 import { reschedule, skipOccurrence, snooze } from '@/domain/postponing';
 import { changeSetting, finishOnboarding } from '@/domain/profile';
 import { addSteps, changeStep, moveStep } from '@/domain/steps';
-import { addTasks, changeTask, deleteTask, setRepeat } from '@/domain/tasks';
+import { addTasks, changeTask, discardTask, setRepeat } from '@/domain/tasks';
 import { viewOfGroup } from '@/domain/taskView';
 import { reversalsOf, revert } from '@/domain/undoing';
 
@@ -82,7 +82,7 @@ const ACTIONS = {
   deleteStep: onStep((context, id, stepId) => changeStep(context, id, stepId, { deleted: true })),
   moveStep: onStep((context, id, stepId) => moveStep(context, id, stepId, 0)),
   skip: onTask(skipOccurrence, (view) => view.task.repeat && !view.finish),
-  delete: onTask(deleteTask, () => true),
+  delete: onTask(discardTask, () => true),
   snooze: onTask((context, id) => snooze(context, id, context.now.at + HOUR)),
   reschedule: onTask((context, id) => reschedule(context, [id], pick([null, context.now.day]))),
   buy: (context) => spend(context, pick(['rug', 'lamp', 'plant', 'cushion']), 5),

@@ -1,5 +1,5 @@
 import { finish, reopen, wholeTask } from '@/domain/finishing';
-import { deleteTask } from '@/domain/tasks';
+import { discardTask } from '@/domain/tasks';
 
 import { openApp, setTime } from './launch';
 
@@ -49,7 +49,7 @@ export function testTicks(tap: (title: string) => () => Promise<void>) {
     });
 
     test('on a task deleted meanwhile does nothing', async () => {
-      await meanwhile(deleteTask, id);
+      await meanwhile(discardTask, id);
       expect(await outcome()).toEqual({ finished: false, coins: 0 });
     });
 

@@ -6,9 +6,9 @@ import { backupText, readBackup } from '@/domain/backupFormat';
 import { finish, reopen, wholeTask } from '@/domain/finishing';
 import { skipOccurrence } from '@/domain/postponing';
 import { finishOnboarding, profileOf } from '@/domain/profile';
-import { addTasks, changeTask, deleteTask, setRepeat } from '@/domain/tasks';
+import { addTasks, changeTask, discardTask, setRepeat } from '@/domain/tasks';
 import { openTasks } from '@/domain/taskView';
-import { bringBack, exportBackup, restoreBackup } from '@/store/backup';
+import { bringBack, exportBackup, restoreFromFile } from '@/store/backup';
 
 import fixture from '../fixtures/backup-v1.json';
 import { startDevice } from '../support/device';
@@ -56,7 +56,7 @@ function restoreOn(device, file, report = ignore) {
   mockDevice = device;
   mockFiles.set('picked', file);
   getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ uri: 'picked' }] });
-  return restoreBackup(report);
+  return restoreFromFile(report);
 }
 
 test('export then restore on a fresh install gives the same records and totals', async () => {
@@ -152,7 +152,7 @@ test('a restore that cannot be saved says so and changes nothing', async () => {
 
 test('cancelling the picker is no failure', async () => {
   getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
-  expect(await restoreBackup(ignore)).toBeNull();
+  expect(await restoreFromFile(ignore)).toBeNull();
 });
 
 test('restoring removes nothing newer, and offers back only what the user deleted since', async () => {
@@ -161,11 +161,11 @@ test('restoring removes nothing newer, and offers back only what the user delete
   const [renamed, deleted, skipped, reopened, before] = device.perform(addTasks, titles, device.now.day, null);
   for (const { id } of [skipped, reopened]) device.perform(setRepeat, id, { kind: 'daily' });
   device.perform(finish, wholeTask(reopened.id));
-  device.perform(deleteTask, before.id);
+  device.perform(discardTask, before.id);
   const file = await exportFrom(device);
 
   device.perform(changeTask, renamed.id, { title: 'New name' });
-  device.perform(deleteTask, deleted.id);
+  device.perform(discardTask, deleted.id);
   device.perform(skipOccurrence, skipped.id);
   device.perform(reopen, wholeTask(reopened.id));
   device.perform(addTasks, ['Added'], null, null);

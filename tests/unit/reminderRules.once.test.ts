@@ -4,7 +4,7 @@ import { instantOf, momentAt, shiftDay } from '@/domain/calendar';
 import { finish, wholeTask } from '@/domain/finishing';
 import { reschedule, snooze } from '@/domain/postponing';
 import { planReminders } from '@/domain/reminders';
-import { addTasks, changeTask, deleteTask, setReminder } from '@/domain/tasks';
+import { addTasks, changeTask, discardTask, setReminder } from '@/domain/tasks';
 
 import { startDevice } from '../support/device';
 
@@ -43,7 +43,7 @@ test('a task with no time gets 09:00, and a time already past schedules nothing'
 
 test('finished and deleted tasks never ring', () => {
   device.perform(finish, wholeTask(add({})));
-  device.perform(deleteTask, add({ repeat: { kind: 'daily' } }));
+  device.perform(discardTask, add({ repeat: { kind: 'daily' } }));
   expect(planned()).toEqual([]);
 });
 

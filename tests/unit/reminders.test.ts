@@ -2,7 +2,7 @@ import { Platform } from 'react-native';
 
 import { shiftDay } from '@/domain/calendar';
 import { finish, wholeTask } from '@/domain/finishing';
-import { changeTask, deleteTask } from '@/domain/tasks';
+import { changeTask, discardTask } from '@/domain/tasks';
 
 import { coldStart, newPhone, openApp, settle, setTime, START } from '../support/launch';
 import { phone } from '../support/phone';
@@ -49,7 +49,7 @@ test('of 100 reminders the soonest 48 pass notifee’s validators, and the rest 
   expect(triggers()[1].notification.body).toBe('Coming up at 12:00. No rush.');
 
   app.perform(finish, wholeTask(ids[0]));
-  app.perform(deleteTask, ids[1]);
+  app.perform(discardTask, ids[1]);
   await app.refresh();
   expect(titles()).toEqual(from(2));
 

@@ -4,7 +4,7 @@ import { milestoneOf } from '@/domain/milestones';
 import { put } from '@/domain/profile';
 import { paidBy } from '@/domain/rewards';
 import { addSteps } from '@/domain/steps';
-import { addTasks, deleteTask } from '@/domain/tasks';
+import { addTasks, discardTask } from '@/domain/tasks';
 import { taskView } from '@/domain/taskView';
 import { balanceOf } from '@/domain/totals';
 
@@ -87,8 +87,8 @@ test('open steps stay unpaid, the last step never finishes its task, and deletin
   addStepsTo(first, 2);
   all(finish, [first, ...addStepsTo(second, 1)]);
   expect(taskView(device.data.groups, second.ownerId).finish).toBeNull();
-  device.perform(deleteTask, first.ownerId);
-  device.perform(deleteTask, second.ownerId);
+  device.perform(discardTask, first.ownerId);
+  device.perform(discardTask, second.ownerId);
   expect(device.perform(finish, second)).toEqual([]);
   expect(totals()).toEqual({ coins: 6, xp: 13, bloom: 2 });
 });

@@ -4,7 +4,7 @@ import { successorId } from '@/domain/ids';
 import { skipOccurrence } from '@/domain/postponing';
 import { finishOnboarding, profileOf } from '@/domain/profile';
 import { addSteps } from '@/domain/steps';
-import { changeTask, deleteTask, setRepeat } from '@/domain/tasks';
+import { changeTask, discardTask, setRepeat } from '@/domain/tasks';
 import { openTasks, taskView } from '@/domain/taskView';
 import { reversalsOf, revert } from '@/domain/undoing';
 
@@ -96,7 +96,7 @@ test('a tie is broken the same way on both, and a deletion travels', async () =>
   b.perform(changeTask, id, { title: 'Yours' });
   await syncAll(both);
   expect([a.titles(), b.titles()]).toEqual([['Yours'], ['Yours']]);
-  a.perform(deleteTask, id);
+  a.perform(discardTask, id);
   await syncAll(both);
   expect(b.titles()).toEqual([]);
 });
@@ -135,7 +135,7 @@ describe('a next copy that the other device takes back', () => {
     done(a, id);
     await syncAll(both);
     b.perform(reopen, wholeTask(id));
-    b.perform(deleteTask, id);
+    b.perform(discardTask, id);
     await expectDue([]);
   });
 

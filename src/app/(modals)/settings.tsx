@@ -2,7 +2,7 @@ import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { BackupSection } from '@/components/settings/BackupSection';
+import { BackupCard } from '@/components/settings/BackupCard';
 import { CategoriesSection } from '@/components/settings/CategoriesSection';
 import { PlusSection } from '@/components/settings/PlusSection';
 import { DaySection, LookSection } from '@/components/settings/PreferenceSections';
@@ -11,7 +11,7 @@ import { SyncSection } from '@/components/settings/SyncSection';
 import { Header } from '@/components/ui/Header';
 import { Screen, Scroll } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { DebugPanel } from '@/debug/DebugPanel';
+import { DebugCard } from '@/debug/DebugCard';
 import { useT } from '@/hooks/useT';
 
 export default function Settings(): ReactElement {
@@ -25,8 +25,8 @@ export default function Settings(): ReactElement {
         <CategoriesSection />
         <PlusSection />
         <SyncSection />
-        <BackupSection />
-        <DebugPanel />
+        <BackupCard />
+        <DebugCard />
         <View>
           <Text variant="label" tone="muted" centred>
             {t('settings.version', { version: Constants.expoConfig?.version ?? '' })}

@@ -18,7 +18,7 @@ import { hintFor } from '@/store/textHints';
 const limit = TEXT_LIMITS.notes;
 
 /** The library's own opener first asks Android whether it can, which says no to `http:`. */
-const openLink = (url: string): void => void Linking.openURL(url).catch(() => {});
+const followLink = (url: string): void => void Linking.openURL(url).catch(() => {});
 
 /** Notes that hold a web address open for reading, where it can be tapped. Others open ready to edit. */
 export function NotesCard({ id, notes }: { id: string; notes: string }): ReactElement {
@@ -51,7 +51,7 @@ export function NotesCard({ id, notes }: { id: string; notes: string }): ReactEl
         />
       ) : (
         <>
-          <Hyperlink onPress={openLink} linkStyle={styles.link}>
+          <Hyperlink onPress={followLink} linkStyle={styles.link}>
             <Text selectable>{notes}</Text>
           </Hyperlink>
           <Chip icon="pencil" label={t('detail.editNotes')} onPress={() => setEditing(true)} style={styles.edit} />

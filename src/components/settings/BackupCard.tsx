@@ -3,13 +3,13 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { useT } from '@/hooks/useT';
-import { bringBack, exportBackup, restoreBackup, type BackupJob, type Outcome, type Progress } from '@/store/backup';
+import { bringBack, exportBackup, restoreFromFile, type BackupJob, type Outcome, type Progress } from '@/store/backup';
 import { showNotice } from '@/store/notice';
 
 import { BackupOutcome, describeOutcome } from './BackupOutcome';
 import { BackupProgress } from './BackupProgress';
 
-export function BackupSection(): ReactElement {
+export function BackupCard(): ReactElement {
   const t = useT();
   const [progress, setProgress] = useState<Progress | null>(null);
   const [outcome, setOutcome] = useState<Outcome | null>(null);
@@ -50,7 +50,7 @@ export function BackupSection(): ReactElement {
         title={t('backup.restore')}
         subtitle={t('backup.restoreHint')}
         disabled={progress !== null}
-        onPress={() => run(restoreBackup)}
+        onPress={() => run(restoreFromFile)}
       />
     </Card>
   );

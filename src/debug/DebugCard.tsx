@@ -12,7 +12,7 @@ import { SAMPLE_SIZES, sampleRecords } from './sampleData';
 import { SyncSwitches } from './SyncSwitches';
 
 /** For developers, so in English only. metro.config.js keeps it out of release builds. */
-export function DebugPanel(): ReactElement {
+export function DebugCard(): ReactElement {
   const [busy, setBusy] = useState(false);
 
   async function addSample(size: { open: number; done: number }): Promise<void> {
