@@ -27,9 +27,11 @@ export function useActiveCompanion(): CompanionId {
   return useEngine(({ data }) => activeCompanion(data, plus));
 }
 
+export const readPlus = (at = Date.now()): boolean => hasPlus(engine.store.getState().device.entitlement, at);
+
 export function currentContext(now = readNow()): Context {
-  const { data, device } = engine.store.getState();
-  return { data, now, companionId: activeCompanion(data, hasPlus(device.entitlement, now.at)) };
+  const { data } = engine.store.getState();
+  return { data, now, companionId: activeCompanion(data, readPlus(now.at)) };
 }
 
 /** Runs a rule on the present state and commits what it returns. */

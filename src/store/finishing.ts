@@ -1,3 +1,4 @@
+import type { Stage } from '@/constants/catalogue';
 import { finish, reopen } from '@/domain/finishing';
 import { milestoneOf, type Milestone } from '@/domain/milestones';
 import { paidBy, type Amount, type Earner } from '@/domain/rewards';
@@ -23,10 +24,12 @@ const QUICK_MS = 3000;
 
 let run: { notice: Notice; finishes: Finish[] } | undefined;
 
+export const grewInto = (stage: Stage): string => t('rewards.grew', { stage: t(`common.stages.${stage}`) });
+
 function headline(finishes: Finish[]): string {
   const milestones = finishes.flatMap(({ milestone }) => milestone ?? []);
   const grown = milestones.findLast((milestone) => milestone.kind === 'stage');
-  if (grown) return t('rewards.grew', { stage: t(`common.stages.${grown.stage}`) });
+  if (grown) return grewInto(grown.stage);
   if (milestones.length > 0) return t('rewards.bloomFull');
   if (finishes.length > 1) return t('rewards.severalDone', { count: finishes.length });
   return t(finishes[0].isStep ? 'rewards.stepDone' : 'rewards.taskDone');

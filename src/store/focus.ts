@@ -9,6 +9,7 @@ import { haptic } from '@/services/haptics';
 import type { RunningFocus } from '@/types/device';
 
 import { engine, perform } from './app';
+import { grewInto } from './finishing';
 import { showNotice } from './notice';
 
 export interface FocusResult {
@@ -85,9 +86,7 @@ export function stopFocus(): void {
   haptic('success');
   const milestone = milestoneOf(engine.store.getState().data, reward);
   const text =
-    milestone?.kind === 'stage'
-      ? t('rewards.grew', { stage: t(`common.stages.${milestone.stage}`) })
-      : t(`focus.${session.state}`, { count: session.actualMin });
+    milestone?.kind === 'stage' ? grewInto(milestone.stage) : t(`focus.${session.state}`, { count: session.actualMin });
   showNotice({ text, paid: paid.xp > 0 ? paid : undefined });
 }
 

@@ -1,12 +1,12 @@
 import { create } from 'zustand';
 
 import type { Decoration, WorldId } from '@/constants/catalogue';
-import { hasPlus, profileOf } from '@/domain/profile';
+import { profileOf } from '@/domain/profile';
 import { arrange, buy, canDecorate, coinsShort, layoutOf, owns } from '@/domain/world';
 import { t } from '@/locales';
 import { haptic } from '@/services/haptics';
 
-import { currentContext, engine, perform } from './app';
+import { currentContext, perform, readPlus } from './app';
 import { showNotice } from './notice';
 
 /** The world in view, which is also the one that the Shop sells for. */
@@ -15,8 +15,7 @@ export const useWorldId = create<WorldId>(() => 'bedroom');
 const nameOf = ({ id }: Decoration): string => t(`catalogue.decorations.${id}`);
 
 export function moveDecoration(decoration: Decoration, slot: number | null): boolean {
-  const plus = hasPlus(engine.store.getState().device.entitlement, Date.now());
-  if (!canDecorate(decoration.worldId, plus)) return false;
+  if (!canDecorate(decoration.worldId, readPlus())) return false;
   const moved = perform((context) => arrange(context, decoration, slot)).length > 0;
   if (moved) haptic('light');
   return moved;

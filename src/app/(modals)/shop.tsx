@@ -5,7 +5,7 @@ import { Paywall } from '@/components/plus/Paywall';
 import { CoinCounter } from '@/components/rewards/Counters';
 import { Header } from '@/components/ui/Header';
 import { Screen, Scroll } from '@/components/ui/Screen';
-import { Tiles } from '@/components/ui/Tiles';
+import { Grid } from '@/components/ui/Grid';
 import { ShopItem } from '@/components/world/ShopItem';
 import { DECORATION_CATEGORIES } from '@/constants/catalogue';
 import { SPACE } from '@/constants/theme';
@@ -41,7 +41,7 @@ export default function Shop(): ReactElement {
     >
       <Scroll>
         {shelves.map(({ category, decorations }) => (
-          <Tiles key={category} label={t(`catalogue.categories.${category}`)} columns={columns}>
+          <Grid key={category} label={t(`catalogue.categories.${category}`)} columns={columns}>
             {decorations.map((decoration) => (
               <ShopItem
                 key={decoration.id}
@@ -50,7 +50,7 @@ export default function Shop(): ReactElement {
                 placed={layout.includes(decoration)}
               />
             ))}
-          </Tiles>
+          </Grid>
         ))}
       </Scroll>
     </Screen>

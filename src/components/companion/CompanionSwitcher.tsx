@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { openPlus } from '@/components/plus/openPlus';
 import { PictureChoice } from '@/components/ui/PictureChoice';
-import { Tiles } from '@/components/ui/Tiles';
+import { Grid } from '@/components/ui/Grid';
 import { COMPANION_IDS, type CompanionId } from '@/constants/catalogue';
 import { useCompanion, useXp } from '@/hooks/useCompanion';
 import { useT } from '@/hooks/useT';
@@ -34,10 +34,10 @@ function Friend({ id }: { id: CompanionId }): ReactElement {
 export function CompanionSwitcher(): ReactElement {
   const t = useT();
   return (
-    <Tiles label={t('companion.friends')} columns={2}>
+    <Grid label={t('companion.friends')} columns={2}>
       {COMPANION_IDS.map((id) => (
         <Friend key={id} id={id} />
       ))}
-    </Tiles>
+    </Grid>
   );
 }

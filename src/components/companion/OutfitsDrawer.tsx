@@ -4,7 +4,7 @@ import { openPlus } from '@/components/plus/openPlus';
 import { Button } from '@/components/ui/Button';
 import { PictureChoice } from '@/components/ui/PictureChoice';
 import { Sheet } from '@/components/ui/Sheet';
-import { Tiles } from '@/components/ui/Tiles';
+import { Grid } from '@/components/ui/Grid';
 import { OUTFITS, type OutfitId } from '@/constants/catalogue';
 import { changeCompanion } from '@/domain/profile';
 import type { CompanionLook } from '@/hooks/useCompanion';
@@ -47,12 +47,12 @@ export function OutfitsDrawer({ look, onClose }: { look: CompanionLook; onClose(
 
   return (
     <Sheet title={t('companion.outfits')} onClose={onClose}>
-      <Tiles label={t('companion.freeOutfits')} columns={3}>
+      <Grid label={t('companion.freeOutfits')} columns={3}>
         {[null, ...outfitIds(false)].map((id) => choice(id, false))}
-      </Tiles>
-      <Tiles label={t('companion.rareOutfits')} columns={3}>
+      </Grid>
+      <Grid label={t('companion.rareOutfits')} columns={3}>
         {outfitIds(true).map((id) => choice(id, !plus))}
-      </Tiles>
+      </Grid>
       <Button testID="outfits-done" kind="soft" label={t('common.done')} onPress={onClose} />
     </Sheet>
   );

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { openPlus } from '@/components/plus/openPlus';
 import { Art } from '@/components/ui/Art';
 import { PictureChoice } from '@/components/ui/PictureChoice';
-import { Tiles } from '@/components/ui/Tiles';
+import { Grid } from '@/components/ui/Grid';
 import { WORLD_ART } from '@/constants/art';
 import { WORLDS, type WorldId } from '@/constants/catalogue';
 import { RADIUS } from '@/constants/theme';
@@ -40,11 +40,11 @@ function WorldChoice({ id }: { id: WorldId }): ReactElement {
 export function WorldSwitcher(): ReactElement {
   const t = useT();
   return (
-    <Tiles label={t('world.worlds')} columns={3}>
+    <Grid label={t('world.worlds')} columns={3}>
       {WORLDS.map(({ id }) => (
         <WorldChoice key={id} id={id} />
       ))}
-    </Tiles>
+    </Grid>
   );
 }
 

@@ -8,7 +8,7 @@ import { Text } from './Text';
 const LARGE_TEXT = 1.3;
 
 /** A heading over equal columns, one fewer when text is large. */
-export function Tiles({
+export function Grid({
   label,
   columns,
   children,
