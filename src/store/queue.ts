@@ -7,3 +7,18 @@ export function createQueue(): <T>(work: () => Promise<T>) => Promise<T> {
     return result;
   };
 }
+
+/** For work that catches up with whatever has changed. Runs never overlap, and calls that come during one share the next. */
+export function sharedRuns(work: () => Promise<void>): () => Promise<void> {
+  const enqueue = createQueue();
+  let next: Promise<void> | undefined;
+  return () =>
+    (next ??= enqueue(() => {
+      next = undefined;
+      return work();
+    }));
+}
+
+/** Brings something outside level with the store. A failure is only logged: the next change or return runs it again. */
+export const refresher = (work: () => Promise<void>): (() => Promise<void>) =>
+  sharedRuns(() => work().catch(console.warn));

@@ -14,9 +14,9 @@ import {
 } from '@/services/reminders/types';
 
 import { currentContext, engine, perform } from './app';
-import { inTurn } from './inTurn';
 import { useFormat } from './locale';
 import { showNotice } from './notice';
+import { refresher } from './queue';
 
 interface ReminderState {
   service: Reminders;
@@ -64,7 +64,7 @@ function wordsFor({ task, fireAt }: Ring): ReminderText {
 const sent = new Map<string, string>();
 
 /** Makes what the system holds follow from the tasks. */
-export const refreshReminders = inTurn(async () => {
+export const refreshReminders = refresher(async () => {
   const granted = (await readPermission()) === 'granted';
   const { service, punctual } = useReminderState.getState();
   const held = await service.held();

@@ -1,4 +1,4 @@
-import { createQueue } from './queue';
+import { sharedRuns } from './queue';
 
 /** After `again` or `failed` the next round comes ever more slowly. Only `failed` makes new changes wait for it. */
 export type Result = 'done' | 'again' | 'failed';
@@ -17,9 +17,7 @@ const FIRST_RETRY_MS = 5000;
 const LAST_RETRY_MS = 5 * 60_000;
 
 export function createRounds(round: () => Promise<Result>, repeatMs?: number): Rounds {
-  const inTurn = createQueue();
   let timer: ReturnType<typeof setTimeout> | undefined;
-  let next: Promise<void> | undefined;
   let automatic = false;
   let changed = false;
   let result: Result = 'done';
@@ -30,17 +28,14 @@ export function createRounds(round: () => Promise<Result>, repeatMs?: number): R
     if (automatic && delay) timer = setTimeout(now, delay);
   }
 
-  function now(): Promise<void> {
-    return (next ??= inTurn(async () => {
-      next = undefined;
-      changed = false;
-      clearTimeout(timer);
-      result = await round().catch((): Result => 'failed');
-      const longest = result === 'again' ? (repeatMs ?? LAST_RETRY_MS) : LAST_RETRY_MS;
-      retryMs = result === 'done' ? 0 : Math.min(Math.max(2 * retryMs, FIRST_RETRY_MS), longest);
-      plan(changed && result !== 'failed' ? QUIET_MS : retryMs || repeatMs);
-    }));
-  }
+  const now = sharedRuns(async () => {
+    changed = false;
+    clearTimeout(timer);
+    result = await round().catch((): Result => 'failed');
+    const longest = result === 'again' ? (repeatMs ?? LAST_RETRY_MS) : LAST_RETRY_MS;
+    retryMs = result === 'done' ? 0 : Math.min(Math.max(2 * retryMs, FIRST_RETRY_MS), longest);
+    plan(changed && result !== 'failed' ? QUIET_MS : retryMs || repeatMs);
+  });
 
   return {
     now,

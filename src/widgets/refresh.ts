@@ -2,13 +2,13 @@ import { AppState, Platform } from 'react-native';
 
 import { remainingMs } from '@/domain/focus';
 import { currentContext, engine } from '@/store/app';
-import { inTurn } from '@/store/inTurn';
+import { refresher } from '@/store/queue';
 import { askPermission, readPermission, useReminderState } from '@/store/reminders';
 
 import { focusSnapshotOf, type FocusSnapshot } from './snapshot';
 import { surfaces } from './surfaces';
 
-export const refreshWidgets = inTurn(() => surfaces.publish());
+export const refreshWidgets = refresher(() => surfaces.publish());
 
 /** A session that began earlier than this was not started just now, and no question should greet a launch. */
 const JUST_STARTED_MS = 5000;
@@ -16,7 +16,7 @@ const JUST_STARTED_MS = 5000;
 let shown: { focus: FocusSnapshot | null; how: string } | undefined;
 
 /** Makes the live activity or the count-down, and the notice at the end, follow from the running timer. */
-export const refreshFocus = inTurn(async () => {
+export const refreshFocus = refresher(async () => {
   const permission = await readPermission();
   const { service, punctual } = useReminderState.getState();
   const context = currentContext();
