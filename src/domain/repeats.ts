@@ -23,30 +23,38 @@ export function repeatFrom(kind: Repeat['kind'], day: Day): Repeat {
   }
 }
 
-function runsOn(repeat: Repeat, day: Day, due: Day): boolean {
+/** Days from a position to the next multiple of `period`, on either side of 0. */
+const untilMultiple = (position: number, period: number): number => (period - (position % period)) % period;
+
+/** 0 when the rule runs on `day`, and otherwise a number of days that can be passed over. */
+function daysToPass(repeat: Repeat, day: Day, due: Day): number {
   switch (repeat.kind) {
     case 'daily':
-      return true;
+      return 0;
     case 'weekly':
-      return weekdayOf(day) === repeat.weekday;
+      return untilMultiple(weekdayOf(day) - repeat.weekday, 7);
     case 'weekdays':
-      return weekdayOf(day) % 6 !== 0;
+      return weekdayOf(day) % 6 === 0 ? 1 : 0;
     case 'everyNDays':
-      return daysBetween(due, day) % repeat.interval === 0;
-    case 'monthlyDay':
-      return monthDayOf(day) === Math.min(repeat.monthDay, monthLengthOf(day));
-    case 'custom':
+      return untilMultiple(daysBetween(due, day), repeat.interval);
+    case 'monthlyDay': {
+      const length = monthLengthOf(day);
+      const ahead = Math.min(repeat.monthDay, length) - monthDayOf(day);
+      return ahead >= 0 ? ahead : length - monthDayOf(day) + 1;
+    }
+    case 'custom': {
       // Weeks count from Monday in every locale, so that all devices agree on the dates.
-      return (
-        repeat.weekdays.includes(weekdayOf(day)) &&
-        daysBetween(weekStartOf(repeat.anchor, MONDAY), weekStartOf(day, MONDAY)) % (7 * repeat.interval) === 0
-      );
+      const position = daysBetween(weekStartOf(repeat.anchor, MONDAY), day);
+      const inItsWeek = Math.floor(position / 7) % repeat.interval === 0;
+      if (!inItsWeek) return untilMultiple(position, 7 * repeat.interval);
+      return repeat.weekdays.includes(weekdayOf(day)) ? 0 : 1;
+    }
   }
 }
 
-/** The rule's first date after `due` that is not before `today`. */
+/** The rule's first date after `due` that is not before `today`. Reminders ask for 48 in a row, so it goes in leaps. */
 export function nextDate(repeat: Repeat, due: Day, today: Day): Day {
   let day = due < today ? today : shiftDay(due, 1);
-  while (!runsOn(repeat, day, due)) day = shiftDay(day, 1);
+  for (let days; (days = daysToPass(repeat, day, due)) > 0;) day = shiftDay(day, days);
   return day;
 }

@@ -47,6 +47,12 @@ test('a monthly day does not drift', () => {
   expect([february, nextDate(monthly, february, february)]).toEqual(['2027-02-28', '2027-03-31']);
 });
 
+test('a custom rule keeps its weeks when its task is moved to before the week that it began in', () => {
+  const custom = { kind: 'custom', weekdays: [0, 3], interval: 3, anchor: '2027-02-03' };
+  const after = (due) => nextDate(custom, due, '2027-01-01');
+  expect(['2027-01-06', '2027-01-13', '2027-01-17'].map(after)).toEqual(['2027-01-13', '2027-01-17', '2027-02-03']);
+});
+
 test('finish, reopen and finish again leave one copy, with the steps as they now are, undone', () => {
   const id = routine(daily, '2027-01-06');
   const [neck, back] = device.perform(addSteps, id, ['Neck', 'Back']);
