@@ -4,13 +4,14 @@ import { AppState, Linking, Platform } from 'react-native';
 
 import { ReminderField } from '@/components/reminders/ReminderField';
 import { RemindersSection } from '@/components/settings/RemindersSection';
-import { shiftDay } from '@/domain/calendar';
+import { momentAt, shiftDay } from '@/domain/calendar';
 import { addTasks } from '@/domain/tasks';
 import { taskView } from '@/domain/taskView';
 import { useReminders } from '@/hooks/useReminders';
 import { perform, useEngine } from '@/store/app';
+import { readNow } from '@/store/clock';
 import { wakeApp } from '@/store/locale';
-import { answerReminder, refreshReminders } from '@/store/reminders';
+import { answerReminder, refreshReminders, useReminderState } from '@/store/reminders';
 
 import { phone } from '../support/phone';
 
@@ -28,6 +29,7 @@ beforeEach(async () => {
   phone.authorization = 1;
   await wakeApp();
 });
+afterEach(() => jest.useRealTimers());
 
 test('a refusal gives the note and a link, and allowing in the settings schedules on return', async () => {
   Object.assign(phone, { authorization: android ? 0 : -1, answer: 0 });
@@ -46,6 +48,18 @@ test('a refusal gives the note and a link, and allowing in the settings schedule
   await waitFor(() => expect(phone.triggers.size).toBe(1), SLOW);
   expect(screen.queryByTestId('reminder-note')).toBeNull();
   expect(screen.getByText(/^Next:/)).toBeVisible();
+});
+
+test('the next nudge gives way once its time has come, with the screen left open', () => {
+  jest.useFakeTimers({ now: Date.parse('2027-01-06T10:00:30Z') });
+  useReminderState.setState({ permission: 'granted' });
+  const [added] = perform((context) => addTasks(context, ['Call'], context.now.day, null));
+  const { day, time } = momentAt(Date.parse('2027-01-06T10:02:00Z'), readNow().zone);
+  render(<ReminderField task={{ ...added, dueDate: day, dueTime: time, reminderOffsetMin: 0 }} />);
+  act(() => jest.advanceTimersByTime(89_000));
+  expect(screen.getByText(/^Next:/)).toBeVisible();
+  act(() => jest.advanceTimersByTime(1000));
+  expect(screen.getByText(/has gone by/)).toBeVisible();
 });
 
 test('a tap that came before the screens opens its task once', async () => {

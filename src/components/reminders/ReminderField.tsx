@@ -5,9 +5,9 @@ import { ToggleRow } from '@/components/ui/ToggleRow';
 import { nextRing } from '@/domain/reminders';
 import { setReminder } from '@/domain/tasks';
 import { taskView } from '@/domain/taskView';
+import { usePresentMinute } from '@/hooks/usePresentMinute';
 import { useT } from '@/hooks/useT';
 import { perform, useEngine } from '@/store/app';
-import { readNow } from '@/store/clock';
 import { useFormat } from '@/store/locale';
 import { askPermission, useReminderState } from '@/store/reminders';
 import { REMINDER_OFFSETS, type ReminderOffset, type Task } from '@/types/records';
@@ -15,10 +15,9 @@ import { REMINDER_OFFSETS, type ReminderOffset, type Task } from '@/types/record
 import { ReminderNote } from './ReminderNote';
 
 export function ReminderField({ task }: { task: Task }): ReactElement {
-  // The next nudge depends on the present minute, which no prop carries.
-  'use no memo';
   const t = useT();
   const format = useFormat();
+  const now = usePresentMinute();
   const finished = useEngine(({ data }) => Boolean(taskView(data.groups, task.id)?.finish));
   const granted = useReminderState(({ permission }) => permission === 'granted');
   const on = task.reminderOffsetMin !== null;
@@ -27,7 +26,6 @@ export function ReminderField({ task }: { task: Task }): ReactElement {
     if (!on) return t('reminders.off');
     if (finished) return t('reminders.finished');
     if (task.dueDate === null) return t('reminders.resting');
-    const now = readNow();
     const next = nextRing(task, now);
     if (next === null) return t('reminders.passed');
     return granted ? t('reminders.next', { when: format.instant(next, now) }) : undefined;

@@ -1,0 +1,26 @@
+import { useSyncExternalStore } from 'react';
+
+import { MINUTE, momentAt } from '@/domain/calendar';
+import { useClock } from '@/store/clock';
+import type { Instant, Moment } from '@/types/time';
+
+const minuteStart = (): Instant => Math.floor(Date.now() / MINUTE) * MINUTE;
+
+function everyMinute(notify: () => void): () => void {
+  let timer: ReturnType<typeof setTimeout>;
+  function wait(): void {
+    timer = setTimeout(tick, minuteStart() + MINUTE - Date.now());
+  }
+  function tick(): void {
+    wait();
+    notify();
+  }
+  wait();
+  return () => clearTimeout(timer);
+}
+
+/** For words that depend on the time of day. `useClock` stands still until a list would change. */
+export function usePresentMinute(): Moment {
+  const zone = useClock((shown) => shown.zone);
+  return momentAt(useSyncExternalStore(everyMinute, minuteStart), zone);
+}
