@@ -1,8 +1,10 @@
-import type { AnyRecord, Task } from '@/types/records';
+import type { AnyRecord, Setting, Task } from '@/types/records';
 import type { Instant } from '@/types/time';
 
+import type { Groups } from './data';
+import { PROFILE } from './groups';
 import { rewardId, successorId } from './ids';
-import { edited, isNewer, isUserMade } from './versions';
+import { edited, isNewer, isUserMade, setUpStamp } from './versions';
 
 export const isLiveTask = (record: AnyRecord): record is Task => record.type === 'task' && !record.deleted;
 
@@ -26,3 +28,13 @@ export function deletedSince(backup: AnyRecord[], known: AnyRecord[]): Task[] {
 
 export const undeleted = (tasks: Task[], at: Instant): Task[] =>
   tasks.map((task) => edited<Task>(task, { deleted: false }, at));
+
+/**
+ * Whoever has tasks or history has been through onboarding, even if the profile that said so was lost. Nothing else is
+ * set, so the true profile returns whole from a backup or from sync.
+ */
+export function regainOnboarded(groups: Groups, hasHistory: boolean, at: Instant): Setting[] {
+  if (!hasHistory && [...groups.keys()].every((id) => id === PROFILE)) return [];
+  const version = { id: 'setting:onboarded', updatedAt: setUpStamp(at), deleted: false };
+  return [{ ...version, type: 'setting', name: 'onboarded', value: true }];
+}

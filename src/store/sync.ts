@@ -1,11 +1,12 @@
 import { create, useStore } from 'zustand';
 
 import { profileOf } from '@/domain/profile';
+import { regainOnboarded } from '@/domain/restoring';
 import { platformCloud } from '@/services/sync/cloud';
 import { localStore } from '@/services/sync/local';
 import type { Cloud } from '@/services/sync/types';
 
-import { engine } from './app';
+import { engine, perform } from './app';
 import { followLocale } from './locale';
 import { createSync, type Sync, type SyncState } from './syncEngine';
 
@@ -17,10 +18,15 @@ export const useShownSync = create<{ sync: Sync }>(() => ({ sync: deviceSync }))
 
 export const useSyncState = (): SyncState => useStore(useShownSync(({ sync }) => sync).state);
 
-/** A phone restored from a device backup has the local copy and an empty database. Never rejects. */
+/**
+ * A start with no profile need not be a first one: the phone may be restored from a device backup, which holds the
+ * local copy and no database, or the profile's page may be damaged. Never rejects.
+ */
 export async function restoreIfNew(): Promise<void> {
-  const { status, data } = engine.store.getState();
-  if (status !== 'ready' || profileOf(data).settings.onboarded) return;
+  const { getState } = engine.store;
+  const isOnboarded = (): boolean => profileOf(getState().data).settings.onboarded;
+  if (getState().status !== 'ready' || isOnboarded()) return;
   await deviceSync.runLocal();
+  if (!isOnboarded()) perform(({ data, now }) => regainOnboarded(data.groups, getState().hasOlder, now.at));
   await followLocale().catch(() => {});
 }
