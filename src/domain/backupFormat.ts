@@ -5,7 +5,7 @@ import { groupIdOf } from './groups';
 import { checkRecord } from './schema';
 
 const APP = 'gentle-do-list';
-export const BACKUP_FORMAT = 1;
+const BACKUP_FORMAT = 1;
 
 export const MAX_BACKUP_MB = 100;
 export const MAX_BACKUP_BYTES = MAX_BACKUP_MB * 1024 * 1024;

@@ -164,7 +164,11 @@ export function TodayWidget(
   };
   const list = (
     <VStack alignment="leading" spacing={0} modifiers={[frame({ maxWidth: 10000, alignment: 'leading' })]}>
-      {snapshot.open > 0 ? snapshot.tasks.map(row) : <Text modifiers={type('body', colours.muted, 4)}>{restful}</Text>}
+      {snapshot.tasks.length > 0 ? (
+        snapshot.tasks.map(row)
+      ) : (
+        <Text modifiers={type('body', colours.muted, 4)}>{restful}</Text>
+      )}
     </VStack>
   );
   const more = words.more ? <Text modifiers={type('caption', colours.muted, 1)}>{words.more}</Text> : null;

@@ -32,8 +32,6 @@ export interface Snapshot {
   done: number;
   target: number;
   tasks: WidgetTask[];
-  /** Today's open tasks, listed or not. */
-  open: number;
   portrait: number;
   link: string;
   words: {
@@ -61,7 +59,6 @@ export function snapshotOf(context: Context): Snapshot {
   return {
     done,
     target,
-    open: open.length,
     portrait: portraitOf(context),
     link: linkTo(''),
     tasks: open.slice(0, ROWS).map(({ id, title, dueDate, dueTime }) => ({

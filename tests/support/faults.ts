@@ -38,7 +38,7 @@ export const fingerprint = (records) =>
     .join('\n');
 
 /** The totals counted afresh from the records, with none of the app's code. */
-export function recount(records) {
+function recount(records) {
   const sum = (list, field) => list.reduce((total, record) => total + record[field], 0);
   const of = (type, deleted = false) => records.filter((record) => record.type === type && record.deleted === deleted);
   const rewards = of('reward');
