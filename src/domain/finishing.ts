@@ -12,18 +12,19 @@ const isTask = ({ itemId, ownerId }: Earner): boolean => itemId === ownerId;
 
 /** Finishes a task or a step. The reward comes first; nothing is returned when it is gone or finished already. */
 export function finish(context: Context, item: Earner): AnyRecord[] {
-  const view = taskView(context.data.groups, item.ownerId);
+  const { groups } = context.data;
+  const view = taskView(groups, item.ownerId);
   if (!view || !(isTask(item) || view.steps.some(({ step }) => step.id === item.itemId))) return [];
   const records = isTask(item)
     ? grantReward(context, 'task', item, TASK_REWARD)
     : grantReward(context, 'step', item, STEP_REWARD);
   const [reward] = records;
   if (!reward) return [];
-  return [...records, ...reliedOn(view.task), ...(isTask(item) ? makeSuccessor(context, view, reward) : [])];
+  return [...records, ...reliedOn(view.task), ...(isTask(item) ? makeSuccessor(groups, view, reward, reward.day) : [])];
 }
 
 export function reopen(context: Context, item: Earner): AnyRecord[] {
   const [reward] = revokeReward(context, item);
   if (!reward) return [];
-  return [reward, ...(isTask(item) ? withdrawSuccessor(context, item.itemId, reward) : [])];
+  return [reward, ...(isTask(item) ? withdrawSuccessor(context.data.groups, item.itemId, reward) : [])];
 }

@@ -48,5 +48,5 @@ export function skipOccurrence(context: Context, id: string): AnyRecord[] {
   const view = taskView(context.data.groups, id);
   if (!view?.task.repeat || !view.task.dueDate || view.finish) return [];
   const [skipped] = discardTask(context, id);
-  return [skipped, ...makeSuccessor(context, view, skipped)];
+  return [skipped, ...makeSuccessor(context.data.groups, view, skipped, context.now.day)];
 }

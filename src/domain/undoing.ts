@@ -22,13 +22,13 @@ export function reversalsOf(data: Data, records: AnyRecord[]): Reversal[] {
 export function revert(context: Context, reversals: Reversal[]): AnyRecord[] {
   return reversals.flatMap(({ record, earlier }) => {
     const restored = edited(currentVersion(context.data, record) ?? record, earlier, context.now.at);
-    return [restored, ...(record.type === 'task' && record.deleted ? undoSkip(context, restored) : [])];
+    return [restored, ...(record.type === 'task' && record.deleted ? undoSkip(context.data, restored) : [])];
   });
 }
 
 /** A finished task that comes back keeps its next copy. An open one had a copy only because it was skipped. */
-function undoSkip(context: Context, task: AnyRecord): AnyRecord[] {
-  const group = context.data.groups.get(task.id) ?? [];
+function undoSkip({ groups }: Data, task: AnyRecord): AnyRecord[] {
+  const group = groups.get(task.id) ?? [];
   const finished = group.some((record) => record.type === 'reward' && record.source === 'task' && !record.deleted);
-  return finished ? [] : withdrawSuccessor(context, task.id, task);
+  return finished ? [] : withdrawSuccessor(groups, task.id, task);
 }

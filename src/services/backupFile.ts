@@ -9,12 +9,14 @@ export interface ChosenFile {
   release(): void;
 }
 
-/** Hands the file to the share sheet. It stays in the cache, since the app that takes it may read it later. */
-export async function offerFile(name: string, text: string): Promise<void> {
+/** Hands the file to the share sheet and returns its size. It stays in the cache, where its taker may read it later. */
+export async function offerFile(name: string, text: string): Promise<number> {
   const file = new File(Paths.cache, name);
   file.create({ overwrite: true });
   file.write(text);
+  const { size } = file;
   await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
+  return size;
 }
 
 /** Null when the user cancels. Any type can be picked, since Android's providers often know JSON as plain bytes. */

@@ -5,10 +5,12 @@ import type { ChosenFile } from './backupFile';
 /** A browser does not say when a download has been read. */
 const KEEP_DOWNLOAD_MS = 60_000;
 
-export async function offerFile(name: string, text: string): Promise<void> {
-  const href = URL.createObjectURL(new Blob([text], { type: 'application/json' }));
+export async function offerFile(name: string, text: string): Promise<number> {
+  const file = new Blob([text], { type: 'application/json' });
+  const href = URL.createObjectURL(file);
   Object.assign(document.createElement('a'), { href, download: name }).click();
   setTimeout(() => URL.revokeObjectURL(href), KEEP_DOWNLOAD_MS);
+  return file.size;
 }
 
 export async function chooseFile(): Promise<ChosenFile | null> {

@@ -5,6 +5,7 @@ import type { Task } from '@/types/records';
 
 import { engine } from './app';
 import { readNow } from './clock';
+import { routineMends } from './routines';
 
 export interface Progress {
   stage: 'gathering' | 'reading' | 'checking' | 'saving';
@@ -13,7 +14,7 @@ export interface Progress {
 }
 
 export type Outcome =
-  | { kind: 'exported'; name: string }
+  | { kind: 'exported' | 'exportedTooLarge'; name: string }
   | { kind: 'restored' | 'nothingNew'; tasks: number; deleted: Task[] }
   | { kind: 'broughtBack'; tasks: number }
   | { kind: 'refused'; fault: BackupFault }
@@ -29,8 +30,9 @@ export const exportBackup: BackupJob = async (report) => {
   const { at, day } = readNow();
   const name = `gentle-do-list-${day}.json`;
   try {
-    await offerFile(name, backupText(await engine.everything(), at));
-    return { kind: 'exported', name };
+    // A file that is too large to restore is still the user's only way to take their data out.
+    const size = await offerFile(name, backupText(await engine.everything(), at));
+    return { kind: size > MAX_BACKUP_BYTES ? 'exportedTooLarge' : 'exported', name };
   } catch {
     return { kind: 'exportFailed' };
   }
@@ -43,7 +45,8 @@ async function restoreText(text: string, report: Parameters<BackupJob>[0]): Prom
     return letScreenDraw();
   });
   report({ stage: 'saving' });
-  const kind = (await engine.merge(records)) > 0 ? 'restored' : 'nothingNew';
+  const mends = await routineMends(engine, records);
+  const kind = (await engine.merge([...records, ...mends])) > 0 ? 'restored' : 'nothingNew';
   return { kind, tasks: records.filter(isLiveTask).length, deleted: deletedSince(records, known) };
 }
 

@@ -1,7 +1,5 @@
 import { HOUR } from '@/domain/calendar';
-import type { Groups } from '@/domain/data';
 import { mergeGroup } from '@/domain/groups';
-import { earlierIdAmong, keptCopy, withdrawnCopies } from '@/domain/mending';
 import { movesCoinsOut } from '@/domain/spending';
 import { isNewer } from '@/domain/versions';
 import { newCursor } from '@/services/sync/folderStore';
@@ -11,6 +9,7 @@ import type { Instant } from '@/types/time';
 
 import type { Engine } from './engine';
 import { createQueue } from './queue';
+import { routineMends } from './routines';
 
 /** `waiting` and `newer` are rounds that left a piece for later. `otherAccount` neither read nor wrote anything. */
 export type Outcome = 'level' | 'waiting' | 'newer' | 'otherAccount';
@@ -67,16 +66,6 @@ export function createMirror(engine: Engine, store: SyncStore, { name, isCloud, 
     return save({ ...progress, sent: null, cursor: { ...progress.cursor, read: [], astray: [] } });
   }
 
-  async function keepRoutines(arrived: readonly AnyRecord[]): Promise<void> {
-    const groups = (): Groups => engine.store.getState().data.groups;
-    for (const copy of withdrawnCopies(groups(), arrived)) {
-      // The occurrence before nearly always comes with it, so history is rarely read.
-      const earlierId = earlierIdAmong(arrived, copy) ?? earlierIdAmong((await engine.changes(0, false)).records, copy);
-      if (earlierId) await engine.loadTasks([earlierId]);
-      engine.commit(keptCopy(groups(), arrived, copy, earlierId));
-    }
-  }
-
   async function run(): Promise<Outcome> {
     const before = await load();
     const pulled = await store.pull(before.cursor);
@@ -89,7 +78,8 @@ export function createMirror(engine: Engine, store: SyncStore, { name, isCloud, 
     const holding = isWaiting(LONG_WAIT_MS);
 
     const arrived = mergeGroup(before.held, pulled.records);
-    await keepRoutines(arrived);
+    // Committed rather than merged, so that they count as this device's own and are sent on.
+    if (pulled.records.length > 0) engine.commit(await routineMends(engine, arrived));
     const ready = holding ? arrived.filter((record) => !movesCoinsOut(record)) : [...arrived];
     if (ready.length > 0) await engine.merge(ready, { fromCloud: isCloud });
     for (const record of pulled.records) if (isNews(record)) inStore.set(record.id, record);

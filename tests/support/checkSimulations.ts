@@ -2,6 +2,7 @@
 import assert from 'node:assert/strict';
 
 import { seededRandom } from '@/debug/sampleData';
+import { groupIdOf } from '@/domain/groups';
 import { successorId } from '@/domain/ids';
 import { isNewer, isUserMade } from '@/domain/versions';
 
@@ -31,6 +32,20 @@ function checkRoutines(log, latest) {
   }
 }
 
+/** A finished routine has gone on, and an open task does not stand beside a next copy that nobody has used. */
+function checkCopies(records, latest) {
+  for (const task of records.filter(({ type, deleted }) => type === 'task' && !deleted)) {
+    const id = successorId(task.id);
+    const copy = latest.get(id);
+    const used = records.some((record) => groupIdOf(record) === id && record.updatedAt >= 0);
+    if (latest.get(`reward:${task.id}`)?.deleted !== false) {
+      assert(!copy || copy.deleted || used, `the routine ${task.id} stands twice`);
+    } else if (task.repeat && task.dueDate) {
+      assert(copy && (!copy.deleted || used), `the routine ${task.id} has no next copy`);
+    }
+  }
+}
+
 async function check({ phones, log }) {
   const latest = everythingDone(log);
   const records = byId(latest.values());
@@ -53,6 +68,7 @@ async function check({ phones, log }) {
     );
   }
   checkRoutines(log, latest);
+  checkCopies(records, latest);
 }
 
 async function main([first, last]) {

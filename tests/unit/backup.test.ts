@@ -16,6 +16,7 @@ import { DAY, faultyStorage, randomUser, refuse } from '../support/faults';
 
 let mockDevice;
 const mockFiles = new Map();
+let mockPadding = 0;
 
 jest.mock('@/store/app', () => ({
   get engine() {
@@ -30,7 +31,9 @@ jest.mock('expo-file-system', () => ({
     const uri = parts.join('/');
     return {
       uri,
-      size: mockFiles.get(uri)?.length,
+      get size() {
+        return mockFiles.get(uri).length + mockPadding;
+      },
       create: () => mockFiles.set(uri, ''),
       write: (text) => mockFiles.set(uri, text),
       bytes: async () => new Uint8Array(Buffer.from(mockFiles.get(uri))),
@@ -40,7 +43,10 @@ jest.mock('expo-file-system', () => ({
 }));
 
 beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
-afterEach(() => jest.clearAllTimers());
+afterEach(() => {
+  jest.clearAllTimers();
+  mockPadding = 0;
+});
 
 const ignore = () => {};
 const byId = (records) => Object.fromEntries(records.map((record) => [record.id, record]));
@@ -86,6 +92,17 @@ test('a backup holds what could not be saved, and never the entitlement', async 
   const text = await exportFrom(device);
   expect(JSON.parse(text).records).toEqual(tasks);
   expect(text).not.toContain('plusActive');
+});
+
+test.each([
+  [0, 'exported', 'nothingNew'],
+  [1, 'exportedTooLarge', 'refused'],
+])('a backup %i bytes over 100 MB is %s, and restoring it gives %s', async (over, saved, restored) => {
+  const device = await startDevice();
+  const file = await exportFrom(device);
+  mockPadding = 100 * 1024 * 1024 - file.length + over;
+  expect(await exportBackup(ignore)).toMatchObject({ kind: saved });
+  expect(await restoreOn(device, file)).toMatchObject({ kind: restored });
 });
 
 const reversed = (_, value) =>
@@ -178,6 +195,25 @@ test('restoring removes nothing newer, and offers back only what the user delete
   expect(outcome.deleted.map(({ title }) => title)).toEqual(['Deleted']);
   expect(await bringBack(outcome.deleted)(ignore)).toEqual({ kind: 'broughtBack', tasks: 1 });
   expect(openTitles(device)).toContain('Deleted');
+});
+
+const edit = (context, id) => changeTask(context, id, { title: 'Edited' });
+const dropRepeat = (context, id) => setRepeat(context, id, null);
+const whole = (rule) => (context, id) => rule(context, wholeTask(id));
+
+test.each([
+  ['skipped here and edited there', [skipOccurrence], [edit], '2027-01-06'],
+  ['skipped here, and finished and reopened there', [skipOccurrence], [whole(finish), whole(reopen)], '2027-01-07'],
+  ['finished with its repeat off here, and edited there', [dropRepeat, whole(finish)], [edit], '2027-01-07'],
+])('a routine that was %s stands once after a restore', async (_, mine, theirs, dueDate) => {
+  const [here, there] = [await startDevice(), await startDevice({ at: '2027-01-06T11:00:00Z' })];
+  const [{ id }] = here.perform(addTasks, ['Stretch'], here.now.day, null);
+  here.perform(setRepeat, id, { kind: 'daily' });
+  await restoreOn(there, await exportFrom(here));
+  for (const rule of mine) here.perform(rule, id);
+  for (const rule of theirs) there.perform(rule, id);
+  await restoreOn(here, await exportFrom(there));
+  expect(openTasks(here.data.groups)).toMatchObject([{ task: { dueDate } }]);
 });
 
 test('sample data follows its seed, is a valid backup, and a long restore reports progress', async () => {

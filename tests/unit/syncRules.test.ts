@@ -160,3 +160,69 @@ describe('a next copy that the other device takes back', () => {
     await expectDue(['2027-01-06', '2027-01-07']);
   });
 });
+
+describe.each([
+  ['the first device first', () => syncAll([a, b])],
+  ['the second device first', () => syncAll([b, a])],
+])('a routine that two devices left differently, syncing %s', (_, sync) => {
+  /** Days later, when what was finished or skipped is no longer in memory. */
+  async function expectDue(dates) {
+    for (const phone of both) {
+      phone.at += 72 * HOUR;
+      await phone.engine.archive();
+      await phone.restart();
+    }
+    await sync();
+    expect([dueDates(a).sort(), dueDates(b).sort()]).toEqual([dates, dates]);
+    expect(await a.stored()).toEqual(await b.stored());
+  }
+
+  async function skippedThenRenamed() {
+    const id = await sharedTask({ kind: 'daily' });
+    a.at += HOUR;
+    a.perform(skipOccurrence, id);
+    b.at += 2 * HOUR;
+    b.perform(changeTask, id, { title: 'Stretch gently' });
+    return id;
+  }
+
+  test('skipped on one and edited later on the other, it stands once, and goes on when finished', async () => {
+    const id = await skippedThenRenamed();
+    await expectDue(['2027-01-06']);
+    done(a, id);
+    await expectDue(['2027-01-09']);
+    expect(b.titles()).toEqual(['Stretch gently']);
+  });
+
+  test('the copy of such a skip stays if it was worked on', async () => {
+    a.perform(addSteps, successorId(await skippedThenRenamed()), ['Find the mat']);
+    await expectDue(['2027-01-06', '2027-01-07']);
+  });
+
+  test('edited on one and skipped later on the other, it stays skipped', async () => {
+    const id = await sharedTask({ kind: 'daily' });
+    a.perform(changeTask, id, { title: 'Stretch gently' });
+    b.at += HOUR;
+    b.perform(skipOccurrence, id);
+    await expectDue(['2027-01-07']);
+  });
+
+  test('finished on one and given a repeat on the other, it gets the copy that the finish would have made', async () => {
+    const id = await sharedTask();
+    done(a, id);
+    b.perform(setRepeat, id, { kind: 'daily' });
+    b.perform(addSteps, id, ['Neck']);
+    await expectDue(['2027-01-07']);
+    expect(openTasks(a.data.groups)[0].steps).toMatchObject([{ step: { title: 'Neck' }, done: false }]);
+    expect([a.coins(), b.coins()]).toEqual([5, 5]);
+  });
+
+  test('a next copy that the user stopped is not made again by an edit of the finished one', async () => {
+    const id = await sharedTask({ kind: 'daily' });
+    done(a, id);
+    a.perform(discardTask, successorId(id));
+    b.at += HOUR;
+    b.perform(changeTask, id, { title: 'Stretch gently' });
+    await expectDue([]);
+  });
+});

@@ -13,11 +13,14 @@ import type { Outcome } from '@/store/backup';
 import type { Task } from '@/types/records';
 
 const TITLES_SHOWN = 3;
+const OF_SAVING: Outcome['kind'][] = ['exported', 'exportedTooLarge', 'exportFailed'];
+const TROUBLES: Outcome['kind'][] = ['exportedTooLarge', 'exportFailed', 'refused', 'saveFailed'];
 
 export function describeOutcome(t: TFunction, outcome: Outcome): string {
   switch (outcome.kind) {
     case 'exported':
-      return t('backup.exported', { name: outcome.name });
+    case 'exportedTooLarge':
+      return t(`backup.${outcome.kind}`, { name: outcome.name, limit: MAX_BACKUP_MB });
     case 'restored':
     case 'broughtBack':
       return t(`backup.${outcome.kind}`, { count: outcome.tasks });
@@ -45,11 +48,10 @@ export function BackupOutcome({ outcome, onBringBack }: Props): ReactElement {
   const [declined, setDeclined] = useState(false);
   const { kind } = outcome;
   const deleted = 'deleted' in outcome && !declined ? outcome.deleted : [];
-  const wentWrong = kind === 'refused' || kind === 'saveFailed' || kind === 'exportFailed';
   return (
     <View
-      testID={kind === 'exported' || kind === 'exportFailed' ? 'backup-export-result' : 'backup-result'}
-      style={[styles.box, wentWrong && styles.wentWrong]}
+      testID={OF_SAVING.includes(kind) ? 'backup-export-result' : 'backup-result'}
+      style={[styles.box, TROUBLES.includes(kind) && styles.trouble]}
     >
       <LiveText role="alert" variant="detail">
         {describeOutcome(t, outcome)}
@@ -75,5 +77,5 @@ export function BackupOutcome({ outcome, onBringBack }: Props): ReactElement {
 
 const useStyles = themedStyles((colours) => ({
   box: { gap: SPACE.s, padding: SPACE.m, borderRadius: RADIUS.m, backgroundColor: colours.leafSoft },
-  wentWrong: { backgroundColor: colours.honeySoft },
+  trouble: { backgroundColor: colours.honeySoft },
 }));

@@ -11,6 +11,8 @@ export const backup = {
     saving: 'Putting things in place…',
   },
   exported: 'Your backup is called {{name}}. Keep it somewhere safe.',
+  exportedTooLarge:
+    'Your backup, {{name}}, is over {{limit, number}} MB, so the app can’t restore it. It holds everything as readable text. Please keep any earlier backup too.',
   exportFailed: 'The backup couldn’t be made just now. This device may be full. Your list is unchanged.',
   restored_one: 'Restored. The backup held {{count, number}} task.',
   restored_other: 'Restored. The backup held {{count, number}} tasks.',

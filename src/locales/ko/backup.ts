@@ -11,6 +11,8 @@ export const backup = {
     saving: '제자리에 놓는 중…',
   },
   exported: '백업 파일 이름: {{name}}. 안전한 곳에 보관해 주세요.',
+  exportedTooLarge:
+    '백업 파일({{name}})이 {{limit, number}}MB를 넘어서 앱에서 복원할 수 없어요. 내용은 모두 읽을 수 있는 텍스트로 들어 있어요. 이전 백업도 함께 보관해 주세요.',
   exportFailed: '지금은 백업을 만들지 못했어요. 기기 저장 공간이 부족할 수 있어요. 목록은 그대로예요.',
   restored_other: '복원했어요. 백업에 할 일이 {{count, number}}개 있었어요.',
   nothingNew: '이 백업에는 지금보다 새로운 내용이 없어요.',

@@ -11,6 +11,8 @@ export const backup = {
     saving: 'Her şey yerine konuyor…',
   },
   exported: 'Yedeğinin adı: {{name}}. Güvenli bir yerde sakla.',
+  exportedTooLarge:
+    'Yedeğin ({{name}}) {{limit, number}} MB sınırını aşıyor, bu yüzden uygulama onu geri yükleyemez. İçinde her şey okunabilir metin olarak duruyor. Önceki yedeklerini de sakla.',
   exportFailed: 'Şu an yedek alınamadı. Cihaz dolu olabilir. Listen olduğu gibi duruyor.',
   restored_one: 'Geri yüklendi. Yedekte {{count, number}} görev vardı.',
   restored_other: 'Geri yüklendi. Yedekte {{count, number}} görev vardı.',

@@ -6,6 +6,8 @@ export const backup = {
   restoreHint: '添加文件里的内容，较新的内容会保留',
   stages: { gathering: '正在整理…', reading: '正在打开文件…', checking: '正在检查文件…', saving: '正在放回原处…' },
   exported: '备份的名字是 {{name}}，请把它放在安全的地方。',
+  exportedTooLarge:
+    '备份 {{name}} 超过了 {{limit, number}} MB，应用无法恢复它。所有内容都以可阅读的文本保存在里面。请把以前的备份也留着。',
   exportFailed: '暂时没能备份，设备空间可能满了。你的清单没有变化。',
   restored_other: '已恢复。备份里有 {{count, number}} 个任务。',
   nothingNew: '这份备份里没有比现在更新的内容。',
