@@ -6,7 +6,7 @@ import { twinkle } from '../motifs';
 import { C } from '../palette';
 import { oval } from '../paths';
 
-export const BASELINE = 187;
+const BASELINE = 187;
 
 export type Figure = (stage: Stage, mood: Mood) => string;
 

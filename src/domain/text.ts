@@ -9,7 +9,7 @@ export type TextProblem =
 /** White space, with the characters that draw nothing: zero-width ones, direction marks and fillers. */
 const INVISIBLE = /[\s\u0085\u00AD\u180E\u200B-\u200F\u202A-\u202E\u2060-\u2069\u115F\u1160\u2800\u3164\uFFA0]/;
 const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
-const BULLET = /^(?:[-*+–—](?:\s|$)|[•◦▪▫‣⁃·・●○■]|\(?\d{1,3}[.)](?:\s|$)|[\d０-９]{1,3}[、．）](?!\d))/;
+const BULLET = /^(?:[-*+–—](?:\s|$)|[•◦▪▫‣⁃·・●○■]|\(?\d{1,3}[.)](?:\s|$)|[\d０-９]{1,3}[、．）](?![\d０-９]))/;
 const BOX = /^(?:\[[ xX]?\]|[☐☑☒□✓✔]\uFE0F?)/;
 
 function trim(text: string): string {

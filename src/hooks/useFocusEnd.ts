@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 
 import { remainingMs } from '@/domain/focus';
 import { engine, useEngine } from '@/store/app';
-import { checkFocus, recallResult } from '@/store/focus';
+import { checkFocus, recallFocus } from '@/store/focus';
 
 import { useOnForeground } from './useOnForeground';
 
@@ -10,7 +10,7 @@ import { useOnForeground } from './useOnForeground';
 export function useFocusEnd(): void {
   const focus = useEngine(({ device }) => device.focus);
   useOnForeground(checkFocus);
-  useEffect(() => void recallResult(), []);
+  useEffect(() => void recallFocus(), []);
 
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout> | undefined;

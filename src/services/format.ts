@@ -14,12 +14,18 @@ export interface Format extends Locale {
   longDate(day: Day): string;
   /** The time alone when it is today, and otherwise with its day. */
   instant(at: Instant, now: Moment): string;
-  weekday(weekday: number, width: 'narrow' | 'short' | 'long'): string;
+  weekday(weekday: number, width: 'short' | 'long'): string;
   /** The seven weekdays in the locale's order, where 0 is Sunday. */
   week(): number[];
 }
 
 const A_SUNDAY: Day = '2023-01-01';
+
+/** A phone's own 12 or 24 hours are spelled out, because with `timeStyle` Hermes on iOS ignores `hourCycle`. */
+function clockOptions({ hour12 }: Locale): Intl.DateTimeFormatOptions {
+  if (hour12 === undefined) return { timeStyle: 'short' };
+  return { hour: hour12 ? 'numeric' : '2-digit', minute: '2-digit', hourCycle: hour12 ? 'h12' : 'h23' };
+}
 
 export function createFormat(locale: Locale): Format {
   const formats = new Map<string, Intl.DateTimeFormat>();
@@ -29,16 +35,16 @@ export function createFormat(locale: Locale): Format {
     formats.set(key, known);
     return known.format(wallAsUtc(day, time));
   }
-  const hourCycle = locale.hour12 === undefined ? undefined : locale.hour12 ? 'h12' : 'h23';
-  // Not `timeStyle`, with which Hermes on iOS ignores `hourCycle`.
-  const hour = locale.hour12 === false ? '2-digit' : 'numeric';
 
   const format: Format = {
     ...locale,
-    time: (time) => show({ hour, minute: '2-digit', hourCycle }, A_SUNDAY, time),
+    time: (time) => show(clockOptions(locale), A_SUNDAY, time),
     longDate: (day) => show({ weekday: 'long', month: 'long', day: 'numeric' }, day),
     weekday: (weekday, width) => show({ weekday: width }, shiftDay(A_SUNDAY, weekday)),
-    week: () => Array.from({ length: 7 }, (_, index) => (firstWeekday(locale.tag) + index) % 7),
+    week() {
+      const first = firstWeekday(locale.tag);
+      return Array.from({ length: 7 }, (_, index) => (first + index) % 7);
+    },
     date(day, today) {
       const year = day.slice(0, 4) === today.slice(0, 4) ? undefined : 'numeric';
       return show({ weekday: 'short', month: 'short', day: 'numeric', year }, day);

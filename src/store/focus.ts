@@ -11,6 +11,7 @@ import type { RunningFocus } from '@/types/device';
 import { engine, perform } from './app';
 import { grewInto } from './finishing';
 import { showNotice } from './notice';
+import { remembered } from './remembered';
 
 export interface FocusResult {
   minutes: number;
@@ -25,7 +26,8 @@ interface FocusPlan {
   result: FocusResult | null;
 }
 
-const WAITING_RESULT = 'focusResult';
+const waitingResult = remembered<FocusResult | null>('focusResult');
+const lastLength = remembered<number>('focusMinutes');
 
 /** What the next session will be. */
 export const useFocusPlan = create<FocusPlan>(() => ({ minutes: DEFAULT_FOCUS_MINUTES, taskId: null, result: null }));
@@ -40,22 +42,23 @@ let witnessedId: string | undefined;
 function setResult(result: FocusResult | null): void {
   if (result === useFocusPlan.getState().result) return;
   useFocusPlan.setState({ result });
-  // The reward is stored on its own, so a refused write costs only the question.
-  engine.writeValue(WAITING_RESULT, result).catch(() => {});
+  waitingResult.keep(result);
 }
 
 export const dismissResult = (): void => setResult(null);
 
-/** Brings back a question about a task that the last run of the app left unanswered. */
-export async function recallResult(): Promise<void> {
-  const result = await engine.readValue<FocusResult | null>(WAITING_RESULT).catch(() => null);
-  if (result && isOpen(result.taskId) && !running() && !useFocusPlan.getState().result)
-    useFocusPlan.setState({ result });
+/** Brings back the last run's choice of length, and a question about a task that it left unanswered. */
+export async function recallFocus(): Promise<void> {
+  const [minutes, result] = await Promise.all([lastLength.recall(), waitingResult.recall()]);
+  if (minutes) useFocusPlan.setState({ minutes });
+  if (result && isOpen(result.taskId) && !running())
+    useFocusPlan.setState(({ taskId }) => ({ result, taskId: taskId ?? result.taskId }));
 }
 
 export function planFocus(changes: Partial<Pick<FocusPlan, 'minutes' | 'taskId'>>): void {
   dismissResult();
   useFocusPlan.setState(changes);
+  if (changes.minutes) lastLength.keep(changes.minutes);
 }
 
 /** From Task detail. A session under way is never replaced. */
@@ -79,6 +82,8 @@ export function stopFocus(): void {
   const focus = running();
   if (!focus) return;
   const [session, reward] = perform((context) => endFocus(context, focus), { focus: null });
+  // A restart empties the plan, and the next session should still be about the same task.
+  useFocusPlan.setState(({ taskId }) => ({ taskId: taskId ?? focus.taskId }));
   if (!session || !reward) return showNotice({ text: t('focus.stoppedAtOnce') });
   const paid = paidBy(reward);
   if (session.state === 'completed') setResult({ minutes: session.actualMin, paid, taskId: session.taskId });

@@ -8,9 +8,23 @@ import { haptic } from '@/services/haptics';
 
 import { currentContext, perform, readPlus } from './app';
 import { showNotice } from './notice';
+import { remembered } from './remembered';
 
 /** The world in view, which is also the one that the Shop sells for. */
 export const useWorldId = create<WorldId>(() => 'bedroom');
+
+const lastWorld = remembered<WorldId>('world');
+
+export function visitWorld(id: WorldId): void {
+  useWorldId.setState(id, true);
+  lastWorld.keep(id);
+}
+
+/** Returns to the world that the last run ended in, unless that would greet the user with a lock. */
+export async function recallWorld(): Promise<void> {
+  const id = await lastWorld.recall();
+  if (id && canDecorate(id, readPlus())) useWorldId.setState(id, true);
+}
 
 const nameOf = ({ id }: Decoration): string => t(`catalogue.decorations.${id}`);
 

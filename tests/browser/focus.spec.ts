@@ -63,7 +63,16 @@ test('a session survives a kill, pays once, greets no launch, and keeps its ques
     expect(await app.id('toast').count()).toBe(0);
     await app.tap('tab-focus');
     await expect(app.id('focus-finish-task')).toBeVisible();
+    await expect(app.id('focus-task')).toContainText('Tidy the desk');
   }
+});
+
+test('the chosen length is kept for the next start of the app', async ({ app }) => {
+  for (const id of ['tab-focus', 'focus-minutes-10']) await app.tap(id);
+  await app.settle();
+  await reopenAt(app, minutesIn(60));
+  await app.tap('tab-focus');
+  await expect(app.id('focus-remaining')).toHaveText('10:00');
 });
 
 test('a session ends on another tab too, and does not ask about a finished task', async ({ app, page }) => {

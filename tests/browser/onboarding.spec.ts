@@ -13,6 +13,7 @@ test('onboarding asks for a name that fits, and is not shown again', async ({ fr
     await expect(app.id('companion-name')).toHaveValue(name);
   }
   await app.id('companion-name').fill('🌸'.repeat(20));
+  await expect(app.id('field-hint')).toBeHidden();
   await app.tap('onboarding-next');
   await app.tap('bloom-target-3');
   await app.tap('onboarding-done');

@@ -26,6 +26,7 @@ test('a category can be renamed, and deleting one keeps its tasks', async ({ app
   await app.tap('confirm');
   await expect(app.id('field-hint')).toBeVisible();
   await app.id('name-field').fill('Nest');
+  await expect(app.id('field-hint')).toBeHidden();
   await app.tap('confirm');
   await expect(app.id('category-row').first()).toContainText('Nest');
   for (let left = await app.id('category-row').count(); left > 0; left--) {

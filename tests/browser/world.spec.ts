@@ -1,5 +1,5 @@
 import { expect, test, type App } from './app';
-import { finishTasks } from './plusSteps';
+import { becomeSubscriber, finishTasks, minutesIn, reopenAt } from './plusSteps';
 
 const inShop = (app: App, id: string, button: string) => app.id(`shop-${button}`, app.id(`shop-item-${id}`));
 const inSlot = (app: App, slot: number, id: string) => app.id(`placed-${id}`, app.id(`slot-${slot}`));
@@ -53,12 +53,36 @@ test('acceptance check 10: Place puts the cushion in the bedroom at once', async
   await expect(app.id('placed-cushion-plain')).toBeVisible();
 });
 
-test('a double tap on Buy pays once', async ({ app }) => {
+test('a double tap on Buy pays once and places nothing', async ({ app, page }) => {
   await finishTasks(app, 4);
   await openShop(app);
-  await inShop(app, 'plant-cactus', 'buy').dblclick();
+  await inShop(app, 'plant-cactus', 'buy').hover({ trial: true });
+  const { x, y } = (await inShop(app, 'plant-cactus', 'buy').boundingBox())!;
+  await app.pauseClock();
+  for (let tap = 0; tap < 2; tap++) {
+    await page.touchscreen.tap(x + 20, y + 20);
+    await page.clock.runFor(150);
+  }
+  await page.clock.resume();
   await expect(inShop(app, 'plant-cactus', 'buy')).toBeHidden();
   await expect(app.id('shop-coins')).toHaveText('10');
+  await inShop(app, 'plant-cactus', 'place').tap();
+  await expect(inShop(app, 'plant-cactus', 'placed')).toBeVisible();
+  await expect(app.id('shop-item-keepsake-fishbowl')).toBeVisible();
+});
+
+test('a start opens the world that was left, or the bedroom once Plus has ended', async ({ app }) => {
+  await becomeSubscriber(app);
+  for (const id of ['tab-world', 'world-forest']) await app.tap(id);
+  await expect(app.id('scene-forest')).toBeVisible();
+  await app.settle();
+  await reopenAt(app, minutesIn(60));
+  await app.tap('tab-world');
+  await expect(app.id('scene-forest')).toBeVisible();
+  await reopenAt(app, minutesIn(40 * 24 * 60));
+  await app.tap('tab-world');
+  await app.page.waitForTimeout(1500);
+  await expect(app.id('scene-bedroom')).toBeVisible();
 });
 
 test('dragging places, swaps and puts away', async ({ app }) => {

@@ -2,6 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 
 import { isSameName } from '@/domain/categories';
 import { LANGUAGES } from '@/locales/languages';
+import { createFormat } from '@/services/format';
 
 const PLURAL = /_(zero|one|two|few|many|other)$/;
 const flat = (words, path = []) =>
@@ -55,6 +56,16 @@ test('a language is loaded when chosen, and has plurals without Intl.PluralRules
   } finally {
     Intl.PluralRules = PluralRules;
   }
+});
+
+test.each([
+  ['tr', undefined, '09:00'],
+  ['ja', undefined, '9:00'],
+  ['en', undefined, '9:00 AM'],
+  ['en', false, '09:00'],
+  ['tr', true, 'ÖÖ 9:00'],
+])('nine in the morning in %s, with 12 hours %s, is %s', (language, hour12, text) => {
+  expect(createFormat({ language, tag: language, hour12 }).time('09:00').replace(/\s/g, ' ')).toBe(text);
 });
 
 test.each([

@@ -44,7 +44,15 @@ test.each([
 );
 
 test('what only looks like a marker stays', () => {
-  const lines = ['3 eggs', '1.5 l milk', '-5 °C: cover the plants', '2027. Plan it', '[work] email', '10:30 call'];
+  const lines = [
+    '3 eggs',
+    '1.5 l milk',
+    '１．５時間歩く',
+    '-5 °C: cover the plants',
+    '2027. Plan it',
+    '[work] email',
+    '10:30 call',
+  ];
   expect(readLines(lines.join('\n'), 200)).toEqual(lines);
 });
 

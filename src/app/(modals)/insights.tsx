@@ -18,7 +18,8 @@ export default function Insights(): ReactElement {
   const format = useFormat();
   const today = useClock(({ day }) => day);
   const [weeksBack, setWeeksBack] = useState(0);
-  if (!usePlus()) return <Paywall />;
+  const plus = usePlus();
+  if (!plus) return <Paywall />;
 
   const start = shiftDay(weekStartOf(today, format.week()[0]), -7 * weeksBack);
   const range = t('insights.range', { from: format.date(start, today), to: format.date(shiftDay(start, 6), today) });
@@ -43,7 +44,7 @@ export default function Insights(): ReactElement {
             onPress={() => setWeeksBack(weeksBack - 1)}
           />
         </View>
-        <WeekReport start={start} today={today} />
+        <WeekReport key={start} start={start} today={today} />
       </Scroll>
     </Screen>
   );

@@ -10,23 +10,29 @@ import { ShopItem } from '@/components/world/ShopItem';
 import { DECORATION_CATEGORIES } from '@/constants/catalogue';
 import { SPACE } from '@/constants/theme';
 import { canDecorate, decorationsOf, layoutOf, owns } from '@/domain/world';
+import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { useT } from '@/hooks/useT';
 import { usePlus, useProfile } from '@/store/app';
 import { useWorldId } from '@/store/world';
 
 const THREE_ACROSS_FROM = 375;
+/** Enough to fill a phone's screen. The rest follow a frame later. */
+const DRAWN_FIRST = 10;
 
 export default function Shop(): ReactElement {
   const t = useT();
   const worldId = useWorldId();
   const profile = useProfile((whole) => whole);
   const columns = useWindowDimensions().width < THREE_ACROSS_FROM ? 2 : 3;
-  if (!canDecorate(worldId, usePlus())) return <Paywall />;
+  const drawn = useAfterPaint(Infinity, DRAWN_FIRST);
+  const plus = usePlus();
+  if (!canDecorate(worldId, plus)) return <Paywall />;
 
   const layout = layoutOf(profile, worldId);
+  const stock = decorationsOf(worldId).slice(0, drawn);
   const shelves = DECORATION_CATEGORIES.map((category) => ({
     category,
-    decorations: decorationsOf(worldId).filter((decoration) => decoration.category === category),
+    decorations: stock.filter((decoration) => decoration.category === category),
   })).filter(({ decorations }) => decorations.length > 0);
 
   return (

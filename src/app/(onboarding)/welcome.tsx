@@ -36,7 +36,6 @@ export default function Welcome(): ReactElement {
     const name = readName(text, TEXT_LIMITS.nickname);
     if (page === 'welcome') return setIndex(1);
     if (isProblem(name)) return setHint(hintFor(name));
-    setHint(null);
     if (page === 'companion') return setIndex(2);
     perform((context) => finishOnboarding(context, name, target));
   }
@@ -83,7 +82,10 @@ export default function Welcome(): ReactElement {
                 value={text}
                 hint={hint}
                 selectTextOnFocus
-                onChangeText={setText}
+                onChangeText={(typed) => {
+                  setText(typed);
+                  setHint(null);
+                }}
                 onReturn={advance}
                 style={styles.name}
               />

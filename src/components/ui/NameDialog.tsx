@@ -37,10 +37,14 @@ export function NameDialog({ title, initial, limit, refuse, onSave, onClose }: P
       <Field
         testID="name-field"
         autoFocus
+        selectTextOnFocus
         label={title}
         value={text}
         hint={hint}
-        onChangeText={setText}
+        onChangeText={(typed) => {
+          setText(typed);
+          setHint(null);
+        }}
         onReturn={save}
       />
       <Button testID="confirm" label={t('common.save')} onPress={save} />

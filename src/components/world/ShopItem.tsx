@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Art } from '@/components/ui/Art';
@@ -13,6 +13,19 @@ import { useT } from '@/hooks/useT';
 import { themedStyles } from '@/hooks/useTheme';
 import { buyDecoration, placeDecoration } from '@/store/world';
 
+const DOUBLE_TAP_MS = 400;
+
+/** Place appears where Buy was, and must not take the second half of a double tap. */
+function useJustBought(owned: boolean): boolean {
+  const [settled, setSettled] = useState(owned);
+  useEffect(() => {
+    if (!owned || settled) return;
+    const timer = setTimeout(() => setSettled(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, [owned, settled]);
+  return owned && !settled;
+}
+
 interface Props {
   decoration: Decoration;
   owned: boolean;
@@ -22,6 +35,7 @@ interface Props {
 export function ShopItem({ decoration, owned, placed }: Props): ReactElement {
   const t = useT();
   const styles = useStyles();
+  const justBought = useJustBought(owned);
   const name = t(`catalogue.decorations.${decoration.id}`);
   const price = t('common.coins', { count: decoration.price });
   return (
@@ -53,6 +67,7 @@ export function ShopItem({ decoration, owned, placed }: Props): ReactElement {
           kind="leaf"
           label={t('world.shop.place')}
           aria-label={t('world.shop.placeLabel', { name })}
+          disabled={justBought}
           onPress={() => placeDecoration(decoration)}
         />
       ) : (

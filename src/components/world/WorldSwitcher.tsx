@@ -11,7 +11,7 @@ import { RADIUS } from '@/constants/theme';
 import { canDecorate, layoutOf } from '@/domain/world';
 import { useT } from '@/hooks/useT';
 import { useEngine, usePlus, useProfile } from '@/store/app';
-import { useWorldId } from '@/store/world';
+import { useWorldId, visitWorld } from '@/store/world';
 
 export function WorldThumb({ id, size }: { id: WorldId; size: number }): ReactElement {
   return <Art source={WORLD_ART[id]} size={size} style={styles.thumb} />;
@@ -30,7 +30,7 @@ function WorldChoice({ id }: { id: WorldId }): ReactElement {
       name={t(`catalogue.worlds.${id}`)}
       selected={selected}
       locked={locked}
-      onPress={locked && !hadPlus && !decorated ? openPlus : () => useWorldId.setState(id, true)}
+      onPress={locked && !hadPlus && !decorated ? openPlus : () => visitWorld(id)}
     >
       <WorldThumb id={id} size={72} />
     </PictureChoice>

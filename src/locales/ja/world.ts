@@ -9,7 +9,7 @@ export const world = {
     tray: '置けるもの',
     trayEmpty: 'ここへドラッグすると、しまえます。',
     putAway: 'しまう',
-    more: 'かざりを増やす',
+    more: 'ほかのかざり',
     emptySlot: '場所{{slot}}、空き',
     fullSlot: '場所{{slot}}、{{name}}',
   },
