@@ -26,7 +26,7 @@ export function face(mood: Mood = 'calm'): string {
 }
 
 /** The face with a small nose and a split lip. */
-export const furryFace = (mood: Mood, lip: string) =>
+export const furryFace = (mood: Mood, lip: string): string =>
   join(
     eyes(mood),
     mood === 'glad' && laugh(10),
@@ -36,5 +36,5 @@ export const furryFace = (mood: Mood, lip: string) =>
   );
 
 /** For things that are not companions, at any size. */
-export const smallFace = (x: number, y: number, scale: number, mood: Mood = 'calm') =>
+export const smallFace = (x: number, y: number, scale: number, mood: Mood = 'calm'): string =>
   zoom(x, y, { scale }, face(mood));

@@ -8,16 +8,16 @@ const SIDE = 200;
 const WHOLE = box(0, 0, SIDE, SIDE);
 
 /** The grown blossom is centred a little below the middle of its own square. */
-const centred = (scale: number, drawing: string) => zoom(100, 100, { scale }, zoom(-100, -104, {}, drawing));
+const centred = (scale: number, drawing: string): string => zoom(100, 100, { scale }, zoom(-100, -104, {}, drawing));
 
 const mascot = blossom('grown', 'calm');
 
 /** White with real holes, because the system keeps only the alpha and tints it. */
-const stencil = (solid: string, holes: string) =>
+const stencil = (solid: string, holes: string): string =>
   `<mask id="stencil" maskUnits="userSpaceOnUse" x="0" y="0" width="${SIDE}" height="${SIDE}">${solid}${holes}</mask><g mask="url(#stencil)">${flat(WHOLE, C.white)}</g>`;
 
 const HOLE = '#000000';
-const flower = (x: number, y: number, r: number, fill: string) =>
+const flower = (x: number, y: number, r: number, fill: string): string =>
   join(times(5, (i) => zoom(x, y, { scale: r / 20, turn: i * 72 }, flat(PETAL, fill))));
 
 const silhouette = stencil(

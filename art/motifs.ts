@@ -5,7 +5,7 @@ import { box, circle, circles, polar, sparkle, times } from './paths';
 /** A notched cherry petal that points up from the origin, 20 long. */
 export const PETAL = 'M0 0C-7 -5 -10.5 -14 -5 -19.5Q-2.5 -22 0 -18.8Q2.5 -22 5 -19.5C10.5 -14 7 -5 0 0Z';
 
-const fivePetals = (petal: string) => times(5, (i) => zoom(0, 0, { turn: i * 72 }, petal));
+const fivePetals = (petal: string): string[] => times(5, (i) => zoom(0, 0, { turn: i * 72 }, petal));
 
 type Flower = { fill?: string; turn?: number; edge?: string; weight?: number };
 
@@ -23,7 +23,7 @@ export function sakura(x: number, y: number, r: number, flower: Flower = {}): st
 }
 
 /** Without an outline, for patterns and distance. */
-export const daisy = (x: number, y: number, r: number, fill: string = C.white, middle: string = C.honey) =>
+export const daisy = (x: number, y: number, r: number, fill: string = C.white, middle: string = C.honey): string =>
   join(
     flat(
       times(5, (i) => circle(...polar(x, y, r * 0.58, i * 72), r * 0.44)),
@@ -33,7 +33,7 @@ export const daisy = (x: number, y: number, r: number, fill: string = C.white, m
   );
 
 /** Grows from its stalk at (x, y). */
-export const leaf = (x: number, y: number, length: number, turn: number, fill: string = C.leaf) =>
+export const leaf = (x: number, y: number, length: number, turn: number, fill: string = C.leaf): string =>
   at(
     x,
     y,
@@ -46,16 +46,16 @@ export const leaf = (x: number, y: number, length: number, turn: number, fill: s
     ),
   );
 
-export const loosePetal = (x: number, y: number, length: number, turn: number) =>
+export const loosePetal = (x: number, y: number, length: number, turn: number): string =>
   at(x, y, { scale: length / 20, turn }, flat(PETAL, C.pink), line(PETAL, C.berry, 1.8));
 
-export const twinkle = (x: number, y: number, r: number, colour: string = C.honey) =>
+export const twinkle = (x: number, y: number, r: number, colour: string = C.honey): string =>
   join(flat(sparkle(x, y, r), colour), line(sparkle(x, y, r), colour, 2));
 
 /** About 130 wide, with its flat base on y = 0. */
 export const CLOUD = [box(-66, -36, 132, 36, 18), ...circles([-24, -38, 24], [14, -44, 30])];
 
-export const yuzu = (x: number, y: number, r: number) =>
+export const yuzu = (x: number, y: number, r: number): string =>
   join(
     leaf(x, y - r + 1, r * 1.2, 62),
     shape(circle(x, y, r), C.honey, flat(circle(x - r * 0.35, y - r * 0.35, r * 0.22), C.white, 0.8)),
@@ -63,7 +63,7 @@ export const yuzu = (x: number, y: number, r: number) =>
   );
 
 /** Stands on y = 0 and is 52 tall. */
-export const flowerpot = (fill: string, ...markings: string[]) =>
+export const flowerpot = (fill: string, ...markings: string[]): string =>
   join(
     plump('M-35 -42H35L30 -11Q28 0 17 0H-17Q-28 0 -30 -11Z', fill, markings),
     shape(box(-41, -53, 82, 16, 7), mix(fill, C.white, 0.3)),

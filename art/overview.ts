@@ -39,7 +39,7 @@ const BEDROOM: DecorationId[] = [
   'light-moon',
 ];
 
-const inset = (picture: string, x: number, y: number, side: number) =>
+const inset = (picture: string, x: number, y: number, side: number): string =>
   picture.replace('<svg ', `<svg x="${x}" y="${y}" width="${side}" height="${side}" `);
 
 function dressed(id: CompanionId, stage: Stage, outfitId: OutfitId): string {
@@ -48,7 +48,7 @@ function dressed(id: CompanionId, stage: Stage, outfitId: OutfitId): string {
 }
 
 function furnished(world: World, resident: CompanionId): string {
-  const centred = (picture: string, { x, y }: ScenePoint, size: number) =>
+  const centred = (picture: string, { x, y }: ScenePoint, size: number): string =>
     inset(picture, (x - size / 2) * CANVAS, (y - size / 2) * CANVAS, size * CANVAS);
   const own = world.premium ? DECORATIONS.filter(({ worldId }) => worldId === world.id).map(({ id }) => id) : BEDROOM;
   return square(

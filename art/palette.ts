@@ -31,10 +31,10 @@ export const C = {
 } as const;
 
 export function mix(from: string, to: string, amount: number): string {
-  const channel = (hex: string, index: number) => parseInt(hex.slice(index, index + 2), 16);
+  const channel = (hex: string, index: number): number => parseInt(hex.slice(index, index + 2), 16);
   const mixed = [1, 3, 5].map((i) => Math.round(channel(from, i) * (1 - amount) + channel(to, i) * amount));
   return `#${mixed.map((value) => value.toString(16).padStart(2, '0')).join('')}`;
 }
 
 /** Shadows lean towards berry, because grey makes pastels look dirty. */
-export const shade = (colour: string) => mix(colour, '#B0587A', 0.17);
+export const shade = (colour: string): string => mix(colour, '#B0587A', 0.17);

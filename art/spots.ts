@@ -34,13 +34,14 @@ export const TOKENS = {
   ),
 } satisfies Partial<Record<SpotId, string>>;
 
-const stone = (x: number, y: number, rx: number, fill: string) =>
+const stone = (x: number, y: number, rx: number, fill: string): string =>
   join(
     shape(`M${x - rx} ${y}v9a${rx} ${rx * 0.42} 0 0 0 ${rx * 2} 0v-9Z`, mix(fill, C.plum, 0.16)),
     shape(oval(x, y, rx, rx * 0.42), fill),
   );
 
-const tick = (x: number, y: number, scale: number) => zoom(x, y, { scale }, line('M-11 0L-3 7L12 -7', C.moss, 5.5));
+const tick = (x: number, y: number, scale: number): string =>
+  zoom(x, y, { scale }, line('M-11 0L-3 7L12 -7', C.moss, 5.5));
 
 export const PICTURES: Record<Exclude<SpotId, keyof typeof TOKENS>, string> = {
   steps: square(

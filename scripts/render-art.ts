@@ -1,7 +1,7 @@
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 
 import { companion } from '../art/companions';
 import { decoration } from '../art/decorations';
@@ -16,19 +16,19 @@ import { COMPANION_IDS, DECORATIONS, OUTFITS, STAGES, WORLDS } from '../src/cons
 const ROOT = path.resolve(__dirname, '..');
 const MOODS: Mood[] = ['calm', 'glad', 'resting'];
 
-const raster = (picture: string, width: number) =>
+const raster = (picture: string, width: number): Sharp =>
   sharp(Buffer.from(picture.replace('<svg ', `<svg width="${width}" `)));
 
-async function save(file: string, image: ReturnType<typeof sharp>): Promise<void> {
+async function save(file: string, image: Sharp): Promise<void> {
   const target = path.join(ROOT, file);
   await mkdir(path.dirname(target), { recursive: true });
   await image.toFile(target);
 }
 
-const webp = (name: string, picture: string, width: number) =>
+const webp = (name: string, picture: string, width: number): Promise<void> =>
   save(`assets/art/${name}.webp`, raster(picture, width).webp({ quality: 86, smartSubsample: true, effort: 5 }));
 
-const smallPng = (file: string, picture: string, width: number) =>
+const smallPng = (file: string, picture: string, width: number): Promise<void> =>
   save(file, raster(picture, width).png({ palette: true, dither: 0.4 }));
 
 async function main(): Promise<void> {

@@ -28,7 +28,8 @@ const moss = shape(circles([80, 128, 9], [93, 126, 10], [108, 126, 10], [121, 12
 
 /** Lighter puffs on top and a rosy underside give the crown its depth. */
 function canopy(puffs: [number, number, number][], ...markings: Part[]): string {
-  const shifted = (dx: number, dy: number, grow: number) => puffs.map(([x, y, r]) => circle(x + dx, y + dy, r * grow));
+  const shifted = (dx: number, dy: number, grow: number): string[] =>
+    puffs.map(([x, y, r]) => circle(x + dx, y + dy, r * grow));
   return shape(
     circles(...puffs),
     mix(C.pink, C.rose, 0.55),
@@ -38,10 +39,10 @@ function canopy(puffs: [number, number, number][], ...markings: Part[]): string 
   );
 }
 
-const flower = (x: number, y: number, r: number, turn: number, fill: string = C.white) =>
+const flower = (x: number, y: number, r: number, turn: number, fill: string = C.white): string =>
   sakura(x, y, r, { fill, turn, edge: C.berry, weight: 1.3 });
 
-const specks = (...spots: [number, number][]) => spots.map(([x, y]) => daisy(x, y, 3.6, C.white, C.rose));
+const specks = (...spots: [number, number][]): string[] => spots.map(([x, y]) => daisy(x, y, 3.6, C.white, C.rose));
 
 const bud = join(
   shape(oval(0, -11, 10, 11.5), C.rose, shine('M-4 -13Q-4 -16 -1 -17', 2.6)),

@@ -12,7 +12,7 @@ const COAT = { fur: FUR, belly: C.petal, paws: FUR, pads: C.pink, width: 41 };
 const SIZE: Record<Stage, number> = { baby: 0.66, young: 0.77, grown: 0.89, special: 0.93 };
 const EAR_LENGTH: Record<Stage, number> = { baby: 46, young: 60, grown: 70, special: 73 };
 
-const ear = (length: number, turn: number) =>
+const ear = (length: number, turn: number): string =>
   at(
     19,
     -32,
@@ -39,13 +39,13 @@ function ears(stage: Stage, mood: Mood): string {
   return stage === 'grown' && mood !== 'glad' ? join(flip(upright), foldedEar) : pair(upright);
 }
 
-const head = (mood: Mood) =>
+const head = (mood: Mood): string =>
   join(
     plump('M0 -41C28 -41 46 -26 51 -2C58 24 34 34 0 34C-34 34 -58 24 -51 -2C-46 -26 -28 -41 0 -41Z', FUR),
     furryFace(mood, FUR),
   );
 
-const carrot = (x: number, y: number, scale: number) =>
+const carrot = (x: number, y: number, scale: number): string =>
   at(
     x,
     y,
@@ -59,7 +59,7 @@ const carrot = (x: number, y: number, scale: number) =>
     ),
   );
 
-const kerchief = (fill: string) =>
+const kerchief = (fill: string): string =>
   shape(
     'M-30 26H30Q22 44 0 52Q-22 44 -30 26Z',
     fill,

@@ -11,7 +11,7 @@ const SNOUT = mix(C.fur, C.bark, 0.7);
 const COAT = { fur: C.fur, belly: mix(C.fur, C.cream, 0.45), paws: SNOUT, pads: SNOUT, width: 52 };
 const SIZE: Record<Stage, number> = { baby: 0.76, young: 0.88, grown: 1.02, special: 1.06 };
 
-const head = (mood: Mood) =>
+const head = (mood: Mood): string =>
   join(
     pair(at(33, -31, { turn: 30 }, shape(oval(0, 0, 9, 10), SNOUT), flat(oval(0, 0, 3.5, 5), C.plum, 0.45))),
     plump(
@@ -27,7 +27,7 @@ const head = (mood: Mood) =>
       : line('M0 15V26M-8 27.5Q-3.5 32 0 26Q3.5 32 8 27.5', C.eye, 2.8),
   );
 
-const chick = (mood: Mood) =>
+const chick = (mood: Mood): string =>
   join(
     shape([oval(0, -11, 15, 11), circle(-4, -25, 10), 'M8 -16L19 -23L15 -9Z'], C.butter),
     shape('M-14 -26L-21 -23L-14 -21Z', C.amber),

@@ -10,7 +10,7 @@ const STRIPE = mix(C.amber, C.clay, 0.6);
 const COAT = { fur: C.ginger, belly: C.cream, paws: C.cream, pads: C.pink };
 const SIZE: Record<Stage, number> = { baby: 0.7, young: 0.84, grown: 0.98, special: 1.04 };
 
-const head = (stage: Stage, mood: Mood) =>
+const head = (stage: Stage, mood: Mood): string =>
   join(
     pair(
       shape('M14 -39Q28 -58 42 -61Q47 -62 48 -56Q52 -38 47 -18Z', C.ginger),
@@ -40,7 +40,7 @@ function tail(stage: Stage, mood: Mood): string {
   );
 }
 
-const collar = (fill: string) => tube('M-25 32Q0 44 25 32', fill, 4.5);
+const collar = (fill: string): string => tube('M-25 32Q0 44 25 32', fill, 4.5);
 const bell = join(shape(circle(0, 45, 6.5), C.honey), line('M0 47V51', C.plum, 2.2));
 
 const yarn = join(

@@ -15,10 +15,10 @@ export function onFace(id: CompanionId, stage: Stage, ...parts: Part[]): string 
   return at(x, y, { scale }, parts);
 }
 
-export const onGround = (scale: number, ...parts: Part[]) => at(100, BASELINE, { scale }, parts);
+export const onGround = (scale: number, ...parts: Part[]): string => at(100, BASELINE, { scale }, parts);
 
 /** What marks every Special stage. */
-export const radiance = (colour: string) =>
+export const radiance = (colour: string): string =>
   join(
     glow(100, 98, 98, colour, 0.32),
     twinkle(17, 34, 9),
@@ -28,7 +28,7 @@ export const radiance = (colour: string) =>
     twinkle(189, 104, 6),
   );
 
-export const cape = (fill: string) =>
+export const cape = (fill: string): string =>
   plump('M-26 -68C-50 -56 -62 -28 -64 -10Q-50 0 -36 -6H36Q50 0 64 -10C62 -28 50 -56 26 -68Z', fill);
 
 type Coat = { fur: string; belly: string; paws: string; pads: string; width?: number };

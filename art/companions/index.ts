@@ -10,4 +10,5 @@ import type { Figure } from './figure';
 
 const FIGURES: Record<CompanionId, Figure> = { blossom, cat, capybara, bunny };
 
-export const companion = (id: CompanionId, stage: Stage, mood: Mood) => square(CANVAS, FIGURES[id](stage, mood));
+export const companion = (id: CompanionId, stage: Stage, mood: Mood): string =>
+  square(CANVAS, FIGURES[id](stage, mood));

@@ -6,7 +6,7 @@ import { box, circle, circles, heart, oval, polar, star, times } from '../paths'
 import { flame } from './lights';
 import { MAT } from './textiles';
 
-const strawberry = (x: number, y: number, turn: number) =>
+const strawberry = (x: number, y: number, turn: number): string =>
   at(
     x,
     y,
@@ -76,7 +76,7 @@ export const GARDEN = {
   ),
 };
 
-const toadstool = (x: number, scale: number, turn: number, fill: string) =>
+const toadstool = (x: number, scale: number, turn: number, fill: string): string =>
   at(
     x,
     -1,
@@ -89,7 +89,7 @@ const toadstool = (x: number, scale: number, turn: number, fill: string) =>
     ),
   );
 
-const bough = (y: number, half: number, fill: string) =>
+const bough = (y: number, half: number, fill: string): string =>
   plump(
     `M0 ${y - 62}Q${half * 0.4} ${y - 26} ${half} ${y - 6}Q${half} ${y + 2} 0 ${y + 4}Q${-half} ${y + 2} ${-half} ${y - 6}Q${-half * 0.4} ${y - 26} 0 ${y - 62}Z`,
     fill,

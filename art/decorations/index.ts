@@ -27,4 +27,4 @@ const DRAWINGS: Record<DecorationId, string> = {
   ...STARLIGHT,
 };
 
-export const decoration = (id: DecorationId) => square(SIDE, at(SIDE / 2, SIDE * RESTS_AT, {}, DRAWINGS[id]));
+export const decoration = (id: DecorationId): string => square(SIDE, at(SIDE / 2, SIDE * RESTS_AT, {}, DRAWINGS[id]));

@@ -4,7 +4,7 @@ import { leaf } from '../motifs';
 import { C } from '../palette';
 import { box, circle, circles, heart, oval, times } from '../paths';
 
-const book = (x: number, y: number, width: number, fill: string) =>
+const book = (x: number, y: number, width: number, fill: string): string =>
   shape(
     box(x, y, width, 26, 7),
     fill,

@@ -4,14 +4,15 @@ import { daisy, twinkle } from '../motifs';
 import { C } from '../palette';
 import { box, circle, circles, crescent, heart, oval, star } from '../paths';
 
-export const flame = (x: number, y: number) =>
+export const flame = (x: number, y: number): string =>
   shape(
     `M${x} ${y - 36}c8 10 15 17 13 25c-3 14 -23 14 -26 0c-2 -8 5 -15 13 -25Z`,
     C.honey,
     flat(oval(x, y - 9, 5, 7), C.white, 0.85),
   );
 
-const firefly = (x: number, y: number) => join(glow(x, y, 14, C.butter, 0.55), flat(circle(x, y, 4.2), C.butter));
+const firefly = (x: number, y: number): string =>
+  join(glow(x, y, 14, C.butter, 0.55), flat(circle(x, y, 4.2), C.butter));
 
 export const LIGHTS = {
   'light-bedside': join(

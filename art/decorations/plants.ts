@@ -4,10 +4,10 @@ import { daisy, flowerpot, leaf, sakura } from '../motifs';
 import { C } from '../palette';
 import { box, circle, circles, heart, oval, times } from '../paths';
 
-const tulip = (x: number, y: number, turn: number, fill: string) =>
+const tulip = (x: number, y: number, turn: number, fill: string): string =>
   at(x, y, { turn }, plump('M-16 -30L-7 -22L0 -33L7 -22L16 -30C22 -8 12 2 0 2C-12 2 -22 -8 -16 -30Z', fill));
 
-const monsteraLeaf = (x: number, y: number, turn: number, scale: number, fill: string) =>
+const monsteraLeaf = (x: number, y: number, turn: number, scale: number, fill: string): string =>
   at(
     x,
     y,
@@ -19,7 +19,7 @@ const monsteraLeaf = (x: number, y: number, turn: number, scale: number, fill: s
     ),
   );
 
-const foliage = (x: number, y: number, scale: number) =>
+const foliage = (x: number, y: number, scale: number): string =>
   at(
     x,
     y,

@@ -4,7 +4,7 @@ import { twinkle } from '../motifs';
 import { C } from '../palette';
 import { box, circle, star } from '../paths';
 
-const stand = (height: number, fill: string) =>
+const stand = (height: number, fill: string): string =>
   join(tube(`M0 -12V${-height}`, C.cream, 4), plump('M-32 0Q-30 -20 0 -20T32 0Z', fill));
 
 export const STARLIGHT = {

@@ -3,12 +3,13 @@ import { furryFace, smallFace } from '../face';
 import { C, shade } from '../palette';
 import { circle, circles, heart, oval, polar, star, times } from '../paths';
 
-const stitches = (form: string, colour: string = C.white) => `<g stroke-dasharray="5 8">${line(form, colour, 2.6)}</g>`;
+const stitches = (form: string, colour: string = C.white): string =>
+  `<g stroke-dasharray="5 8">${line(form, colour, 2.6)}</g>`;
 
 /** A rectangle lying on the floor. */
 export const MAT = 'M-64 -66H64Q70 -66 72 -60L88 -8Q90 0 82 0H-82Q-90 0 -88 -8L-72 -60Q-70 -66 -64 -66Z';
 
-const arch = (r: number) => `M${-r} -6A${r} ${r * 0.84} 0 0 1 ${r} -6Z`;
+const arch = (r: number): string => `M${-r} -6A${r} ${r * 0.84} 0 0 1 ${r} -6Z`;
 
 export const RUGS = {
   'rug-round': shape(

@@ -5,12 +5,12 @@ import { box, circle, circles, oval, polar, star, times } from '../paths';
 
 const dune = shape('M-42 0Q-24 -20 0 -20T42 0Z', C.sand);
 
-const frond = (turn: number, fill: string) =>
+const frond = (turn: number, fill: string): string =>
   at(0, 0, { turn }, shape('M0 0C14 -28 54 -26 68 6L52 0L48 -6L42 -1Q20 -4 0 0Z', fill));
 
 const fronds = join(frond(26, C.moss), frond(-44, C.moss), frond(-8, C.leaf));
 
-const tower = (x: number, top: number) =>
+const tower = (x: number, top: number): string =>
   plump(`M${x - 23} 0L${x - 20} ${top}h10v8h5v-8h10v8h5v-8h10L${x + 23} 0Z`, C.butter);
 
 export const SEASIDE = {
@@ -78,7 +78,7 @@ export const SEASIDE = {
   ),
 };
 
-const cane = (x: number, height: number) =>
+const cane = (x: number, height: number): string[] =>
   times(Math.round(height / 32), (i) =>
     shape(box(x - 9, -52 - i * 32, 18, 32, 5), C.leaf, shine(`M${x - 3} ${-44 - i * 32}v12`, 2.6)),
   );

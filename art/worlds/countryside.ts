@@ -62,7 +62,7 @@ export const garden: Scene = (world) =>
     plump(oval(450, 656, 128, 36), C.sand),
   );
 
-const pine = (x: number, y: number, scale: number, fill: string) =>
+const pine = (x: number, y: number, scale: number, fill: string): string =>
   zoom(
     x,
     y,

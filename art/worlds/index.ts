@@ -8,4 +8,4 @@ import { onsen, seaside } from './waterside';
 
 const SCENES: Record<WorldId, Scene> = { bedroom, garden, forest, seaside, onsen, starlight };
 
-export const scene = (world: World) => square(SCENE, SCENES[world.id](world));
+export const scene = (world: World): string => square(SCENE, SCENES[world.id](world));

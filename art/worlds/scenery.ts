@@ -1,4 +1,4 @@
-import { SLOT_SIZE, type World } from '../../src/constants/catalogue';
+import { SLOT_SIZE, type ScenePoint, type World } from '../../src/constants/catalogue';
 import { RESTS_AT } from '../decorations';
 import { flat, join, line, type Part, zoom } from '../draw';
 import { CLOUD } from '../motifs';
@@ -11,18 +11,18 @@ export const WHOLE = box(0, 0, SCENE, SCENE);
 export type Scene = (world: World) => string;
 
 /** Draws something under each of the given slots, with the origin where a decoration will rest. */
-export const under = (slots: World['slots'], ...parts: Part[]) =>
+export const under = (slots: World['slots'], ...parts: Part[]): string =>
   join(slots.map(({ x, y }) => zoom(x * SCENE, (y + SLOT_SIZE * (RESTS_AT - 0.5)) * SCENE, {}, parts)));
 
-export const ledges = (world: World) => world.slots.filter(({ y }) => y < 0.5);
-export const grounded = (world: World) => world.slots.filter(({ y }) => y >= 0.5);
+export const ledges = (world: World): ScenePoint[] => world.slots.filter(({ y }) => y < 0.5);
+export const grounded = (world: World): ScenePoint[] => world.slots.filter(({ y }) => y >= 0.5);
 
 // Scenery that is far away has no outline, so that what the user places stands out.
 
-export const cloud = (x: number, y: number, scale: number, fill: string = C.white, opacity = 0.9) =>
+export const cloud = (x: number, y: number, scale: number, fill: string = C.white, opacity = 0.9): string =>
   zoom(x, y, { scale }, flat(CLOUD, fill, opacity));
 
-export const tufts = (colour: string, ...spots: [number, number][]) =>
+export const tufts = (colour: string, ...spots: [number, number][]): string =>
   line(
     spots.map(([x, y]) => `M${x - 8} ${y}l-5 -11M${x} ${y}v-16M${x + 8} ${y}l5 -11`),
     colour,

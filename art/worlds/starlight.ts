@@ -6,13 +6,13 @@ import { box, circle, circles, crescent, star, times } from '../paths';
 import { cloud, type Scene, strew, under, WHOLE } from './scenery';
 
 /** Flat on top, so that things can stand on it. */
-const perch = (fill: string) =>
+const perch = (fill: string): string =>
   plump([box(-98, -14, 196, 38, 19), ...circles([-50, 18, 23], [0, 21, 28], [50, 18, 23])], fill);
 
-const bank = (y: number, offset: number, fill: string) =>
+const bank = (y: number, offset: number, fill: string): string =>
   flat([box(0, y, 900, 900 - y), ...times(9, (i) => circle(i * 120 - offset, y + (i % 2) * 16, 76))], fill);
 
-const hangingStar = (x: number, y: number, r: number) =>
+const hangingStar = (x: number, y: number, r: number): string =>
   join(line(`M${x} 0V${y}`, C.lilac, 2.6), glow(x, y, r * 2.2, C.butter, 0.3), plump(star(x, y, r), C.honey));
 
 export const starlight: Scene = (world) =>

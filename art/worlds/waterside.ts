@@ -54,10 +54,10 @@ const blossomBranch = join(
   sakura(126, 138, 21, { fill: C.pink }),
 );
 
-const rock = (x: number, y: number, rx: number) =>
+const rock = (x: number, y: number, rx: number): string =>
   plump(oval(x, y, rx, rx * 0.6), mix(C.stone, C.white, (x % 3) * 0.15));
 
-const rim = (from: number, count: number) =>
+const rim = (from: number, count: number): string[] =>
   times(count, (i) => {
     const angle = ((from + i * 22.5) * Math.PI) / 180;
     return rock(

@@ -9,7 +9,7 @@ export type Anchor = { x: number; y: number; scale: number };
 type BodyPart = 'top' | 'ear' | 'eyes' | 'neck';
 
 const anchor = (x: number, y: number, scale: number): Anchor => ({ x, y, scale });
-const centred = (y: number, scale: number) => anchor(CANVAS / 2, y, scale);
+const centred = (y: number, scale: number): Anchor => anchor(CANVAS / 2, y, scale);
 
 /** The point between the eyes. */
 export const FACES: Record<CompanionId, Record<Stage, Anchor>> = {
