@@ -2,8 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { CompanionArt } from '@/components/companion/CompanionArt';
+import { PageDots } from '@/components/onboarding/PageDots';
 import { TargetChoice } from '@/components/onboarding/TargetChoice';
-import { PageDots, WelcomeCard } from '@/components/onboarding/WelcomeCard';
+import { WelcomeCard } from '@/components/onboarding/WelcomeCard';
 import { Petals } from '@/components/rewards/Petals';
 import { Art } from '@/components/ui/Art';
 import { Button } from '@/components/ui/Button';

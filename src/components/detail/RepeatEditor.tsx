@@ -16,7 +16,7 @@ interface WeekdaysProps {
 
 function Weekdays({ chosen, role, onPress }: WeekdaysProps): ReactElement {
   const t = useT();
-  const format = useFormat((current) => current);
+  const format = useFormat();
   return (
     <Chips label={t('detail.repeat.weekdays')}>
       {format.week().map((weekday) => (

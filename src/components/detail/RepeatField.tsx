@@ -48,7 +48,7 @@ function describe(repeat: Repeat, t: TFunction, format: Format): string {
 
 export function RepeatField({ task: { id, repeat, dueDate } }: { task: Task }): ReactElement {
   const t = useT();
-  const format = useFormat((current) => current);
+  const format = useFormat();
   const plus = usePlus();
   const day = useClock((now) => dueDate ?? now.day);
   const [choosing, setChoosing] = useState(false);

@@ -19,9 +19,9 @@ import type { Day, Time } from '@/types/time';
 
 import { RepeatField } from './RepeatField';
 
-export function WhenCard({ task }: { task: Task }): ReactElement {
+export function WhenCard({ task, done }: { task: Task; done: boolean }): ReactElement {
   const t = useT();
-  const format = useFormat((current) => current);
+  const format = useFormat();
   const today = useClock((now) => now.day);
   const [picking, setPicking] = useState<'date' | 'time' | null>(null);
   const { id, dueDate, dueTime } = task;
@@ -67,8 +67,9 @@ export function WhenCard({ task }: { task: Task }): ReactElement {
         )}
       </View>
       <ReminderField task={task} />
-      <RepeatField task={task} />
-      {dueDate === null && (task.repeat || task.reminderOffsetMin !== null) && (
+      {/* A finished routine has handed its rule on to its next copy. */}
+      {!done && <RepeatField task={task} />}
+      {!done && dueDate === null && (task.repeat || task.reminderOffsetMin !== null) && (
         <Text variant="detail" tone="muted">
           {t('detail.resting')}
         </Text>

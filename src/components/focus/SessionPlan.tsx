@@ -1,16 +1,15 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
+import { Choice } from '@/components/ui/Choice';
 import { IconButton } from '@/components/ui/IconButton';
-import { Press } from '@/components/ui/Press';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
 import { FOCUS_MINUTES } from '@/domain/focus';
 import { openTask } from '@/domain/focusTasks';
 import { useT } from '@/hooks/useT';
-import { themedStyles } from '@/hooks/useTheme';
 import { useEngine } from '@/store/app';
 import { planFocus, useFocusPlan } from '@/store/focus';
 
@@ -19,7 +18,6 @@ import { TaskPicker } from './TaskPicker';
 /** The length and the task of the next session. */
 export function SessionPlan(): ReactElement {
   const t = useT();
-  const styles = useStyles();
   const { minutes, taskId } = useFocusPlan();
   const title = useEngine(({ data }) => openTask(data.groups, taskId)?.title);
   const [picking, setPicking] = useState(false);
@@ -27,14 +25,13 @@ export function SessionPlan(): ReactElement {
     <Card title={t('focus.length')}>
       <View role="radiogroup" aria-label={t('focus.length')} style={styles.lengths}>
         {FOCUS_MINUTES.map((count) => (
-          <Press
+          <Choice
             key={count}
             testID={`focus-minutes-${count}`}
-            role="radio"
-            aria-checked={count === minutes}
+            selected={count === minutes}
             aria-label={t('focus.minutes', { count })}
             onPress={() => planFocus({ minutes: count })}
-            style={[styles.length, count === minutes && styles.chosen]}
+            style={styles.length}
           >
             <Text variant="heading" tone={count === minutes ? 'accent' : 'text'}>
               {count}
@@ -42,7 +39,7 @@ export function SessionPlan(): ReactElement {
             <Text variant="tiny" tone={count === minutes ? 'accent' : 'muted'}>
               {t('focus.minutesShort')}
             </Text>
-          </Press>
+          </Choice>
         ))}
       </View>
       <View style={styles.link}>
@@ -70,18 +67,9 @@ export function SessionPlan(): ReactElement {
   );
 }
 
-const useStyles = themedStyles((colours) => ({
+const styles = StyleSheet.create({
   lengths: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  length: {
-    flexGrow: 1,
-    minWidth: SIZE.target,
-    alignItems: 'center',
-    padding: SPACE.xs,
-    borderRadius: RADIUS.m,
-    borderWidth: 1.5,
-    borderColor: colours.line,
-  },
-  chosen: { borderColor: colours.accent, backgroundColor: colours.accentSoft },
+  length: { minWidth: SIZE.target, padding: SPACE.xs, borderRadius: RADIUS.m },
   link: { flexDirection: 'row', alignItems: 'center' },
   task: { flex: 1 },
-}));
+});

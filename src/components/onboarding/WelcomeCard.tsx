@@ -33,17 +33,6 @@ export function WelcomeCard({ picture, title, body, children }: Props): ReactEle
   );
 }
 
-export function PageDots({ page, pages, label }: { page: number; pages: number; label: string }): ReactElement {
-  const styles = useStyles();
-  return (
-    <View accessible role="img" aria-label={label} style={styles.dots}>
-      {Array.from({ length: pages }, (_, index) => (
-        <View key={index} style={[styles.dot, index === page && styles.current]} />
-      ))}
-    </View>
-  );
-}
-
 const useStyles = themedStyles((colours) => ({
   card: { flexGrow: 1, justifyContent: 'center', gap: SPACE.m, padding: SPACE.xl, paddingVertical: SPACE.s },
   disc: {
@@ -54,7 +43,4 @@ const useStyles = themedStyles((colours) => ({
     borderRadius: RADIUS.round,
     backgroundColor: colours.accentSoft,
   },
-  dots: { flexDirection: 'row', justifyContent: 'center', gap: SPACE.s },
-  dot: { width: 8, height: 8, borderRadius: RADIUS.round, backgroundColor: colours.outline },
-  current: { width: 24, backgroundColor: colours.accent },
 }));

@@ -8,9 +8,10 @@ import { useT } from '@/hooks/useT';
 import { usePlus } from '@/store/app';
 import { restorePlus } from '@/store/plus';
 
-import { Benefits, Preview } from './Benefits';
+import { Benefits } from './Benefits';
 import { Membership } from './Membership';
 import { Plans } from './Plans';
+import { Preview } from './Preview';
 
 /** A whole screen: the offer, or for a subscriber the plan that is running. */
 export function Paywall({ onUnlocked }: { onUnlocked?(): void }): ReactElement {

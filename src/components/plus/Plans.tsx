@@ -1,19 +1,17 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { Choice } from '@/components/ui/Choice';
 import { Icon } from '@/components/ui/Icon';
-import { Press } from '@/components/ui/Press';
 import { Text } from '@/components/ui/Text';
-import { RADIUS, SPACE } from '@/constants/theme';
+import { SPACE } from '@/constants/theme';
 import { useT } from '@/hooks/useT';
-import { themedStyles } from '@/hooks/useTheme';
 import type { Period, Product } from '@/services/billing';
 import { billing, subscribe } from '@/store/plus';
 
 export function Plans({ onSubscribed }: { onSubscribed?(): void }): ReactElement {
   const t = useT();
-  const styles = useStyles();
   const [products, setProducts] = useState<Product[] | 'loading' | 'failed'>('loading');
   const [period, setPeriod] = useState<Period>('monthly');
 
@@ -39,13 +37,12 @@ export function Plans({ onSubscribed }: { onSubscribed?(): void }): ReactElement
     <>
       <View role="radiogroup" aria-label={t('plus.plans')} style={styles.plans}>
         {products.map((product) => (
-          <Press
+          <Choice
             key={product.id}
             testID={`plus-${product.period}`}
-            role="radio"
-            aria-checked={product === chosen}
+            selected={product === chosen}
             onPress={() => setPeriod(product.period)}
-            style={[styles.plan, product === chosen && styles.chosen]}
+            style={styles.plan}
           >
             <View style={styles.name}>
               <Icon
@@ -57,7 +54,7 @@ export function Plans({ onSubscribed }: { onSubscribed?(): void }): ReactElement
             <Text variant="detail" tone="muted">
               {t(`plus.prices.${product.period}`, { price: product.price })}
             </Text>
-          </Press>
+          </Choice>
         ))}
       </View>
       <Button
@@ -69,18 +66,8 @@ export function Plans({ onSubscribed }: { onSubscribed?(): void }): ReactElement
   );
 }
 
-const useStyles = themedStyles((colours) => ({
+const styles = StyleSheet.create({
   plans: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
-  plan: {
-    flexGrow: 1,
-    minWidth: '45%',
-    gap: 2,
-    padding: SPACE.m,
-    borderRadius: RADIUS.l,
-    borderWidth: 1.5,
-    borderColor: colours.line,
-    backgroundColor: colours.card,
-  },
-  chosen: { borderColor: colours.accent },
+  plan: { minWidth: '45%', alignItems: 'stretch', gap: 2, padding: SPACE.m },
   name: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
-}));
+});

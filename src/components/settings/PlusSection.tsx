@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { usePlusUntil } from '@/components/plus/Membership';
 import { openPlus } from '@/components/plus/openPlus';
 import { Card } from '@/components/ui/Card';
 import { PlusBadge } from '@/components/ui/PlusBadge';
 import { Row } from '@/components/ui/Row';
+import { usePlusUntil } from '@/hooks/usePlusUntil';
 import { useT } from '@/hooks/useT';
 import { usePlus } from '@/store/app';
 

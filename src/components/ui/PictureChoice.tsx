@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { RADIUS, SPACE } from '@/constants/theme';
+import { SPACE } from '@/constants/theme';
 import { useT } from '@/hooks/useT';
-import { themedStyles } from '@/hooks/useTheme';
 
+import { Choice } from './Choice';
 import { PlusBadge } from './PlusBadge';
-import { Press } from './Press';
 import { Text } from './Text';
 
 interface Props {
@@ -21,15 +21,13 @@ interface Props {
 /** A companion, an outfit or a world to choose by its picture. */
 export function PictureChoice({ testID, name, detail, selected, locked, onPress, children }: Props): ReactElement {
   const t = useT();
-  const styles = useStyles();
   return (
-    <Press
+    <Choice
       testID={testID}
-      role="radio"
-      aria-checked={selected}
+      selected={selected}
       aria-label={locked ? t('common.needsPlus', { name }) : undefined}
       onPress={onPress}
-      style={[styles.choice, selected && styles.selected]}
+      style={styles.choice}
     >
       {children}
       <Text variant="label" tone={selected ? 'accent' : 'text'} centred style={styles.name}>
@@ -41,22 +39,11 @@ export function PictureChoice({ testID, name, detail, selected, locked, onPress,
         </Text>
       )}
       {locked && <PlusBadge />}
-    </Press>
+    </Choice>
   );
 }
 
-const useStyles = themedStyles((colours) => ({
-  choice: {
-    flexGrow: 1,
-    alignItems: 'center',
-    gap: 2,
-    paddingVertical: SPACE.s,
-    paddingHorizontal: SPACE.xs,
-    borderRadius: RADIUS.l,
-    borderWidth: 1.5,
-    borderColor: colours.line,
-    backgroundColor: colours.card,
-  },
+const styles = StyleSheet.create({
+  choice: { gap: 2, paddingVertical: SPACE.s, paddingHorizontal: SPACE.xs },
   name: { maxWidth: '100%' },
-  selected: { borderColor: colours.accent, backgroundColor: colours.accentSoft },
-}));
+});

@@ -1,21 +1,15 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { openPlus } from '@/components/plus/openPlus';
-import { Art } from '@/components/ui/Art';
 import { PictureChoice } from '@/components/ui/PictureChoice';
 import { Grid } from '@/components/ui/Grid';
-import { WORLD_ART } from '@/constants/art';
 import { WORLDS, type WorldId } from '@/constants/catalogue';
-import { RADIUS } from '@/constants/theme';
 import { canDecorate, layoutOf } from '@/domain/world';
 import { useT } from '@/hooks/useT';
 import { useEngine, usePlus, useProfile } from '@/store/app';
 import { useWorldId, visitWorld } from '@/store/world';
 
-export function WorldThumb({ id, size }: { id: WorldId; size: number }): ReactElement {
-  return <Art source={WORLD_ART[id]} size={size} style={styles.thumb} />;
-}
+import { WorldThumb } from './WorldThumb';
 
 function WorldChoice({ id }: { id: WorldId }): ReactElement {
   const t = useT();
@@ -47,5 +41,3 @@ export function WorldSwitcher(): ReactElement {
     </Grid>
   );
 }
-
-const styles = StyleSheet.create({ thumb: { borderRadius: RADIUS.m, overflow: 'hidden' } });

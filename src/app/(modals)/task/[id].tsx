@@ -1,9 +1,10 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
+import { CategoryCard } from '@/components/detail/CategoryCard';
 import { DeleteButton } from '@/components/detail/DeleteButton';
-import { CategoryCard, PriorityCard } from '@/components/detail/LabelCards';
 import { NotesCard } from '@/components/detail/NotesCard';
+import { PriorityCard } from '@/components/detail/PriorityCard';
 import { StepsCard } from '@/components/detail/StepsCard';
 import { TitleCard } from '@/components/detail/TitleCard';
 import { WhenCard } from '@/components/detail/WhenCard';
@@ -14,12 +15,12 @@ import { Button } from '@/components/ui/Button';
 import { goBack, Header } from '@/components/ui/Header';
 import { Screen, Scroll } from '@/components/ui/Screen';
 import { useT } from '@/hooks/useT';
-import { useLinkedTask } from '@/hooks/useLinkedTask';
+import { useTaskView } from '@/hooks/useTaskView';
 
 export default function TaskDetail(): ReactElement {
   const t = useT();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const view = useLinkedTask(id);
+  const view = useTaskView(id);
   const [leaving, setLeaving] = useState(false);
   if (view === null && !leaving) return <Lost />;
 
@@ -50,7 +51,7 @@ export default function TaskDetail(): ReactElement {
                 onPress={() => router.dismissTo({ pathname: '/focus', params: { task: id } })}
               />
             )}
-            <WhenCard task={view.task} />
+            <WhenCard task={view.task} done={done} />
             <PriorityCard id={id} priority={view.task.priority} />
             <CategoryCard id={id} categoryId={view.task.categoryId} />
             <NotesCard id={id} notes={view.task.notes} />

@@ -8,28 +8,6 @@ import { categoryNamed } from '@/domain/categories';
 import { changeTask } from '@/domain/tasks';
 import { useT } from '@/hooks/useT';
 import { perform, useProfile } from '@/store/app';
-import { PRIORITIES, type Priority } from '@/types/records';
-
-const RISING = [...PRIORITIES].reverse();
-
-export function PriorityCard({ id, priority }: { id: string; priority: Priority }): ReactElement {
-  const t = useT();
-  return (
-    <Card title={t('detail.priority')}>
-      <Chips label={t('detail.priority')}>
-        {RISING.map((choice) => (
-          <Chip
-            key={choice}
-            testID={`priority-${choice}`}
-            label={t(`detail.priorities.${choice}`)}
-            selected={choice === priority}
-            onPress={() => perform((context) => changeTask(context, id, { priority: choice }))}
-          />
-        ))}
-      </Chips>
-    </Card>
-  );
-}
 
 export function CategoryCard({ id, categoryId }: { id: string; categoryId: string | null }): ReactElement {
   const t = useT();

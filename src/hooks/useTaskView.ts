@@ -3,8 +3,8 @@ import { useEffect, useState } from 'react';
 import { taskView, type TaskView } from '@/domain/taskView';
 import { engine, useEngine } from '@/store/app';
 
-/** For a link, whose task may be in the past or nowhere. Undefined while that is being found out. */
-export function useLinkedTask(id: string): TaskView | null | undefined {
+/** A task by its id, read from storage when it is in the past. Undefined while it is sought, and null if there is none. */
+export function useTaskView(id: string): TaskView | null | undefined {
   const view = useEngine(({ data }) => taskView(data.groups, id));
   const [sought, setSought] = useState<string>();
   const missing = view === null;
