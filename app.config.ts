@@ -91,7 +91,7 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/icons/favicon.png' },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     ['expo-localization', { supportedLocales: Object.keys(gallery) }],
     '@react-native-community/datetimepicker',
     [

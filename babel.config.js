@@ -1,4 +1,6 @@
 module.exports = (api) => {
   api.cache(true);
-  return { presets: ['babel-preset-expo'] };
+  return {
+    presets: [['babel-preset-expo', { web: { disableImportExportTransform: false, lazyImports: () => true } }]],
+  };
 };
