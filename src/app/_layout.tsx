@@ -8,11 +8,10 @@ import { Background } from '@/components/shell/Background';
 import { Themed } from '@/components/shell/Themed';
 import { KeyboardProvider } from '@/components/ui/keyboard';
 import { useRollover } from '@/hooks/useRollover';
-import { useStartUp } from '@/hooks/useStartUp';
+import { openApp, useStartUp } from '@/hooks/useStartUp';
 import { WordsContext } from '@/hooks/useT';
 import { useColours } from '@/hooks/useTheme';
-import { useEngine, useSetting } from '@/store/app';
-import { wakeApp } from '@/store/locale';
+import { engine, useEngine, useSetting } from '@/store/app';
 
 const BACKGROUND_AFTER_MS = 400;
 
@@ -24,7 +23,8 @@ function Routes(): ReactElement {
   const [settled, setSettled] = useState(false);
   useRollover();
   useEffect(() => {
-    const timer = setTimeout(() => setSettled(true), BACKGROUND_AFTER_MS);
+    // Reminders, widgets and sync must see every open task, and a browser tab that is never painted must get here too.
+    const timer = setTimeout(() => engine.open().then(setSettled), BACKGROUND_AFTER_MS);
     return () => clearTimeout(timer);
   }, []);
 
@@ -63,7 +63,7 @@ function Opened(): ReactElement {
     <Apology
       title={t('common.trouble.unreadableTitle')}
       body={t('common.trouble.unreadableBody')}
-      action={{ label: t('common.tryAgain'), run: wakeApp }}
+      action={{ label: t('common.tryAgain'), run: openApp }}
     />
   );
 }

@@ -1,8 +1,10 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 
+import type { Glimpse } from '@/domain/glimpse';
 import type { AnyRecord, Group } from '@/types/records';
 import type { Day } from '@/types/time';
 
+import { readGlimpse, writeGlimpse, type Glimpsed } from './glimpse';
 import { KEY, PREFIX } from './layout';
 import { readChanges, readGroups, readHistory, readSnapshot } from './reading';
 import type { Changes, History, Snapshot } from './reading';
@@ -13,6 +15,8 @@ import { tabs } from './tabs';
 import { DamagedValue, type KeyValues } from './values';
 
 export interface Database {
+  glimpse(): Promise<Glimpsed | null>;
+  keepGlimpse(glimpse: Glimpse): Promise<void>;
   snapshot(from: Day, alsoIds: Iterable<string>): Promise<Snapshot>;
   history(before: Day, reach: Day | number): Promise<History>;
   groups(ids: string[]): Promise<Group[]>;
@@ -39,6 +43,8 @@ export function createDatabase(storage: KeyValues, onSetAside: () => void): Data
     );
 
   return {
+    glimpse: () => run(() => readGlimpse(storage)),
+    keepGlimpse: (glimpse) => run(() => writeGlimpse(storage, glimpse)),
     snapshot: (from, alsoIds) => run(() => readSnapshot(storage, from, alsoIds)),
     history: (before, reach) => run(() => readHistory(storage, before, reach)),
     groups: (ids) => run(() => readGroups(storage, ids)),

@@ -1,6 +1,6 @@
 import { groupIdOf } from '@/domain/groups';
 import { tally, type Totals } from '@/domain/totals';
-import { NEW_DEVICE, type DeviceState } from '@/types/device';
+import type { DeviceState } from '@/types/device';
 import type { AnyRecord, Group } from '@/types/records';
 import type { Day } from '@/types/time';
 
@@ -64,7 +64,7 @@ export async function readSnapshot(storage: KeyValues, from: Day, alsoIds: Itera
     groups: [...recordsOf(open), ...history.groups, ...(await readFromPast(session, [...missing]))],
     totals,
     setAside: session.head.setAside,
-    device: { ...NEW_DEVICE, ...session.value<DeviceState>(KEY.device) },
+    device: session.device(),
   };
 }
 

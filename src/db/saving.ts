@@ -1,7 +1,7 @@
 import { byGroup, closingDay, mergeGroup } from '@/domain/groups';
 import { tally } from '@/domain/totals';
 import { isNewer } from '@/domain/versions';
-import { NEW_DEVICE, type DeviceState } from '@/types/device';
+import type { DeviceState } from '@/types/device';
 import type { AnyRecord } from '@/types/records';
 import type { Day } from '@/types/time';
 
@@ -110,8 +110,7 @@ export async function save(storage: KeyValues, records: Iterable<AnyRecord>, opt
 
   if (changed.length > 0) session.head.seq = seq;
   await refile(session, changed, inPast, options.archiveBefore);
-  if (options.device)
-    session.set(KEY.device, { ...NEW_DEVICE, ...session.value<DeviceState>(KEY.device), ...options.device });
+  if (options.device) session.set(KEY.device, { ...session.device(), ...options.device });
   await session.write();
   return saved;
 }

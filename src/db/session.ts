@@ -1,4 +1,5 @@
 import { emptyTotals } from '@/domain/totals';
+import { NEW_DEVICE, type DeviceState } from '@/types/device';
 
 import {
   allWhereKeys,
@@ -60,6 +61,10 @@ export class Session {
     const text = this.texts[key];
     if (!this.values.has(key) && typeof text === 'string') this.values.set(key, decode(text));
     return this.values.get(key) as T | undefined;
+  }
+
+  device(): DeviceState {
+    return { ...NEW_DEVICE, ...this.value<DeviceState>(KEY.device) };
   }
 
   set(key: string, value: unknown): void {

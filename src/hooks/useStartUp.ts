@@ -7,18 +7,26 @@ import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 
-import { useSetting } from '@/store/app';
+import { afterPaint } from '@/store/afterPaint';
+import { engine, useSetting } from '@/store/app';
 import { tickClock } from '@/store/clock';
 import { followLocale, useFormat, wakeApp } from '@/store/locale';
 import { restoreIfNew } from '@/store/sync';
 
 import { useOnForeground } from './useOnForeground';
 
+/** Opens all the data. After a failure the next call tries again. */
+export const openApp = (): Promise<void> => wakeApp().then(restoreIfNew);
+
 void preventAutoHideAsync();
 
-// Both begin as soon as this file is loaded, ahead of the first render. A browser swaps fonts in as they arrive.
+// These begin as soon as this file is loaded, ahead of the first render. A browser swaps fonts in as they arrive.
+const glimpsed = engine.glimpse();
 const fonts = loadAsync({ Nunito_500Medium, Nunito_700Bold, Nunito_800ExtraBold, Ionicons }).catch(() => {});
-const started = Promise.allSettled([wakeApp().then(restoreIfNew), Platform.OS !== 'web' && fonts]);
+const started = Promise.allSettled([
+  glimpsed.then((enough) => (enough ? followLocale() : openApp())),
+  Platform.OS !== 'web' && fonts,
+]);
 
 /** False while the splash is up. From then on it keeps the language in step. */
 export function useStartUp(): boolean {
@@ -33,8 +41,12 @@ export function useStartUp(): boolean {
       setReady(true);
     });
   }, []);
-  useEffect(() => void (ready && hide()), [ready]);
-  useEffect(() => void followLocale(), [choice]);
+  useEffect(() => {
+    if (!ready) return;
+    hide();
+    return afterPaint(() => glimpsed.then((partial) => partial && void openApp()));
+  }, [ready]);
+  useEffect(() => void (ready && followLocale()), [choice, ready]);
   useOnForeground(followLocale);
   useEffect(() => {
     if (Platform.OS === 'web') document.documentElement.lang = tag;

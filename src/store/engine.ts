@@ -5,10 +5,11 @@ import { Outbox } from '@/db/outbox';
 import { tabs } from '@/db/tabs';
 import { NewerFormat, type KeyValues } from '@/db/values';
 import { NO_DATA, withRecords, withStoredGroups, type Data } from '@/domain/data';
+import { dataOfGlimpse, glimpseOf } from '@/domain/glimpse';
 import { closingDay, groupIdOf, mergeGroup } from '@/domain/groups';
 import { NEW_DEVICE, type DeviceState } from '@/types/device';
 import type { AnyRecord } from '@/types/records';
-import type { Day } from '@/types/time';
+import type { Day, Moment } from '@/types/time';
 
 import { createQueue } from './queue';
 
@@ -29,6 +30,10 @@ export interface Engine extends Pick<Database, 'changes' | 'readValue' | 'writeV
   store: StoreApi<EngineState>;
   /** Loads the data once, however often it is called. After a failure the next call tries again. */
   open(): Promise<boolean>;
+  /** Loads only the top of Today, if that is stored and still true, so that a screen can be drawn ahead of `open`. */
+  glimpse(): Promise<boolean>;
+  /** Stores the top of Today for the next start. It is only a copy, so a failure costs nothing but time. */
+  keepGlimpse(now: Moment): Promise<void>;
   /** The one door for changes made here: memory at once, then one atomic write. */
   commit(records: AnyRecord[], device?: Partial<DeviceState>): void;
   /** Resolves once all that was committed is stored, or to false when the storage refused it. */
@@ -156,6 +161,21 @@ export function createEngine(storage: KeyValues, today: () => Day): Engine {
           return false;
         }
       })),
+
+    glimpse: () =>
+      enqueue(async () => {
+        const stored = getState().status === 'loading' ? await db.glimpse() : null;
+        if (!stored?.glimpse.days.includes(today())) return false;
+        stale = true;
+        setState({ status: 'ready', data: dataOfGlimpse(stored.glimpse), device: stored.device, historyFrom: today() });
+        return true;
+      }).catch(() => false),
+
+    keepGlimpse: (now) =>
+      enqueue(async () => {
+        const { status, data } = getState();
+        if (status === 'ready' && !stale && outbox.isEmpty()) await db.keepGlimpse(glimpseOf(data, now));
+      }).catch(() => {}),
 
     commit(records, device) {
       const state = getState();

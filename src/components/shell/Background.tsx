@@ -1,5 +1,6 @@
 import { useBilling } from '@/hooks/useBilling';
 import { useFocusEnd } from '@/hooks/useFocusEnd';
+import { useGlimpse } from '@/hooks/useGlimpse';
 import { useReminders } from '@/hooks/useReminders';
 import { useSync } from '@/hooks/useSync';
 import { useWidgets } from '@/hooks/useWidgets';
@@ -11,5 +12,6 @@ export function Background(): null {
   useReminders();
   useWidgets();
   useSync();
+  useGlimpse();
   return null;
 }

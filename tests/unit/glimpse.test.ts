@@ -1,0 +1,87 @@
+import { sampleRecords } from '@/debug/sampleData';
+import { finish, wholeTask } from '@/domain/finishing';
+import { openList } from '@/domain/lists';
+import { addTasks } from '@/domain/tasks';
+import { openTasks } from '@/domain/taskView';
+import { createEngine } from '@/store/engine';
+
+import { startDevice } from '../support/device';
+import { DAY } from '../support/faults';
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.clearAllTimers());
+
+async function busyDevice(open = 300) {
+  const device = await startDevice();
+  await device.engine.merge(sampleRecords({ open, done: 200, seed: 5, now: device.now }));
+  device.perform(finish, wholeTask(topOfToday(device)[0]));
+  device.perform(addTasks, ['Tomorrow’s first thing'], '2027-01-07');
+  await device.engine.keepGlimpse(device.now);
+  return device;
+}
+
+function topOfToday({ data, now }) {
+  const { due, stillAround } = openList(data.groups, 'today', now);
+  return [...due, ...stillAround].slice(0, 10).map(({ id }) => id);
+}
+
+const screenOf = (device) => [topOfToday(device), device.data.totals, device.data.bloom[device.now.day] ?? 0];
+
+function glimpse(device) {
+  device.engine = createEngine(device.storage, () => device.now.day);
+  return device.engine.glimpse();
+}
+
+test.each([0, 1])('%i days on, a glimpse shows the same top of Today as all the data', async (days) => {
+  const device = await busyDevice();
+  device.at += days * DAY;
+  expect(await glimpse(device)).toBe(true);
+  expect(device.data.groups.size).toBeLessThan(25);
+  const glimpsed = screenOf(device);
+  await device.engine.open();
+  expect(openTasks(device.data.groups).length).toBeGreaterThanOrEqual(300);
+  expect(screenOf(device)).toEqual(glimpsed);
+});
+
+test('a glimpse is not used after a later write, or two days on', async () => {
+  const device = await busyDevice(20);
+  device.at += 2 * DAY;
+  expect(await glimpse(device)).toBe(false);
+
+  device.at -= 2 * DAY;
+  await device.engine.open();
+  device.perform(addTasks, ['Later'], device.now.day);
+  await device.engine.flush();
+  expect(await glimpse(device)).toBe(false);
+  expect(device.engine.store.getState().status).toBe('loading');
+});
+
+test('a tick on a glimpse is kept and paid once, and loses no other task', async () => {
+  const device = await busyDevice();
+  const { coins } = device.data.totals;
+  const ids = [...device.data.groups.keys()];
+  await glimpse(device);
+  device.perform(finish, wholeTask(topOfToday(device)[0]));
+  await device.engine.open();
+  expect(device.data.totals.coins).toBe(coins + 5);
+  await device.restart();
+  expect(device.data.totals.coins).toBe(coins + 5);
+  expect([...device.data.groups.keys()]).toEqual(expect.arrayContaining(ids));
+});
+
+test('a damaged glimpse costs nothing', async () => {
+  const device = await busyDevice(20);
+  const before = screenOf(device);
+  await device.storage.setMany({ 'value/glimpse': '1:{"seq"' });
+  expect(await glimpse(device)).toBe(false);
+  await device.engine.open();
+  expect(screenOf(device)).toEqual(before);
+  expect(device.engine.store.getState().setAside).toBe(false);
+});
+
+test('a glimpse never replaces data that is already open', async () => {
+  const device = await busyDevice();
+  const { data } = device;
+  expect(await device.engine.glimpse()).toBe(false);
+  expect(device.data).toBe(data);
+});
