@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { useSharedValue, withSpring, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -38,6 +39,7 @@ interface Drag {
 function swipeGesture(
   offset: SharedValue<number>,
   drag: SharedValue<Drag>,
+  onSlide: (sliding: boolean) => void,
   onSwipe: (side: Side) => void,
   canGoLeft: boolean,
 ): PanGesture {
@@ -52,6 +54,7 @@ function swipeGesture(
       drag.set({ direction: 0, movedAt: 0 });
       offset.set(0);
       scheduleOnRN(markSwiping);
+      scheduleOnRN(onSlide, true);
     })
     .onUpdate(({ translationX }) => {
       'worklet';
@@ -71,7 +74,7 @@ function swipeGesture(
       const counts =
         distance >= SWIPE_THRESHOLD ? speed > -FLICK_SPEED : distance >= FLICK_DISTANCE && speed >= FLICK_SPEED;
       if (completed && counts) scheduleOnRN(onSwipe, direction > 0 ? 'right' : 'left');
-      offset.set(withSpring(0, SETTLE));
+      offset.set(withSpring(0, SETTLE, (settled) => settled && scheduleOnRN(onSlide, false)));
       scheduleOnRN(unmarkSwiping);
     });
 }
@@ -80,8 +83,9 @@ function swipeGesture(
 export function useSwipe(
   onSwipe: (side: Side) => void,
   canGoLeft: boolean,
-): { gesture: PanGesture; offset: SharedValue<number> } {
+): { gesture: PanGesture; offset: SharedValue<number>; sliding: boolean } {
+  const [sliding, setSliding] = useState(false);
   const offset = useSharedValue(0);
   const drag = useSharedValue<Drag>({ direction: 0, movedAt: 0 });
-  return { gesture: swipeGesture(offset, drag, onSwipe, canGoLeft), offset };
+  return { gesture: swipeGesture(offset, drag, setSliding, onSwipe, canGoLeft), offset, sliding };
 }

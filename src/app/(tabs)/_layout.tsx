@@ -1,18 +1,29 @@
-import { Tabs } from 'expo-router/js-tabs';
+import { Navigator, TabRouter } from 'expo-router';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { TabBar } from '@/components/shell/TabBar';
 
-export default function TabsLayout(): ReactElement {
+/** Only the tab in view is mounted, so that a tick never redraws the other four. */
+function TabInView(): ReactElement {
+  const { state, descriptors, navigation, NavigationContent } = Navigator.useContext();
+  const { key, name } = state.routes[state.index];
   return (
-    <Tabs
-      screenOptions={{ headerShown: false }}
-      tabBar={(props) => <TabBar {...props} />}
-      // Only the tab in view is mounted, so that a tick never redraws the other four.
-      screenLayout={({ route, navigation, children }) => {
-        const { routes, index } = navigation.getState();
-        return routes[index].key === route.key ? children : <></>;
-      }}
-    />
+    <NavigationContent>
+      <View key={key} style={styles.scene}>
+        {descriptors[key].render()}
+      </View>
+      <TabBar current={name} onChoose={navigation.navigate} />
+    </NavigationContent>
   );
 }
+
+export default function TabsLayout(): ReactElement {
+  return (
+    <Navigator router={TabRouter}>
+      <TabInView />
+    </Navigator>
+  );
+}
+
+const styles = StyleSheet.create({ scene: { flex: 1, overflow: 'hidden' } });

@@ -1,6 +1,6 @@
-import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/ui/Icon';
 import { Press } from '@/components/ui/Press';
@@ -17,14 +17,20 @@ const TABS = [
   { route: 'world', name: 'world', icon: 'home' },
 ] as const;
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+interface Props {
+  current: string;
+  onChoose(route: string): void;
+}
+
+export function TabBar({ current, onChoose }: Props): ReactElement {
+  const { bottom } = useSafeAreaInsets();
   const t = useT();
   const styles = useStyles();
   return (
-    <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View role="navigation" style={[styles.bar, { paddingBottom: bottom }]}>
       <View role="tablist" style={styles.tabs}>
         {TABS.map(({ route, name, icon }) => {
-          const selected = state.routes[state.index].name === route;
+          const selected = current === route;
           const tone = selected ? 'accent' : 'muted';
           return (
             <Press
@@ -32,7 +38,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               testID={`tab-${name}`}
               role="tab"
               aria-selected={selected}
-              onPress={() => navigation.navigate(route)}
+              onPress={() => onChoose(route)}
               style={styles.tab}
             >
               <View style={[styles.pill, selected && styles.selected]}>

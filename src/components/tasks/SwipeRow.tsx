@@ -6,7 +6,6 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACE } from '@/constants/theme';
-import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { SWIPE_THRESHOLD, useSwipe, type Side } from '@/hooks/useSwipe';
 import { useT } from '@/hooks/useT';
 import { useColours } from '@/hooks/useTheme';
@@ -62,15 +61,13 @@ interface Props {
 
 /** Right finishes, or reopens. Left asks about later. */
 export function SwipeRow({ finished, onSwipe, children }: Props): ReactElement {
-  const { gesture, offset } = useSwipe(onSwipe, !finished);
+  const { gesture, offset, sliding } = useSwipe(onSwipe, !finished);
   const slide = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
-  // What lies under the row is drawn just after the row itself, well before a finger can uncover it.
-  const drawn = useAfterPaint(true, false);
   const actions = finished ? (['reopen'] as const) : (['finish', 'later'] as const);
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View collapsable={false} style={styles.frame}>
-        {drawn &&
+        {sliding &&
           actions.flatMap((action) => [
             <Underlay key={action} action={action} offset={offset} />,
             <Underlay key={`${action} armed`} action={action} offset={offset} armed />,

@@ -1,5 +1,6 @@
 import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View, type CellRendererProps, type ListRenderItemInfo } from 'react-native';
+import { shallow } from 'zustand/shallow';
 
 import { SPACE } from '@/constants/theme';
 import type { ListItem } from '@/domain/listItems';
@@ -32,7 +33,7 @@ function measuredCells() {
     );
   }
   // A line's content follows from its item alone, so a line that only moves is not drawn again.
-  return { heights, Cell: memo(Cell, (before, now) => before.item === now.item) };
+  return { heights, Cell: memo(Cell, (before, now) => shallow(before.item, now.item)) };
 }
 
 interface Props {
@@ -65,7 +66,7 @@ export function TaskList({ items, footer, onEndReached }: Props): ReactElement {
       CellRendererComponent={Cell}
       ListFooterComponent={footer}
       onEndReached={onEndReached}
-      initialNumToRender={8}
+      initialNumToRender={6}
       maxToRenderPerBatch={3}
       windowSize={3}
       removeClippedSubviews={false}
