@@ -4,7 +4,6 @@ const UNTRANSPILED = [
   'expo',
   '@expo',
   '@notifee',
-  '@shopify/flash-list',
   '@gorhom',
   'standard-navigation',
 ];

@@ -3,8 +3,6 @@ import { backupText } from '@/domain/backupFormat';
 import { momentAt } from '@/domain/calendar';
 import type { Instant, Moment } from '@/types/time';
 
-export { sampleRecords };
-
 /** A moment in this computer's time zone. */
 export const localMoment = (at: Instant = Date.now()): Moment =>
   momentAt(at, new Intl.DateTimeFormat().resolvedOptions().timeZone);

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useKeyboardOpen } from '@/components/ui/keyboard';
+import { Meter } from '@/components/ui/Meter';
 import { Text } from '@/components/ui/Text';
 import type { CompanionId } from '@/constants/catalogue';
 import { RADIUS, SPACE } from '@/constants/theme';
@@ -10,15 +11,15 @@ import { useCompanion, useXp } from '@/hooks/useCompanion';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useIsShort } from '@/hooks/useIsShort';
 import { useT } from '@/hooks/useT';
-import { themedStyles } from '@/hooks/useTheme';
+import { themedStyles, useColours } from '@/hooks/useTheme';
 import { useActiveCompanion } from '@/store/app';
 
 import { Bloom } from './Bloom';
 import { Bubble } from './Bubble';
 import { FedCompanion } from './FedCompanion';
 
-function Fill({ id }: { id: CompanionId }): ReactElement {
-  return <View style={[useStyles().fill, { width: `${100 * growthOf(useXp(id)).progress}%` }]} />;
+function XpMeter({ id }: { id: CompanionId }): ReactElement {
+  return <Meter share={growthOf(useXp(id)).progress} colour={useColours().lilac} style={useStyles().meter} />;
 }
 
 function Growth(): ReactElement {
@@ -30,9 +31,7 @@ function Growth(): ReactElement {
       <Text variant="tiny" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.2}>
         {t('rewards.nameAndStage', { name, stage: t(`common.stages.${stage}`) })}
       </Text>
-      <View style={styles.track}>
-        <Fill id={id} />
-      </View>
+      <XpMeter id={id} />
     </View>
   );
 }
@@ -73,6 +72,5 @@ const useStyles = themedStyles((colours) => ({
   speech: { flexGrow: 1, justifyContent: 'center' },
   middle: { flex: 1, alignSelf: 'stretch', paddingVertical: SPACE.xs, paddingRight: SPACE.xs },
   growth: { gap: 3, paddingBottom: SPACE.m, paddingHorizontal: 2 },
-  track: { height: 6, borderRadius: RADIUS.round, backgroundColor: colours.card },
-  fill: { height: 6, minWidth: 6, borderRadius: RADIUS.round, backgroundColor: colours.lilac },
+  meter: { height: 6, backgroundColor: colours.card },
 }));

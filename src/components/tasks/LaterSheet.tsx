@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { Platform } from 'react-native';
 
 import { Dismissed } from '@/components/ui/Overlay';
 import { Picker } from '@/components/ui/Picker';
@@ -49,11 +48,9 @@ function Choices({ task }: { task: Task }): ReactElement {
       onClose={() => setPicking(false)}
     />
   );
-  // iOS cannot show one modal while it dismisses another, so there the picker opens over the sheet.
-  if (picker && Platform.OS !== 'ios') return picker;
 
   return (
-    <Sheet title={t('tasks.later.title')} subtitle={task.title} onClose={close}>
+    <Sheet title={t('tasks.later.title')} subtitle={task.title} next={picker} onClose={close}>
       <Text role="heading" aria-level={3} variant="label" tone="lilac">
         {t('tasks.later.snooze')}
       </Text>
@@ -92,7 +89,6 @@ function Choices({ task }: { task: Task }): ReactElement {
           onPress={() => choose(() => skipTask(task))}
         />
       )}
-      {picker}
     </Sheet>
   );
 }

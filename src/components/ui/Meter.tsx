@@ -4,11 +4,16 @@ import { View, type ViewProps } from 'react-native';
 import { RADIUS } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
 
-/** A bar filled to a share from 0 to 1. */
-export function Meter({ share, colour, ...props }: ViewProps & { share: number; colour: string }): ReactElement {
+interface Props extends ViewProps {
+  /** How much of it is filled, from 0 to 1. */
+  share: number;
+  colour: string;
+}
+
+export function Meter({ share, colour, style, ...props }: Props): ReactElement {
   const styles = useStyles();
   return (
-    <View {...props} style={styles.track}>
+    <View {...props} style={[styles.track, style]}>
       <View style={[styles.fill, { width: `${share * 100}%`, backgroundColor: colour }]} />
     </View>
   );

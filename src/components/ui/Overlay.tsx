@@ -1,5 +1,5 @@
 import { createContext, use, type ReactElement, type ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet } from 'react-native';
+import { Modal, Platform, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { useT } from '@/hooks/useT';
@@ -8,13 +8,15 @@ import { useColours } from '@/hooks/useTheme';
 /** Hides the overlays inside at once, for an owner that takes them down a frame later. */
 export const Dismissed = createContext(false);
 
-interface Props {
+export interface OverlayProps {
   title: string;
+  /** Another modal that was opened from this one, such as a picker, and takes over while it is there. */
+  next?: ReactElement | false;
   onClose(): void;
   children: ReactNode;
 }
 
-function Frame({ onClose, children }: Omit<Props, 'title'>): ReactElement {
+function Frame({ onClose, children }: Pick<OverlayProps, 'onClose' | 'children'>): ReactElement {
   return (
     <GestureHandlerRootView style={[styles.root, use(Dismissed) && styles.gone]} onAccessibilityEscape={onClose}>
       {children}
@@ -23,9 +25,11 @@ function Frame({ onClose, children }: Omit<Props, 'title'>): ReactElement {
 }
 
 /** What sheets and dialogs stand on. The modal keeps focus inside, and closes on Escape and on Android's Back. */
-export function Overlay({ title, onClose, children }: Props): ReactElement {
+export function Overlay({ title, next, onClose, children }: OverlayProps): ReactElement {
   const t = useT();
   const { scrim } = useColours();
+  // iOS cannot show one modal while it dismisses another, so there the next one opens over this one.
+  if (next && Platform.OS !== 'ios') return next;
   return (
     <Modal
       transparent
@@ -44,6 +48,7 @@ export function Overlay({ title, onClose, children }: Props): ReactElement {
           style={[StyleSheet.absoluteFill, { backgroundColor: scrim }]}
         />
         {children}
+        {next}
       </Frame>
     </Modal>
   );

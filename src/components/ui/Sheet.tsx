@@ -1,19 +1,16 @@
 import BottomSheet, { BottomSheetScrollView, type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
 
-import { Overlay } from './Overlay';
+import { Overlay, type OverlayProps } from './Overlay';
 import { Text } from './Text';
 
-interface Props {
-  title: string;
+interface Props extends OverlayProps {
   subtitle?: string;
-  onClose(): void;
-  children: ReactNode;
 }
 
 const RISE = { duration: 180 };
@@ -28,11 +25,11 @@ function Ground({ style }: BottomSheetBackgroundProps): ReactElement {
 }
 
 /** Open for as long as it is mounted. Text is typed in a `Dialog`, which stays clear of the keyboard. */
-export function Sheet({ title, subtitle, onClose, children }: Props): ReactElement {
+export function Sheet({ title, subtitle, next, onClose, children }: Props): ReactElement {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Overlay title={title} onClose={onClose}>
+    <Overlay title={title} next={next} onClose={onClose}>
       <View style={styles.column}>
         <BottomSheet
           enablePanDownToClose
