@@ -2,6 +2,7 @@ import type { Stage } from '@/constants/catalogue';
 import { finish, reopen } from '@/domain/finishing';
 import { milestoneOf, type Milestone } from '@/domain/milestones';
 import { paidBy, type Amount, type Earner } from '@/domain/rewards';
+import { taskView } from '@/domain/taskView';
 import { t } from '@/locales';
 import { haptic } from '@/services/haptics';
 
@@ -35,12 +36,20 @@ function headline(finishes: Finish[]): string {
   return t(finishes[0].isStep ? 'rewards.stepDone' : 'rewards.taskDone');
 }
 
+function whatFollows({ item, isStep }: Finish): string | undefined {
+  const view = isStep && taskView(engine.store.getState().data.groups, item.ownerId);
+  if (!view || view.finish) return undefined;
+  const next = view.steps.find(({ done }) => !done);
+  return next ? t('tasks.said.nextStep', { title: next.step.title }) : t('tasks.row.offerFinish');
+}
+
 /** Undo takes back the latest finish, and the message stays for the ones before it. */
 function announce(finishes: Finish[]): void {
   const sum = (part: keyof Amount): number => finishes.reduce((total, { paid }) => total + paid[part], 0);
   const notice: Notice = {
     text: headline(finishes),
     paid: { xp: sum('xp'), coins: sum('coins') },
+    next: whatFollows(finishes[finishes.length - 1]),
     undo() {
       perform((context) => reopen(context, finishes[finishes.length - 1].item));
       releaseLists();

@@ -7,6 +7,7 @@ import { changeStep } from '@/domain/steps';
 import { addTasks, dayOfBucket, discardTask, type Bucket } from '@/domain/tasks';
 import { reversalsOf, revert } from '@/domain/undoing';
 import { t } from '@/locales';
+import { speak } from '@/services/screenReader';
 import type { AnyRecord, SnoozeKind, Step, Task } from '@/types/records';
 import type { Day } from '@/types/time';
 
@@ -34,9 +35,9 @@ export function quickAdd(titles: string[], bucket: Bucket): void {
   const added = perform((context) => addTasks(context, titles, dayOfBucket(bucket, context.now.day)));
   releaseLists();
   if (bucket === 'today') useJustAdded.setState(({ ids }) => ({ ids: [...added.map(({ id }) => id), ...ids] }));
-  if (bucket !== 'today' || titles.length > 1) {
-    showNotice({ text: t(`tasks.quickAdd.${bucket}`, { count: titles.length }) });
-  }
+  const text = t(`tasks.quickAdd.${bucket}`, { count: titles.length });
+  if (bucket !== 'today' || titles.length > 1) showNotice({ text });
+  else speak(text);
 }
 
 export function snoozeTask(id: string, kind: SnoozeKind): void {

@@ -112,8 +112,9 @@ for (const motion of ['no-preference', 'reduce'] as const) {
     await expect(app.id('companion-glad')).toBeVisible();
     await page.clock.runFor(100);
     await expect(app.id('bubble')).not.toHaveText(resting!);
-    await expect(page.locator('[aria-live=polite]').getByTestId('toast')).toContainText('+10 XP');
     await expect(app.id('reward-sky')).toHaveText(motion === 'reduce' ? '' : '+10+5');
+    await page.clock.runFor(1200);
+    await expect(page.locator('body > [aria-live=polite]')).toContainText('+10 XP');
   });
 }
 

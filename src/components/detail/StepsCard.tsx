@@ -11,6 +11,7 @@ import { SPACE } from '@/constants/theme';
 import { addSteps, moveStep } from '@/domain/steps';
 import type { StepView } from '@/domain/taskView';
 import { useT } from '@/hooks/useT';
+import { speak } from '@/services/screenReader';
 import { perform } from '@/store/app';
 
 import { StepRow } from './StepRow';
@@ -53,7 +54,10 @@ export function StepsCard({ taskId, steps, done }: { taskId: string; steps: Step
         placeholder={t('detail.steps.placeholder')}
         submitLabel={t('detail.steps.submit')}
         limit={TEXT_LIMITS.step}
-        onAdd={(titles) => perform((context) => addSteps(context, taskId, titles))}
+        onAdd={(titles) => {
+          perform((context) => addSteps(context, taskId, titles));
+          speak(t('tasks.said.stepsAdded'));
+        }}
       />
     </Card>
   );

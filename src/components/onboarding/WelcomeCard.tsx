@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useKeyboardOpen } from '@/components/ui/keyboard';
@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { useIsShort } from '@/hooks/useIsShort';
 import { themedStyles } from '@/hooks/useTheme';
+import { focusHeading } from '@/services/keyFocus';
 
 interface Props {
   picture(size: number): ReactNode;
@@ -19,10 +20,11 @@ export function WelcomeCard({ picture, title, body, children }: Props): ReactEle
   const styles = useStyles();
   const typing = useKeyboardOpen();
   const disc = useIsShort() || typing ? 120 : 220;
+  useEffect(() => focusHeading(), [title]);
   return (
     <View style={styles.card}>
       <View style={[styles.disc, { width: disc, height: disc }]}>{picture(disc * 0.76)}</View>
-      <LiveText role="heading" variant="title" centred>
+      <LiveText role="heading" aria-live="off" variant="title" centred>
         {title}
       </LiveText>
       <Text tone="muted" centred>

@@ -18,7 +18,7 @@ export function DayTiles({ choices, onChoose }: Props): ReactElement {
   const format = useFormat((current) => current);
   const today = useClock((now) => now.day);
   return (
-    <TileRow>
+    <TileRow label={t('tasks.later.reschedule')}>
       {choices.map((choice) => {
         const day = choice === 'nextWeek' ? nextMonday(today) : dayOfBucket(choice, today);
         return (

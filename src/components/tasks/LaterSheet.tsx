@@ -54,7 +54,7 @@ function Choices({ task }: { task: Task }): ReactElement {
       <Text role="heading" aria-level={3} variant="label" tone="lilac">
         {t('tasks.later.snooze')}
       </Text>
-      <TileRow>
+      <TileRow label={t('tasks.later.snooze')}>
         {snoozeChoices(now, preferred).map(({ kind, until }) => (
           <Tile
             key={kind}

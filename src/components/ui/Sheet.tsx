@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
+import { useT } from '@/hooks/useT';
 import { themedStyles } from '@/hooks/useTheme';
 
 import { Overlay, type OverlayProps } from './Overlay';
@@ -26,10 +27,11 @@ function Ground({ style }: BottomSheetBackgroundProps): ReactElement {
 
 /** Open for as long as it is mounted. Text is typed in a `Dialog`, which stays clear of the keyboard. */
 export function Sheet({ title, subtitle, next, onClose, children }: Props): ReactElement {
+  const t = useT();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Overlay title={title} next={next} onClose={onClose}>
+    <Overlay title={subtitle ? title + t('common.listSeparator') + subtitle : title} next={next} onClose={onClose}>
       <View style={styles.column}>
         <BottomSheet
           enablePanDownToClose

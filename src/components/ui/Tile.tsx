@@ -34,8 +34,12 @@ export function Tile({ tint, icon, title, subtitle, basis, ...props }: Props): R
   );
 }
 
-export function TileRow({ children }: { children: ReactNode }): ReactElement {
-  return <View style={styles.tiles}>{children}</View>;
+export function TileRow({ label, children }: { label: string; children: ReactNode }): ReactElement {
+  return (
+    <View role="group" aria-label={label} style={styles.tiles}>
+      {children}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

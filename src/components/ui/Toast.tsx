@@ -1,15 +1,18 @@
 import { useEffect, type ReactElement } from 'react';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
 import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { useT } from '@/hooks/useT';
 import { themedStyles } from '@/hooks/useTheme';
+import { speak } from '@/services/screenReader';
 import { clearNotice, useNotice, type Notice } from '@/store/notice';
 
-import { speak } from './LiveText';
 import { Press } from './Press';
 import { Text } from './Text';
+
+/** Each screen has its own toast, and a message that follows the user there has been heard. */
+let lastSpoken: Notice | undefined;
 
 /** Floats just above whatever follows it, and takes no room. */
 export function Toast(): ReactElement {
@@ -21,22 +24,25 @@ function Message({ notice }: { notice: Notice | null }): ReactElement {
   const styles = useStyles();
   const paid = notice?.paid;
   const amounts = paid && [`+${t('common.xp', { count: paid.xp })}`, `+${t('common.coins', { count: paid.coins })}`];
-  const spoken = notice && [notice.text, ...(amounts ?? [])].join(' ');
+  const reward = amounts?.join(t('common.listSeparator'));
+  const spoken = notice && [notice.text, reward, notice.next].filter(Boolean).join('\n');
 
   useEffect(() => {
-    if (spoken) speak(spoken);
+    if (spoken && notice !== lastSpoken) speak(spoken);
+    lastSpoken = notice ?? lastSpoken;
   }, [notice, spoken]);
 
   function undo(): void {
     const current = useNotice.getState().notice;
     clearNotice();
     current?.undo?.();
+    speak(t('common.undone'));
   }
 
   return (
-    <View aria-live={Platform.OS === 'web' ? 'polite' : undefined} style={styles.anchor}>
+    <View style={styles.anchor}>
       {notice && (
-        <View testID="toast" style={styles.toast}>
+        <View testID="toast" role="region" aria-label={notice.text} style={styles.toast}>
           <View style={styles.words}>
             <Text variant="label">{notice.text}</Text>
             {amounts && (

@@ -6,6 +6,7 @@ export const common = {
   save: 'Save',
   done: 'Done',
   undo: 'Undo',
+  undone: 'Undone.',
   delete: 'Delete',
   tryAgain: 'Try again',
   loading: 'One moment…',

@@ -63,6 +63,8 @@ export const tasks = {
     moved_other: '{{count, number}} tasks moved to {{day}}.',
     skipped: 'Next time: {{day}}.',
     deleted: 'Task deleted.',
+    nextStep: 'Next step: {{title}}',
+    stepsAdded: 'Added to the steps.',
     stepDeleted: 'Step removed.',
   },
 } as const;

@@ -6,6 +6,7 @@ export const common = {
   save: '保存',
   done: '完了',
   undo: '元に戻す',
+  undone: '元に戻しました。',
   delete: '削除',
   tryAgain: 'もう一度',
   loading: '少しお待ちください…',

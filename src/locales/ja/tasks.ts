@@ -62,6 +62,8 @@ export const tasks = {
     moved_other: '{{count, number}}件を「{{day}}」に移しました。',
     skipped: '次回：{{day}}',
     deleted: 'タスクを削除しました。',
+    nextStep: '次のステップ：{{title}}',
+    stepsAdded: 'ステップに追加しました。',
     stepDeleted: 'ステップを削除しました。',
   },
 };

@@ -6,6 +6,7 @@ export const common = {
   save: '저장',
   done: '완료',
   undo: '되돌리기',
+  undone: '되돌렸어요.',
   delete: '삭제',
   tryAgain: '다시 시도',
   loading: '잠시만요…',

@@ -59,6 +59,8 @@ export const tasks = {
     moved_other: '{{count, number}}개를 옮겼어요: {{day}}',
     skipped: '다음번: {{day}}',
     deleted: '할 일을 삭제했어요.',
+    nextStep: '다음 단계: {{title}}',
+    stepsAdded: '단계에 추가했어요.',
     stepDeleted: '단계를 지웠어요.',
   },
 };

@@ -6,6 +6,7 @@ export const common = {
   save: 'Kaydet',
   done: 'Tamam',
   undo: 'Geri al',
+  undone: 'Geri alındı.',
   delete: 'Sil',
   tryAgain: 'Yeniden dene',
   loading: 'Bir saniye…',

@@ -63,6 +63,8 @@ export const tasks = {
     moved_other: '{{count, number}} görev taşındı: {{day}}.',
     skipped: 'Bir dahaki sefer: {{day}}.',
     deleted: 'Görev silindi.',
+    nextStep: 'Sıradaki adım: {{title}}',
+    stepsAdded: 'Adımlara eklendi.',
     stepDeleted: 'Adım kaldırıldı.',
   },
 };

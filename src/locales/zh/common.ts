@@ -6,6 +6,7 @@ export const common = {
   save: '保存',
   done: '完成',
   undo: '撤销',
+  undone: '已撤销。',
   delete: '删除',
   tryAgain: '再试一次',
   loading: '请稍等…',

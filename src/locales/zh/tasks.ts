@@ -59,6 +59,8 @@ export const tasks = {
     moved_other: '已将 {{count, number}} 个任务移到{{day}}。',
     skipped: '下一次：{{day}}。',
     deleted: '任务已删除。',
+    nextStep: '下一步：{{title}}',
+    stepsAdded: '已添加到步骤。',
     stepDeleted: '步骤已移除。',
   },
 };
