@@ -141,3 +141,17 @@ test('the release build neither shows nor holds the debug panel', async ({ app }
     expect([words, code('build/test').includes(words), code('dist').includes(words)]).toEqual([words, true, false]);
   }
 });
+
+test('a start from the stored glimpse goes on to show every task', async ({ app, page }) => {
+  await app.add(Array.from({ length: 30 }, (_, index) => `Task ${index + 1}`));
+  await app.add('Far off', 'someday');
+  await app.tick('Task 1');
+  await expect.poll(async () => (await stored(page))['value/glimpse']).toContain('"coins":5,');
+  expect((await stored(page))['value/glimpse']).not.toMatch(/Task 30|Far off/);
+
+  await page.reload();
+  await app.expectTotals({ coins: 5, xp: 10, bloom: '1/5' });
+  await expect(app.titles().first()).toHaveText('Task 2');
+  await app.segment('someday');
+  await expect(app.titles()).toHaveText(['Far off']);
+});

@@ -1,5 +1,5 @@
 import type { ReactElement, Ref } from 'react';
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native';
+import { Platform, Pressable, StyleSheet, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native';
 
 export interface PressProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -7,6 +7,9 @@ export interface PressProps extends Omit<PressableProps, 'style'> {
   pressedStyle?: StyleProp<ViewStyle>;
   ref?: Ref<View>;
 }
+
+/** A browser would move the focus to whatever is tapped, and take the keyboard away from a field. A phone does not. */
+const LEAVE_FOCUS = Platform.OS === 'web' && { onMouseDown: (event: Event): void => event.preventDefault() };
 
 /** Anything that can be tapped. It shows that it is pressed, and Space works on it in every role, as Enter does. */
 export function Press({ style, pressedStyle = styles.dimmed, role = 'button', ...props }: PressProps): ReactElement {
@@ -20,6 +23,7 @@ export function Press({ style, pressedStyle = styles.dimmed, role = 'button', ..
   return (
     <Pressable
       role={role}
+      {...LEAVE_FOCUS}
       {...keys}
       {...props}
       style={({ pressed }) => [style, pressed && pressedStyle, props.disabled && styles.disabled]}
