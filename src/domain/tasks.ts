@@ -4,7 +4,6 @@ import type { Day, Time } from '@/types/time';
 import { shiftDay } from './calendar';
 import type { Context } from './data';
 import { newId } from './ids';
-import { makeSuccessor } from './successors';
 import { taskView } from './taskView';
 import { edited, userStamp } from './versions';
 
@@ -58,14 +57,7 @@ export const setReminder = (context: Context, id: string, offset: ReminderOffset
     dueTime: offset === null ? dueTime : (dueTime ?? DEFAULT_TIME),
   }));
 
-/** A task that becomes a routine after it was finished gets its next copy at once. */
-export function setRepeat(context: Context, id: string, repeat: Repeat | null): AnyRecord[] {
-  const { data, now } = context;
-  const view = taskView(data.groups, id);
-  if (!view) return [];
-  const [task] = changeTask(context, id, { repeat, dueDate: view.task.dueDate ?? (repeat && now.day) });
-  const late = view.finish && !view.task.repeat;
-  return [task, ...(late ? makeSuccessor(data.groups, { ...view, task }, task, now.day) : [])];
-}
+export const setRepeat = (context: Context, id: string, repeat: Repeat | null): AnyRecord[] =>
+  changeTask(context, id, ({ dueDate }) => ({ repeat, dueDate: repeat ? (dueDate ?? context.now.day) : dueDate }));
 
 export const discardTask = (context: Context, id: string): Task[] => changeTask(context, id, { deleted: true });

@@ -116,12 +116,3 @@ test('a repeat dates a Someday task today, and rests while it has no date', () =
   device.perform(finish, wholeTask(id));
   expect(dates()).toEqual([]);
 });
-
-test('a finished task that is given a repeat gets one next copy, which reopening takes away', () => {
-  const id = routine(null, '2027-01-06');
-  device.perform(finish, wholeTask(id));
-  device.perform(setRepeat, id, daily);
-  expect(dates()).toEqual(['2027-01-07']);
-  device.perform(reopen, wholeTask(id));
-  expect(dates()).toEqual(['2027-01-06']);
-});
