@@ -14,7 +14,7 @@ const PAGE = 40;
 
 export function useOpenItems(segment: OpenSegment, categoryId: string | null): ListItem[] {
   const groups = useShown((shown) => shown.groups);
-  const now = useClock((moment) => moment);
+  const now = useClock();
   const unfolded = useListView((view) => view.unfolded);
   const justAdded = useJustAdded(({ ids }) => ids);
   const finished = segment === 'today' ? finishedList(groups, now.day, categoryId) : [];

@@ -68,7 +68,7 @@ test('adding, a step’s reward with what follows, and Undo are each spoken', as
   await app.add('Tea');
   await expectSpoken(/Added to Today/);
   await app.tap('row-step-check');
-  await expectSpoken(/step done\s+\+3 XP, \+1 coin\s+Next step: Wipe it/);
+  await expectSpoken(/step done\.\s+\+3 XP, \+1 coin\s+Next step: Wipe it/);
   await app.tap('undo');
   await expectSpoken(/Undone/);
 });

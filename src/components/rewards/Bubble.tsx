@@ -12,7 +12,7 @@ import { useClock } from '@/store/clock';
 
 function useRestingMood(): 'morning' | 'afternoon' | 'evening' | 'underway' | 'full' {
   const target = useSetting('bloomTarget');
-  const { day, time } = useClock((now) => now);
+  const { day, time } = useClock();
   const greeting = time < '05:00' || time >= '18:00' ? 'evening' : time < '12:00' ? 'morning' : 'afternoon';
   const mood = useEngine(({ data }) => {
     const done = data.bloom[day] ?? 0;

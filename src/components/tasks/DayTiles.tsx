@@ -15,7 +15,7 @@ interface Props {
 
 export function DayTiles({ choices, onChoose }: Props): ReactElement {
   const t = useT();
-  const format = useFormat((current) => current);
+  const format = useFormat();
   const today = useClock((now) => now.day);
   return (
     <TileRow label={t('tasks.later.reschedule')}>

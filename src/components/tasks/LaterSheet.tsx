@@ -27,7 +27,7 @@ const close = (): void => usePostponing.setState({ task: null });
 
 function Choices({ task }: { task: Task }): ReactElement {
   const t = useT();
-  const format = useFormat((current) => current);
+  const format = useFormat();
   const preferred = useSetting('defaultSnooze');
   const [now] = useState(readNow);
   const [picking, setPicking] = useState(false);

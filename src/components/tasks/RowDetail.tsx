@@ -19,8 +19,8 @@ interface Props {
 /** The one quiet line under a title. It never says how late anything is. */
 export function RowDetail({ task, categoryName, snoozed }: Props): ReactElement {
   const t = useT();
-  const format = useFormat((current) => current);
-  const now = useClock((moment) => moment);
+  const format = useFormat();
+  const now = useClock();
   const until = snoozed && task.snoozedUntil;
   const words = [
     until ? t('tasks.row.until', { when: format.instant(until, now) }) : task.dueTime && format.time(task.dueTime),

@@ -21,7 +21,7 @@ export interface PickerProps {
 export function Picker({ mode, value, onPick, onClose }: PickerProps): ReactElement {
   const t = useT();
   const { accent } = useColours();
-  const format = useFormat((current) => current);
+  const format = useFormat();
   const today = useClock((now) => now.day);
   const [open, setOpen] = useState(true);
   const answer = useRef<Day | Time | null>(null);
