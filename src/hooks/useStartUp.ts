@@ -8,20 +8,16 @@ import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 
 import { afterPaint } from '@/store/afterPaint';
-import { engine, useSetting } from '@/store/app';
+import { useSetting } from '@/store/app';
 import { tickClock } from '@/store/clock';
-import { followLocale, useFormat, wakeApp } from '@/store/locale';
-import { restoreIfNew } from '@/store/sync';
+import { followLocale, useFormat } from '@/store/locale';
+import { glimpsed, openApp } from '@/store/opening';
 
 import { useOnForeground } from './useOnForeground';
 
-/** Opens all the data. After a failure the next call tries again. */
-export const openApp = (): Promise<void> => wakeApp().then(restoreIfNew);
-
 void preventAutoHideAsync();
 
-// These begin as soon as this file is loaded, ahead of the first render. A browser swaps fonts in as they arrive.
-const glimpsed = engine.glimpse();
+// Both begin as soon as this file is loaded, ahead of the first render. A browser swaps fonts in as they arrive.
 const fonts = loadAsync({ Nunito_500Medium, Nunito_700Bold, Nunito_800ExtraBold, Ionicons }).catch(() => {});
 const started = Promise.allSettled([
   glimpsed.then((enough) => (enough ? followLocale() : openApp())),

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Platform } from 'react-native';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { useSharedValue, withSpring, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -45,6 +46,7 @@ function swipeGesture(
 ): PanGesture {
   return Gesture.Pan()
     .withTestId('swipe')
+    .runOnJS(Platform.OS === 'web')
     .maxPointers(1)
     .activeOffsetX(canGoLeft ? [-SIDEWAYS, SIDEWAYS] : SIDEWAYS)
     .failOffsetY([-STRAY, STRAY])
