@@ -10,7 +10,7 @@ export function useTaskView(id: string): TaskView | null | undefined {
   const missing = view === null;
   useEffect(() => {
     const settle = (): void => setSought(id);
-    if (missing) engine.loadTasks([id]).then(settle, settle);
+    if (missing) engine.recallTasks([id]).then(settle, settle);
   }, [id, missing]);
   return view ?? (sought === id ? null : undefined);
 }

@@ -45,7 +45,7 @@ export interface Engine extends Pick<Database, 'changes' | 'readValue' | 'writeV
   /** Reads history back to a day, or by about a number of tasks. */
   loadHistory(reach: Day | number): Promise<void>;
   /** Brings these tasks into memory if they are stored. */
-  loadTasks(ids: string[]): Promise<void>;
+  recallTasks(ids: string[]): Promise<void>;
   /** Moves earlier days' finished tasks to the past. */
   archive(): Promise<void>;
 }
@@ -206,7 +206,7 @@ export function createEngine(storage: KeyValues, today: () => Day): Engine {
         setState({ data: withStoredGroups(getState().data, groups), historyFrom: from, hasOlder });
       }),
 
-    loadTasks: (ids) =>
+    recallTasks: (ids) =>
       enqueue(async () => {
         const missing = ids.filter((id) => !getState().data.groups.has(id));
         if (missing.length === 0) return;

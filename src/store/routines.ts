@@ -16,12 +16,12 @@ export async function routineMends(engine: Engine, records: Group): Promise<AnyR
     // The occurrence before nearly always comes with it, so history is rarely read.
     const earlierId =
       earlierIdAmong(arrived, copy) ?? earlierIdAmong(byGroup((await engine.changes(0, false)).records), copy);
-    if (earlierId) await engine.loadTasks([earlierId]);
+    if (earlierId) await engine.recallTasks([earlierId]);
     kept.push(...keptCopy(here(), arrived, copy, earlierId));
   }
   for (const copy of kept) arrived.get(copy.id)?.push(copy);
 
   const ids = unsettledIds(here(), arrived);
-  await engine.loadTasks([...ids, ...ids.map(successorId)]);
+  await engine.recallTasks([...ids, ...ids.map(successorId)]);
   return [...kept, ...ids.flatMap((id) => settledCopy(here(), arrived, id))];
 }

@@ -49,7 +49,7 @@ test('history is read in whole days, the latest first', async () => {
 
 test('a task in the past can be found and reopened, and is counted once', async () => {
   const { device, ids } = await deviceWithHistory(3, 2);
-  await device.engine.loadTasks([ids[0]]);
+  await device.engine.recallTasks([ids[0]]);
   device.perform(reopen, wholeTask(ids[0]));
   await device.restart();
   await device.engine.loadHistory(1000);

@@ -96,7 +96,7 @@ test('after any sequence of actions the totals equal a simple model’s, before 
     const storage = deviceStorage();
     const restarted = await startDevice({ storage, at: new Date(at).toISOString(), zone });
     expect(shown(restarted.data, day)).toEqual(expected(things, day));
-    await restarted.engine.loadTasks(tasks.map(({ item }) => item.itemId));
+    await restarted.engine.recallTasks(tasks.map(({ item }) => item.itemId));
     for (const task of tasks) {
       const view = taskView(restarted.data.groups, task.item.itemId);
       expect(view && Boolean(view.finish)).toBe(task.deleted ? null : Boolean(task.day));
