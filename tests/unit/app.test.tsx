@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/build/testing-library/mock-config';
-import { Platform } from 'react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -54,6 +54,10 @@ test('a first day on a phone: onboard, add, swipe every way, and use a screen re
   // The router's own `renderRouter` would swap Reanimated for a mock.
   render(<ExpoRoot context={getMockContext('src/app')} location="/" />);
   await wait(100);
+  press('onboarding-next');
+  if (Platform.OS === 'android') act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+  else press('back');
+  expect(screen.queryByTestId('companion-name')).toBeNull();
   for (const id of ['onboarding-next', 'onboarding-next', 'onboarding-done']) press(id);
   await wait(100);
   expect(text('bloom')).toHaveTextContent('0/5');

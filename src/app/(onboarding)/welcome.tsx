@@ -17,6 +17,7 @@ import { TEXT_LIMITS } from '@/constants/limits';
 import { SIZE, SPACE } from '@/constants/theme';
 import { finishOnboarding } from '@/domain/profile';
 import { isProblem, readName } from '@/domain/text';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useT } from '@/hooks/useT';
 import { perform } from '@/store/app';
 import { hintFor } from '@/store/textHints';
@@ -32,6 +33,8 @@ export default function Welcome(): ReactElement {
   const [hint, setHint] = useState<string | null>(null);
   const [target, setTarget] = useState<BloomTarget>(5);
   const page = PAGES[index];
+  const retreat = (): void => setIndex(index - 1);
+  useAndroidBack(index > 0, retreat);
 
   function advance(): void {
     const name = readName(text, TEXT_LIMITS.nickname);
@@ -48,9 +51,7 @@ export default function Welcome(): ReactElement {
   };
   const header = (
     <View style={styles.header}>
-      {index > 0 && (
-        <IconButton testID="back" icon="chevron-back" label={t('common.back')} onPress={() => setIndex(index - 1)} />
-      )}
+      {index > 0 && <IconButton testID="back" icon="chevron-back" label={t('common.back')} onPress={retreat} />}
     </View>
   );
   const dock = (
