@@ -10,6 +10,9 @@ export const LIGHT = {
   accent: '#A93F75',
   accentSoft: '#FDE7EF',
   petal: '#F39FC0',
+  /** The bloom's centre, and the count on it. */
+  pollen: '#FDF0CF',
+  onPollen: '#7A5200',
   leaf: '#35744A',
   leafSoft: '#E3F2E0',
   honey: '#7A5200',
@@ -36,6 +39,8 @@ export const DARK: Colours = {
   accent: '#F5A9C8',
   accentSoft: '#4B2C42',
   petal: '#F39FC0',
+  pollen: '#F6D07A',
+  onPollen: '#4A3200',
   leaf: '#9AD6A5',
   leafSoft: '#2A4034',
   honey: '#F6D07A',

@@ -25,7 +25,12 @@ function Flower({ size }: { size: number }): ReactElement {
       <Petals size={size} petals={target} filled={done} />
       {size >= COUNTED_FROM && (
         <View style={styles.centre}>
-          <Text testID="bloom" variant={done > 9 || size < 72 ? 'tiny' : 'label'} tone="honey" allowFontScaling={false}>
+          <Text
+            testID="bloom"
+            variant={done > 9 || size < 72 ? 'tiny' : 'label'}
+            tone="onPollen"
+            allowFontScaling={false}
+          >
             {count}
           </Text>
         </View>

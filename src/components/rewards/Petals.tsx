@@ -49,7 +49,7 @@ export function Petals({ size, petals, filled }: Props): ReactElement {
           height: size * 0.52,
           borderRadius: size,
           borderWidth: outlineWidth(size),
-          backgroundColor: colours.honeySoft,
+          backgroundColor: colours.pollen,
           borderColor: filled >= petals ? colours.accent : colours.petal,
         }}
       />

@@ -6,7 +6,7 @@ import { themedStyles } from '@/hooks/useTheme';
 
 const variants = StyleSheet.create({ ...TYPE, centred: { textAlign: 'center' } });
 
-const useTones = themedStyles(({ text, muted, accent, leaf, honey, lilac, onFill }) => ({
+const useTones = themedStyles(({ text, muted, accent, leaf, honey, lilac, onFill, onPollen }) => ({
   text: { color: text },
   muted: { color: muted },
   accent: { color: accent },
@@ -14,6 +14,7 @@ const useTones = themedStyles(({ text, muted, accent, leaf, honey, lilac, onFill
   honey: { color: honey },
   lilac: { color: lilac },
   onFill: { color: onFill },
+  onPollen: { color: onPollen },
 }));
 
 export type Tone = keyof ReturnType<typeof useTones>;
