@@ -8,11 +8,10 @@ import { Background } from '@/components/shell/Background';
 import { Themed } from '@/components/shell/Themed';
 import { KeyboardProvider } from '@/components/ui/keyboard';
 import { useRollover } from '@/hooks/useRollover';
-import { useStartUp } from '@/hooks/useStartUp';
+import { openApp, useStartUp } from '@/hooks/useStartUp';
 import { WordsContext } from '@/hooks/useT';
 import { useColours } from '@/hooks/useTheme';
 import { engine, useEngine, useSetting } from '@/store/app';
-import { openApp } from '@/store/opening';
 
 const BACKGROUND_AFTER_MS = 400;
 

@@ -10,10 +10,14 @@ import { Platform } from 'react-native';
 import { afterPaint } from '@/store/afterPaint';
 import { useSetting } from '@/store/app';
 import { tickClock } from '@/store/clock';
-import { followLocale, useFormat } from '@/store/locale';
-import { glimpsed, openApp } from '@/store/opening';
+import { glimpsed } from '@/store/glimpsed';
+import { followLocale, useFormat, wakeApp } from '@/store/locale';
+import { restoreIfNew } from '@/store/sync';
 
 import { useOnForeground } from './useOnForeground';
+
+/** Opens all the data. After a failure the next call tries again. */
+export const openApp = (): Promise<void> => wakeApp().then(restoreIfNew);
 
 void preventAutoHideAsync();
 

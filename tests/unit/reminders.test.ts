@@ -184,3 +184,17 @@ if (android) {
     expect(await app.readPermission()).toBe('denied');
   });
 }
+
+test('a start with no screen plans from every task, not from the stored glimpse', async () => {
+  const id = app.add('Now', AT_NOON);
+  app.add('Next month', { ...AT_NOON, dueDate: '2027-02-06' });
+  await app.refresh();
+  await app.engine.keepGlimpse({ at: START, zone: phone.zone, day: '2027-01-06', time: '10:00' });
+  const rung = ring();
+
+  app = coldStart();
+  await app.notify(ACTION_PRESS, rung, 'done');
+  await settle();
+  expect(app.view(id).finish).not.toBeNull();
+  expect(triggers().map(({ notification }) => notification.title)).toEqual(['Next month']);
+});
