@@ -7,11 +7,15 @@ interface Place {
 }
 
 /** Orca says nothing of a focus that arrives in the same moment as its last holder leaves. */
-const MEND_AFTER_MS = 150;
+const MEND_AFTER_MS = 300;
 
 const places = new WeakMap<HTMLElement, Place>();
 let lastScreen: HTMLElement | undefined;
+/** A browser does not tell of a screen reader, but it shows whether keys moved the focus. */
 let byKeys = false;
+let touched = false;
+
+export const needsMoreTime = async (): Promise<boolean> => byKeys;
 
 const isShown = (element: Element): boolean => element.getClientRects().length > 0;
 const allShown = (root: ParentNode, selector: string): HTMLElement[] =>
@@ -61,16 +65,26 @@ export function keepFocus(): () => void {
   function onFocus({ target }: FocusEvent): void {
     const control = target as HTMLElement;
     // A text field shows its focus after a touch too.
-    if (!control.matches('input, textarea')) byKeys = control.matches(':focus-visible');
+    if (!control.matches('input, textarea')) byKeys = !touched && control.matches(':focus-visible');
     clearTimeout(timer);
     if (!byKeys) return changes.disconnect();
     lastScreen = currentScreen();
     remember(control);
     changes.observe(document.body, { subtree: true, childList: true, attributeFilter: ['class', 'aria-hidden'] });
   }
-  document.addEventListener('focusin', onFocus);
+  // A focus that the app moves shows as if keys had moved it, even to someone who only touches.
+  function onTouch(): void {
+    touched = true;
+    byKeys = false;
+    changes.disconnect();
+  }
+  const listening = new AbortController();
+  const options = { capture: true, passive: true, signal: listening.signal };
+  document.addEventListener('focusin', onFocus, options);
+  document.addEventListener('touchstart', onTouch, options);
+  document.addEventListener('keydown', () => (touched = false), options);
   return () => {
-    document.removeEventListener('focusin', onFocus);
+    listening.abort();
     changes.disconnect();
     clearTimeout(timer);
   };

@@ -21,7 +21,3 @@ export function speak(words: string): void {
     timer = setTimeout(() => region?.replaceChildren(), KEPT_MS);
   }, SETTLED_MS);
 }
-
-/** A browser does not tell of a screen reader, but it shows that keys moved the focus. */
-export const needsMoreTime = async (): Promise<boolean> =>
-  document.querySelector(':focus-visible:not(input, textarea)') !== null;

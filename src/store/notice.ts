@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
 import type { Amount } from '@/domain/rewards';
-import { needsMoreTime } from '@/services/screenReader';
+import { needsMoreTime } from '@/services/keyFocus';
 
 export interface Notice {
   text: string;

@@ -80,3 +80,26 @@ test('a chip, a tick and Undo leave the keyboard with the quick add field', asyn
     await expect(app.id('quick-add')).toBeFocused();
   }
 });
+
+test('for someone who only touches, Undo is gone after its six seconds', async ({ app, page }) => {
+  await app.settle();
+  await app.add(['Tea', 'Rest']);
+  await app.swipe('Tea', 'left');
+  await app.tap('snooze-hour');
+  await expect(app.id('undo')).toBeVisible();
+  await app.pauseClock();
+  await page.clock.runFor(200);
+  await expect(app.id('undo')).toHaveCount(0);
+});
+
+test('Task detail takes the focus, and Back returns it to the task', async ({ app, page }) => {
+  const reach = reacher(page);
+  await app.settle();
+  await app.add(['Tea', 'Rest']);
+  await reach('task-open', 'Shift+Tab');
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('heading', { name: 'Task', exact: true })).toBeFocused();
+  await reach('back', 'Shift+Tab');
+  await page.keyboard.press('Enter');
+  await expect(app.id('task-open', app.row('Rest'))).toBeFocused();
+});

@@ -123,3 +123,23 @@ test('left reschedules at one tap or by the date picker', async ({ app }) => {
   await app.segment('upcoming');
   await expect(app.titles()).toHaveText(['Taxes', 'Tea']);
 });
+
+test('a scroll that starts on a tick box finishes nothing', async ({ app }) => {
+  await app.add(Array.from({ length: 20 }, (_, index) => `Task ${index + 1}`));
+  const top = (await app.row('Task 4').boundingBox())!.y;
+  await app.touch(app.id('task-check', app.row('Task 4')), [[0, -90]], { inset: 22, holdMs: 0 });
+  await expect.poll(async () => (await app.row('Task 4').boundingBox())?.y ?? 0).toBeLessThan(top);
+  await app.expectTotals({ coins: 0 });
+});
+
+test('a tap that closes the sheet does not land on the row under it', async ({ app }) => {
+  await app.add(Array.from({ length: 20 }, (_, index) => `Task ${index + 1}`));
+  await app.swipe('Task 1', 'left');
+  await app.tap('snooze-tomorrow');
+  await app.tap('undo');
+  await app.settle();
+  await expect(app.titles().first()).toHaveText('Task 1');
+  await expect(app.id('detail-title')).toHaveCount(0);
+  await expect(app.id('scrim')).toHaveCount(0);
+  await app.expectTotals({ coins: 0 });
+});

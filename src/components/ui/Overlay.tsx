@@ -45,7 +45,7 @@ export function Overlay({ title, next, onClose, children }: OverlayProps): React
           role="button"
           aria-label={t('common.close')}
           onPress={onClose}
-          style={[StyleSheet.absoluteFill, { backgroundColor: scrim }]}
+          style={[StyleSheet.absoluteFill, styles.scrim, { backgroundColor: scrim }]}
         />
         {children}
         {next}
@@ -54,4 +54,9 @@ export function Overlay({ title, next, onClose, children }: OverlayProps): React
   );
 }
 
-const styles = StyleSheet.create({ root: { flex: 1 }, gone: { display: 'none' } });
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+  gone: { display: 'none' },
+  // A browser focuses it first, and would draw a ring around the whole screen.
+  scrim: { outlineStyle: 'solid', outlineWidth: 0 },
+});

@@ -13,7 +13,13 @@ export interface PressProps extends Omit<PressableProps, 'style'> {
 }
 
 /** Anything that can be tapped. It shows that it is pressed. */
-export function Press({ style, pressedStyle = styles.dimmed, eager, role = 'button', ...props }: PressProps): ReactElement {
+export function Press({
+  style,
+  pressedStyle = styles.dimmed,
+  eager,
+  role = 'button',
+  ...props
+}: PressProps): ReactElement {
   return (
     <Pressable
       role={role}

@@ -34,7 +34,7 @@ interface BrowserHandlers extends PressableProps {
 export function pressHandlers({ role, disabled, onPress }: PressableProps, eager?: boolean): BrowserHandlers {
   return {
     // The focus would move to whatever is tapped, and take the keyboard away from a field.
-    onMouseDown: (event) => event.preventDefault(),
+    onMouseDown: (event) => document.activeElement?.matches('input, textarea') && event.preventDefault(),
 
     // Space works on a button by itself, and must in every other role too.
     onKeyDown(event) {
