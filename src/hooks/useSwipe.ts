@@ -81,7 +81,7 @@ function swipeGesture(
     });
 }
 
-/** A row's swipe. It runs on the UI thread, and calls `onSwipe` once on release. */
+/** A row's swipe. It runs on the UI thread, which a browser lacks, and calls `onSwipe` once on release. */
 export function useSwipe(
   onSwipe: (side: Side) => void,
   canGoLeft: boolean,
