@@ -30,6 +30,10 @@
       textarea {
         field-sizing: content;
       }
+      /* Focus on a sheet that is still rising would scroll its frame, and leave the sheet out of place. */
+      [aria-modal] [style*='overflow: hidden'] {
+        overflow: clip !important;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #221a26;

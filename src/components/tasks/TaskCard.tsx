@@ -30,7 +30,7 @@ interface CardProps {
 
 /** A browser would turn the end of a long press into a click on the sheet that it opened. */
 function keepFromSheet(event: GestureResponderEvent): void {
-  if (usePostponing.getState().task) event.preventDefault();
+  if (event.cancelable && usePostponing.getState().task) event.preventDefault();
 }
 
 export function TaskCard({ shown, tick, act }: CardProps): ReactElement {

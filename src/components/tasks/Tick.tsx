@@ -38,7 +38,6 @@ export function Tick({ testID, label, done, itemId, ownerId, originRef }: Props)
 
   return (
     <Press
-      eager
       ref={origin}
       testID={testID}
       role="checkbox"

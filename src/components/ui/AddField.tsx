@@ -56,7 +56,7 @@ export function AddField({ testID, draft, label, placeholder, submitLabel, limit
       onReturn={submit}
       style={styles.input}
       end={
-        <Press eager testID={`${testID}-submit`} aria-label={submitLabel} onPress={submit} style={styles.button}>
+        <Press testID={`${testID}-submit`} aria-label={submitLabel} onPress={submit} style={styles.button}>
           <Icon name="add" size={30} tone="onFill" />
         </Press>
       }

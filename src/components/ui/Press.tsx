@@ -7,23 +7,15 @@ export interface PressProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
   /** Replaces the usual dimming. */
   pressedStyle?: StyleProp<ViewStyle>;
-  /** For the core's own buttons: in a browser too it acts as the finger lifts, and does not wait for the click. */
-  eager?: boolean;
   ref?: Ref<View>;
 }
 
 /** Anything that can be tapped. It shows that it is pressed. */
-export function Press({
-  style,
-  pressedStyle = styles.dimmed,
-  eager,
-  role = 'button',
-  ...props
-}: PressProps): ReactElement {
+export function Press({ style, pressedStyle = styles.dimmed, role = 'button', ...props }: PressProps): ReactElement {
   return (
     <Pressable
       role={role}
-      {...pressHandlers({ ...props, role }, eager)}
+      {...pressHandlers({ ...props, role })}
       {...props}
       style={({ pressed }) => [style, pressed && pressedStyle, props.disabled && styles.disabled]}
     />

@@ -22,7 +22,7 @@ export function Tile({ tint, icon, title, subtitle, basis, ...props }: Props): R
   const backgroundColor = useColours()[`${tint}Soft`];
   const { fontScale } = useWindowDimensions();
   return (
-    <Press eager {...props} style={[styles.tile, { backgroundColor, flexBasis: basis * fontScale }]}>
+    <Press {...props} style={[styles.tile, { backgroundColor, flexBasis: basis * fontScale }]}>
       {icon && <Icon name={icon} size={22} tone={tint} />}
       <Text variant="label" centred>
         {title}

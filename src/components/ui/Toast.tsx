@@ -56,7 +56,7 @@ function Message({ notice }: { notice: Notice | null }): ReactElement {
             )}
           </View>
           {notice.undo && (
-            <Press eager testID="undo" onPress={undo} style={styles.undo}>
+            <Press testID="undo" onPress={undo} style={styles.undo}>
               <Text variant="strong" tone="accent">
                 {t('common.undo')}
               </Text>

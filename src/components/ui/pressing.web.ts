@@ -31,7 +31,7 @@ interface BrowserHandlers extends PressableProps {
   onKeyDown(event: KeyboardEvent): void;
 }
 
-export function pressHandlers({ role, disabled, onPress }: PressableProps, eager?: boolean): BrowserHandlers {
+export function pressHandlers({ role, disabled, onPress }: PressableProps): BrowserHandlers {
   return {
     // The focus would move to whatever is tapped, and take the keyboard away from a field.
     onMouseDown: (event) => document.activeElement?.matches('input, textarea') && event.preventDefault(),
@@ -43,9 +43,9 @@ export function pressHandlers({ role, disabled, onPress }: PressableProps, eager
       if (!event.repeat) onPress?.(event as never);
     },
 
-    // A click comes a frame or two after the finger lifts. Acting now has to call it off.
+    // A click comes a frame or two after the finger lifts, and goes to whatever has moved there. So this calls it off.
     onPressOut(event: GestureResponderEvent) {
-      if (!eager || plainTap?.timeStamp !== event.timeStamp) return;
+      if (plainTap?.timeStamp !== event.timeStamp) return;
       event.preventDefault();
       onPress?.(event);
     },
