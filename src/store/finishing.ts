@@ -53,7 +53,7 @@ function announce(finishes: Finish[]): void {
     undo() {
       perform((context) => reopen(context, finishes[finishes.length - 1].item));
       releaseLists();
-      endCheer();
+      afterPaint(endCheer);
       if (finishes.length > 1) announce(finishes.slice(0, -1));
     },
   };
@@ -87,7 +87,7 @@ export function reopenItem(item: Earner): void {
   const [reward] = perform((context) => reopen(context, item));
   if (reward?.type !== 'reward') return;
   haptic('light');
-  endCheer();
+  afterPaint(endCheer);
   if (reward.source === 'task') showNotice({ text: t('rewards.reopened') });
   else clearNotice();
 }

@@ -1,11 +1,11 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { RADIUS, SPACE } from '@/constants/theme';
 import { keyOfItem, type ListItem } from '@/domain/listItems';
+import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { themedStyles } from '@/hooks/useTheme';
-import { afterPaint } from '@/store/afterPaint';
 
 /** The room that departed lines took up, which closes by itself. */
 export interface Gap {
@@ -49,12 +49,19 @@ export function useGaps(items: ListItem[], heights: Map<string, number>): Line[]
   return lines;
 }
 
-export function ClosingGap({ gap: { height, ofTask } }: { gap: Gap }): ReactElement {
+function Closing({ height, children }: { height: number; children: ReactNode }): ReactElement {
   const left = useSharedValue(height);
-  useEffect(() => afterPaint(() => left.set(withTiming(0, CLOSING))), [left]);
+  useEffect(() => left.set(withTiming(0, CLOSING)), [left]);
   const closing = useAnimatedStyle(() => ({ height: left.get(), opacity: left.get() / height }));
+  return <Animated.View style={closing}>{children}</Animated.View>;
+}
+
+/** An animated view is slow to mount, so a plain one holds the room in the frame that answers the tap. */
+export function ClosingGap({ gap: { height, ofTask } }: { gap: Gap }): ReactElement {
   const { card } = useStyles();
-  return <Animated.View style={closing}>{ofTask && <View style={card} />}</Animated.View>;
+  const outline = ofTask && <View style={card} />;
+  const painted = useAfterPaint(true, false);
+  return painted ? <Closing height={height}>{outline}</Closing> : <View style={{ height }}>{outline}</View>;
 }
 
 const useStyles = themedStyles((colours) => ({
