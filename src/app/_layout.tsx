@@ -9,7 +9,7 @@ import { Themed } from '@/components/shell/Themed';
 import { KeyboardProvider } from '@/components/ui/keyboard';
 import { useRollover } from '@/hooks/useRollover';
 import { openApp, useStartUp } from '@/hooks/useStartUp';
-import { WordsContext } from '@/hooks/useT';
+import { withMemory, WordsContext } from '@/hooks/useT';
 import { useColours } from '@/hooks/useTheme';
 import { engine, useEngine, useSetting } from '@/store/app';
 
@@ -53,7 +53,7 @@ function Opened(): ReactElement {
   const status = useEngine((state) => state.status);
   if (status === 'ready')
     return (
-      <WordsContext value={t}>
+      <WordsContext value={withMemory(t)}>
         <Routes />
       </WordsContext>
     );

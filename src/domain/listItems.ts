@@ -19,6 +19,8 @@ export type ListItem = string | Marker;
 
 export const keyOfItem = (item: ListItem): string => (typeof item === 'string' ? item : `${item.kind}:${item.value}`);
 
+const JUST_ADDED: Marker = { kind: 'justAdded', value: '' };
+
 const idsOf = (tasks: Task[]): string[] => tasks.map(({ id }) => id);
 
 /** Sorted tasks, with a heading before each run that shares a value. */
@@ -43,7 +45,7 @@ function dueItems(due: Task[], segment: OpenSegment, justAdded: string[]): ListI
   const isFresh = ({ id, priority, dueTime }: Task): boolean => recent.has(id) && priority === 'none' && !dueTime;
   const fresh = idsOf(due.filter(isFresh));
   const rest = fresh.length > 0 ? due.filter((task) => !isFresh(task)) : due;
-  const heading: Marker[] = fresh.length > 0 ? [{ kind: 'justAdded', value: '' }] : [];
+  const heading = fresh.length > 0 ? [JUST_ADDED] : [];
   const plain = fresh.length === 0 && due[0].priority === 'none';
   return plain
     ? idsOf(due)
@@ -73,6 +75,12 @@ export function openItems(list: OpenList, layout: Layout): ListItem[] {
   if (open.length === 0) open.push({ kind: 'empty', value: emptinessOf(list, layout) });
   const finished = layout.finishedToday.map(({ task }) => task.id);
   return open.concat(folded('snoozed', idsOf(list.snoozed)), folded('finished', finished));
+}
+
+/** The items with a task that is yet to be added, where it is likely to stand. */
+export function withPlaceFor(id: string, items: ListItem[]): ListItem[] {
+  const place = keyOfItem(items[0]) === keyOfItem(JUST_ADDED) ? 1 : 0;
+  return [...items.slice(0, place), id, ...items.slice(place)];
 }
 
 export const finishedItems = (finished: FinishedTask[]): ListItem[] =>

@@ -3,12 +3,12 @@ import { useEffect, useState } from 'react';
 import { finishedItems, openItems, type ListItem } from '@/domain/listItems';
 import { finishedList, openList, type OpenSegment } from '@/domain/lists';
 import { t } from '@/locales';
+import { useJustAdded } from '@/store/adding';
 import { engine, useEngine } from '@/store/app';
 import { useClock } from '@/store/clock';
 import { useListView } from '@/store/listView';
 import { showNotice } from '@/store/notice';
 import { useShown } from '@/store/shown';
-import { useJustAdded } from '@/store/taskActions';
 
 const PAGE = 40;
 

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useId, useState } from 'react';
 import { Platform } from 'react-native';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { useSharedValue, withSpring, type SharedValue } from 'react-native-reanimated';
@@ -24,13 +24,13 @@ const EDGE = 8;
 
 const SETTLE = { damping: 26, stiffness: 340, mass: 0.8, overshootClamping: true };
 
-let swiping = false;
-const markSwiping = (): void => void (swiping = true);
-const unmarkSwiping = (): void => void setTimeout(() => (swiping = false));
+const swiping = new Set<string>();
+const markSwiping = (row: string): void => void swiping.add(row);
+const unmarkSwiping = (row: string): void => void setTimeout(() => swiping.delete(row));
 const feelThreshold = (): void => haptic('light');
 
 /** A browser also sends a click at the end of a mouse drag. Whatever can be pressed in a row checks this first. */
-export const isSwiping = (): boolean => swiping;
+export const isSwiping = (): boolean => swiping.size > 0;
 
 interface Drag {
   direction: number;
@@ -38,6 +38,7 @@ interface Drag {
 }
 
 function swipeGesture(
+  row: string,
   offset: SharedValue<number>,
   drag: SharedValue<Drag>,
   onSlide: (sliding: boolean) => void,
@@ -55,7 +56,7 @@ function swipeGesture(
       'worklet';
       drag.set({ direction: 0, movedAt: 0 });
       offset.set(0);
-      scheduleOnRN(markSwiping);
+      scheduleOnRN(markSwiping, row);
       scheduleOnRN(onSlide, true);
     })
     .onUpdate(({ translationX }) => {
@@ -77,7 +78,7 @@ function swipeGesture(
         distance >= SWIPE_THRESHOLD ? speed > -FLICK_SPEED : distance >= FLICK_DISTANCE && speed >= FLICK_SPEED;
       if (completed && counts) scheduleOnRN(onSwipe, direction > 0 ? 'right' : 'left');
       offset.set(withSpring(0, SETTLE, (settled) => settled && scheduleOnRN(onSlide, false)));
-      scheduleOnRN(unmarkSwiping);
+      scheduleOnRN(unmarkSwiping, row);
     });
 }
 
@@ -86,8 +87,11 @@ export function useSwipe(
   onSwipe: (side: Side) => void,
   canGoLeft: boolean,
 ): { gesture: PanGesture; offset: SharedValue<number>; sliding: boolean } {
+  const row = useId();
+  // A row can leave its list under the finger, and then its swipe never ends.
+  useEffect(() => () => void swiping.delete(row), [row]);
   const [sliding, setSliding] = useState(false);
   const offset = useSharedValue(0);
   const drag = useSharedValue<Drag>({ direction: 0, movedAt: 0 });
-  return { gesture: swipeGesture(offset, drag, setSliding, onSwipe, canGoLeft), offset, sliding };
+  return { gesture: swipeGesture(row, offset, drag, setSliding, onSwipe, canGoLeft), offset, sliding };
 }

@@ -1,13 +1,10 @@
-import { create } from 'zustand';
-
 import type { Context } from '@/domain/data';
 import { reschedule, skipOccurrence, snooze, snoozeEnd, wake } from '@/domain/postponing';
 import { nextDate } from '@/domain/repeats';
 import { changeStep } from '@/domain/steps';
-import { addTasks, dayOfBucket, discardTask, type Bucket } from '@/domain/tasks';
+import { discardTask } from '@/domain/tasks';
 import { reversalsOf, revert } from '@/domain/undoing';
 import { t } from '@/locales';
-import { speak } from '@/services/screenReader';
 import type { AnyRecord, SnoozeKind, Step, Task } from '@/types/records';
 import type { Day } from '@/types/time';
 
@@ -16,9 +13,6 @@ import { readNow, tickClock, useClock } from './clock';
 import { useFormat } from './locale';
 import { showNotice } from './notice';
 import { releaseLists } from './shown';
-
-/** Tasks added during this look at Today. They stand at its top, where the user can see that they arrived. */
-export const useJustAdded = create<{ ids: string[] }>(() => ({ ids: [] }));
 
 function undoably(text: string, rule: (context: Context) => AnyRecord[]): void {
   const before = engine.store.getState().data;
@@ -30,15 +24,6 @@ function undoably(text: string, rule: (context: Context) => AnyRecord[]): void {
 
 const nameOfDay = (day: Day | null): string =>
   day ? useFormat.getState().day(day, useClock.getState().day) : t('common.someday');
-
-export function quickAdd(titles: string[], bucket: Bucket): void {
-  const added = perform((context) => addTasks(context, titles, dayOfBucket(bucket, context.now.day)));
-  releaseLists();
-  if (bucket === 'today') useJustAdded.setState(({ ids }) => ({ ids: [...added.map(({ id }) => id), ...ids] }));
-  const text = t(`tasks.quickAdd.${bucket}`, { count: titles.length });
-  if (bucket !== 'today' || titles.length > 1) showNotice({ text });
-  else speak(text);
-}
 
 export function snoozeTask(id: string, kind: SnoozeKind): void {
   const now = readNow();

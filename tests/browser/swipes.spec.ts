@@ -143,3 +143,30 @@ test('a tap that closes the sheet does not land on the row under it', async ({ a
   await expect(app.id('scrim')).toHaveCount(0);
   await app.expectTotals({ coins: 0 });
 });
+
+test('a drag that outlasts its ticked row takes nothing back, and the row swipes again after Undo', async ({
+  app,
+  page,
+}) => {
+  await app.add(['Tea', 'Toast']);
+  const { x, y } = (await app.row('Tea').boundingBox())!;
+  await app.pauseClock();
+  await app.tick('Tea');
+  await page.mouse.move(x + 100, y + 25);
+  await page.mouse.down();
+  await page.mouse.move(x + 280, y + 25, { steps: 6 });
+  await app.settle();
+  await expect(page.getByTestId('task-title')).toHaveText(['Toast']);
+  await page.mouse.up();
+  await app.settle();
+  await app.expectTotals({ coins: 5 });
+
+  await page.clock.resume();
+  await app.tap('undo');
+  await app.expectTotals({ coins: 0 });
+  expect(await app.row('Tea').boundingBox()).toMatchObject({ x, y });
+  await app.tick('Toast');
+  await app.expectTotals({ coins: 5 });
+  await app.swipe('Tea', 'right');
+  await app.expectTotals({ coins: 10 });
+});

@@ -102,3 +102,24 @@ test('deleting asks first and can be undone, and a dead link has a way back', as
     await expect(app.titles()).toHaveText(['Taxes']);
   }
 });
+
+test('typing moves no row, and each task added after a pause is its own', async ({ app, page }) => {
+  await app.add('Tea');
+  const place = await app.row('Tea').boundingBox();
+  for (const [title, bucket] of [
+    ['Later', 'tomorrow'],
+    ['Toast', 'today'],
+    ['Jam', 'today'],
+  ]) {
+    await app.tap(`quick-add-${bucket}`);
+    await app.id('quick-add').fill(title);
+    await app.settle();
+    expect(await page.getByTestId('task-row').first().boundingBox()).toEqual(place);
+    await app.tap('quick-add-submit');
+  }
+  await expect(page.getByTestId('task-title')).toHaveText(['Jam', 'Toast', 'Tea']);
+  await app.swipe('Jam', 'right');
+  await expect(app.titles()).toHaveText(['Toast', 'Tea']);
+  await app.segment('tomorrow');
+  await expect(app.titles()).toHaveText(['Later']);
+});

@@ -8,7 +8,8 @@ import { engine, perform } from '@/store/app';
 import { readNow } from '@/store/clock';
 import { finishItem, reopenItem } from '@/store/finishing';
 import { clearNotice, useNotice } from '@/store/notice';
-import { quickAdd, removeTask, useJustAdded } from '@/store/taskActions';
+import { quickAdd, useJustAdded } from '@/store/adding';
+import { removeTask } from '@/store/taskActions';
 
 import { startDevice } from '../support/device';
 

@@ -11,11 +11,9 @@ import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { useT } from '@/hooks/useT';
-import { useJustAdded } from '@/store/taskActions';
+import { forgetJustAdded } from '@/store/adding';
 
-function forgetJustAddedOnLeaving(): () => void {
-  return () => useJustAdded.getState().ids.length > 0 && useJustAdded.setState({ ids: [] });
-}
+const forgetJustAddedOnLeaving = (): (() => void) => forgetJustAdded;
 
 export default function Today(): ReactElement {
   const t = useT();

@@ -102,7 +102,13 @@ export function TaskCard({ shown, tick, act }: CardProps): ReactElement {
 }
 
 const useStyles = themedStyles((colours) => ({
-  card: { backgroundColor: colours.card, borderRadius: RADIUS.l, borderWidth: 1, borderColor: colours.line },
+  card: {
+    marginBottom: SPACE.s,
+    backgroundColor: colours.card,
+    borderRadius: RADIUS.l,
+    borderWidth: 1,
+    borderColor: colours.line,
+  },
   justDone: { backgroundColor: colours.leafSoft },
   stripe: { position: 'absolute', left: 0, top: 14, bottom: 14, width: 4, borderRadius: RADIUS.round },
   top: { flexDirection: 'row', alignItems: 'center', paddingVertical: 6, paddingLeft: SPACE.s, paddingRight: SPACE.xs },

@@ -1,18 +1,18 @@
 import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View, type CellRendererProps, type ListRenderItemInfo } from 'react-native';
-import { shallow } from 'zustand/shallow';
 
 import { SPACE } from '@/constants/theme';
 import type { ListItem } from '@/domain/listItems';
-import { useJustAdded } from '@/store/taskActions';
+import { useJustAdded } from '@/store/adding';
 
-import { ClosingGap, keyOfLine, useGaps, type Line } from './gaps';
+import { ClosingGap, isSameLine, keyOfLine, useGaps, type Line } from './gaps';
 import { ListMarker } from './ListMarker';
 import { TaskRow } from './TaskRow';
 
 function renderLine({ item }: ListRenderItemInfo<Line>): ReactElement {
   if (typeof item === 'string') return <TaskRow id={item} />;
-  return item.kind === 'gap' ? <ClosingGap gap={item} /> : <ListMarker marker={item} />;
+  if (item.kind !== 'gap') return <ListMarker marker={item} />;
+  return item.ofTask ? <TaskRow id={item.key} gap={item} /> : <ClosingGap gap={item} />;
 }
 
 /** Cells that note their height for as long as they are mounted. */
@@ -33,7 +33,7 @@ function measuredCells() {
     );
   }
   // A line's content follows from its item alone, so a line that only moves is not drawn again.
-  return { heights, Cell: memo(Cell, (before, now) => shallow(before.item, now.item)) };
+  return { heights, Cell: memo(Cell, (before, now) => isSameLine(before.item, now.item)) };
 }
 
 interface Props {
@@ -50,9 +50,9 @@ export function TaskList({ items, footer, onEndReached }: Props): ReactElement {
 
   useEffect(
     () =>
-      useJustAdded.subscribe(
-        ({ ids }) => ids.length > 0 && list.current?.scrollToOffset({ offset: 0, animated: false }),
-      ),
+      useJustAdded.subscribe(({ ids }, before) => {
+        if (ids.length > before.ids.length) list.current?.scrollToOffset({ offset: 0, animated: false });
+      }),
     [],
   );
 

@@ -1,4 +1,4 @@
-import { memo, useRef, type ReactElement } from 'react';
+import { memo, useRef, useState, type ReactElement } from 'react';
 import type { View } from 'react-native';
 
 import { wholeTask } from '@/domain/finishing';
@@ -8,19 +8,24 @@ import { finishItem, reopenItem } from '@/store/finishing';
 import { usePostponing } from '@/store/listView';
 import { useShown } from '@/store/shown';
 
+import { ClosingGap, type Gap } from './gaps';
 import { dismissSwipeHint } from './SwipeHint';
 import { SwipeRow } from './SwipeRow';
 import { TaskCard } from './TaskCard';
 
-/** A task in any list: its card, and what a swipe on it does. */
-export const TaskRow = memo(function TaskRow({ id }: { id: string }): ReactElement | null {
-  const shown = useShown(({ groups }) => taskView(groups, id));
+/**
+ * A task in any list: its card, and what a swipe on it does. A swipe is slow to mount, so one waits here with no card
+ * for a task that is being typed, and for one that has left and that Undo may bring back.
+ */
+export const TaskRow = memo(function TaskRow({ id, gap }: { id: string; gap?: Gap }): ReactElement {
+  const shown = useShown(({ groups }) => (gap ? null : taskView(groups, id)));
+  const [closed, setClosed] = useState<Gap>();
   const tick = useRef<View>(null);
-  const finished = Boolean(shown?.finish);
 
   function act(side: Side): void {
-    if (side === 'left') usePostponing.setState({ task: taskView(useShown.getState().groups, id)?.task ?? null });
-    else if (finished) reopenItem(wholeTask(id));
+    const view = taskView(useShown.getState().groups, id);
+    if (side === 'left') usePostponing.setState({ task: view?.task ?? null });
+    else if (view?.finish) reopenItem(wholeTask(id));
     else finishItem(wholeTask(id), tick);
   }
   function swiped(side: Side): void {
@@ -28,11 +33,10 @@ export const TaskRow = memo(function TaskRow({ id }: { id: string }): ReactEleme
     dismissSwipeHint();
   }
 
+  if (gap && gap !== closed) return <ClosingGap gap={gap} onClosed={setClosed} />;
   return (
-    shown && (
-      <SwipeRow finished={finished} onSwipe={swiped}>
-        <TaskCard shown={shown} tick={tick} act={act} />
-      </SwipeRow>
-    )
+    <SwipeRow finished={Boolean(shown?.finish)} onSwipe={swiped}>
+      {shown && <TaskCard shown={shown} tick={tick} act={act} />}
+    </SwipeRow>
   );
 });

@@ -24,6 +24,8 @@ const isGap = (line: Line): line is Gap => typeof line !== 'string' && line.kind
 
 export const keyOfLine = (line: Line): string => (isGap(line) ? line.key : keyOfItem(line));
 
+export const isSameLine = (a: Line, b: Line): boolean => a === b || JSON.stringify(a) === JSON.stringify(b);
+
 function withGaps(before: ListItem[], items: ListItem[], heights: Map<string, number>): Line[] {
   const keys = new Set(items.map(keyOfItem));
   const lines: Line[] = [...items];
@@ -31,37 +33,49 @@ function withGaps(before: ListItem[], items: ListItem[], heights: Map<string, nu
   for (const item of before) {
     const key = keyOfItem(item);
     const height = heights.get(key);
+    const ofTask = typeof item === 'string';
     if (keys.has(key)) place++;
     // An empty list's picture gives way at once to the first task.
-    else if (height && (typeof item === 'string' || item.kind !== 'empty')) {
-      lines.splice(place++, 0, { kind: 'gap', key: `gap:${key}`, height, ofTask: typeof item === 'string' });
-    }
+    else if (height && (ofTask || item.kind !== 'empty'))
+      lines.splice(place++, 0, { kind: 'gap', key, height, ofTask });
   }
   return lines;
 }
 
-/** The items, with a gap wherever one that was on screen has just left. */
+/** The items, with a gap wherever one that was on screen has just left. The same items give the same array. */
 export function useGaps(items: ListItem[], heights: Map<string, number>): Line[] {
   const [known, setKnown] = useState<{ items: ListItem[]; lines: Line[] }>({ items, lines: items });
-  if (known.items === items) return known.lines;
+  const same = known.items.length === items.length && known.items.every((item, at) => isSameLine(item, items[at]));
+  if (same) return known.lines;
   const lines = withGaps(known.items, items, heights);
   setKnown({ items, lines });
   return lines;
 }
 
-function Closing({ height, children }: { height: number; children: ReactNode }): ReactElement {
+interface Props {
+  gap: Gap;
+  onClosed?(gap: Gap): void;
+}
+
+function Closing({ gap, onClosed, children }: Props & { children: ReactNode }): ReactElement {
+  const { height } = gap;
   const left = useSharedValue(height);
-  useEffect(() => left.set(withTiming(0, CLOSING)), [left]);
+  useEffect(() => {
+    left.set(withTiming(0, CLOSING));
+    const timer = setTimeout(() => onClosed?.(gap), CLOSING.duration);
+    return () => clearTimeout(timer);
+  }, [left, gap, onClosed]);
   const closing = useAnimatedStyle(() => ({ height: left.get(), opacity: left.get() / height }));
   return <Animated.View style={closing}>{children}</Animated.View>;
 }
 
 /** An animated view is slow to mount, so a plain one holds the room in the frame that answers the tap. */
-export function ClosingGap({ gap: { height, ofTask } }: { gap: Gap }): ReactElement {
+export function ClosingGap(props: Props): ReactElement {
+  const { height, ofTask } = props.gap;
   const { card } = useStyles();
   const outline = ofTask && <View style={card} />;
   const painted = useAfterPaint(true, false);
-  return painted ? <Closing height={height}>{outline}</Closing> : <View style={{ height }}>{outline}</View>;
+  return painted ? <Closing {...props}>{outline}</Closing> : <View style={{ height }}>{outline}</View>;
 }
 
 const useStyles = themedStyles((colours) => ({
