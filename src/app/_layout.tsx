@@ -5,12 +5,12 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { Apology } from '@/components/shell/Apology';
 import { Background } from '@/components/shell/Background';
+import { ScreenStack, StackScreen } from '@/components/shell/ScreenStack';
 import { Themed } from '@/components/shell/Themed';
 import { KeyboardProvider } from '@/components/ui/keyboard';
 import { useRollover } from '@/hooks/useRollover';
 import { openApp, useStartUp } from '@/hooks/useStartUp';
 import { withMemory, WordsContext } from '@/hooks/useT';
-import { useColours } from '@/hooks/useTheme';
 import { engine, useEngine, useSetting } from '@/store/app';
 
 const BACKGROUND_AFTER_MS = 400;
@@ -19,7 +19,6 @@ export const unstable_settings = { anchor: '(tabs)' };
 
 function Routes(): ReactElement {
   const onboarded = useSetting('onboarded');
-  const { ground } = useColours();
   const [settled, setSettled] = useState(false);
   useRollover();
   useEffect(() => {
@@ -30,19 +29,19 @@ function Routes(): ReactElement {
 
   return (
     <>
-      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: ground } }}>
+      <ScreenStack>
         <Stack.Protected guard={onboarded}>
-          <Stack.Screen name="(tabs)" />
-          <Stack.Screen name="(modals)/task/[id]" />
-          <Stack.Screen name="(modals)/settings" />
-          <Stack.Screen name="(modals)/shop" />
-          <Stack.Screen name="(modals)/insights" />
-          <Stack.Screen name="(modals)/plus" options={{ animation: 'slide_from_bottom' }} />
+          <StackScreen name="(tabs)" />
+          <StackScreen name="(modals)/task/[id]" />
+          <StackScreen name="(modals)/settings" />
+          <StackScreen name="(modals)/shop" />
+          <StackScreen name="(modals)/insights" />
+          <StackScreen name="(modals)/plus" options={{ animation: 'slide_from_bottom' }} />
         </Stack.Protected>
         <Stack.Protected guard={!onboarded}>
-          <Stack.Screen name="(onboarding)/welcome" options={{ animation: 'fade' }} />
+          <StackScreen name="(onboarding)/welcome" options={{ animation: 'fade' }} />
         </Stack.Protected>
-      </Stack>
+      </ScreenStack>
       {settled && <Background />}
     </>
   );

@@ -1,12 +1,8 @@
-import { Nunito_500Medium } from '@expo-google-fonts/nunito/500Medium';
-import { Nunito_700Bold } from '@expo-google-fonts/nunito/700Bold';
-import { Nunito_800ExtraBold } from '@expo-google-fonts/nunito/800ExtraBold';
-import Ionicons from '@react-native-vector-icons/ionicons/fonts/Ionicons.ttf';
-import { loadAsync } from 'expo-font';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 
+import { loadFonts } from '@/services/fonts';
 import { afterPaint } from '@/store/afterPaint';
 import { useSetting } from '@/store/app';
 import { tickClock } from '@/store/clock';
@@ -21,12 +17,8 @@ export const openApp = (): Promise<void> => wakeApp().then(restoreIfNew);
 
 void preventAutoHideAsync();
 
-// Both begin as soon as this file is loaded, ahead of the first render. A browser swaps fonts in as they arrive.
-const fonts = loadAsync({ Nunito_500Medium, Nunito_700Bold, Nunito_800ExtraBold, Ionicons }).catch(() => {});
-const started = Promise.allSettled([
-  glimpsed.then((enough) => (enough ? followLocale() : openApp())),
-  Platform.OS !== 'web' && fonts,
-]);
+// Both begin as soon as this file is loaded, ahead of the first render.
+const started = Promise.allSettled([loadFonts(), glimpsed.then((enough) => (enough ? followLocale() : openApp()))]);
 
 /** False while the splash is up. From then on it keeps the language in step. */
 export function useStartUp(): boolean {
