@@ -1,5 +1,6 @@
 import { systemReminders } from '@/services/reminders/system';
 import { engine } from '@/store/app';
+import { readNow } from '@/store/clock';
 import { wakeApp } from '@/store/locale';
 import { answerReminder, refreshReminders } from '@/store/reminders';
 import { refreshWidgets } from '@/widgets/refresh';
@@ -13,6 +14,7 @@ async function whenAwake(work: () => void): Promise<void> {
   // Widgets come first, since their waiting ticks decide what still needs a reminder.
   await refreshWidgets();
   await refreshReminders();
+  await engine.keepGlimpse(readNow());
 }
 
 systemReminders.listen((event) => whenAwake(() => answerReminder(event)));

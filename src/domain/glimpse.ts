@@ -1,4 +1,4 @@
-import type { Group } from '@/types/records';
+import type { Group, Task } from '@/types/records';
 import type { Day, Moment } from '@/types/time';
 
 import { momentAt, nextMidnight } from './calendar';
@@ -9,8 +9,9 @@ import type { Totals } from './totals';
 
 /** Enough of the data to draw the top of Today, however many tasks there are. */
 export interface Glimpse {
-  /** The dates for which it holds the right tasks. The next one is there for tomorrow morning's first start. */
-  days: Day[];
+  /** It holds the right tasks from this day on, until an upcoming one that it has no room for falls due. */
+  from: Day;
+  before: Day | null;
   groups: Group[];
   totals: Totals;
   bloom: Data['bloom'];
@@ -20,21 +21,24 @@ export interface Glimpse {
 const ROWS = 10;
 
 export function glimpseOf({ groups, totals, bloom }: Data, now: Moment): Glimpse {
-  const moments = [now, momentAt(nextMidnight(now), now.zone)];
-  const lists = moments.flatMap((moment) => {
-    const { due, stillAround, snoozed } = openList(groups, 'today', moment);
-    return [due.concat(stillAround), snoozed];
-  });
-  lists.push(finishedList(groups, now.day).map(({ task }) => task));
-  const ids = new Set([PROFILE, ...lists.flatMap((tasks) => tasks.slice(0, ROWS).map(({ id }) => id))]);
-  const days = moments.map(({ day }) => day);
+  const today = openList(groups, 'today', now);
+  // On any later day, the top of Today is made of the tops of these.
+  const tomorrow = openList(groups, 'today', momentAt(nextMidnight(now), now.zone));
+  const upcoming = openList(groups, 'upcoming', now).due;
+  const finished = finishedList(groups, now.day).map(({ task }) => task);
+  const lists = [today.due.concat(today.stillAround), today.snoozed, ...Object.values(tomorrow), upcoming, finished];
+  const ids = new Set([PROFILE, ...lists.flatMap((tasks: Task[]) => tasks.slice(0, ROWS).map(({ id }) => id))]);
   return {
-    days,
+    from: now.day,
+    before: upcoming.at(ROWS)?.dueDate ?? null,
     groups: [...ids].map((id) => groups.get(id)).filter((group) => group !== undefined),
     totals,
-    bloom: Object.fromEntries(days.map((day) => [day, bloom[day] ?? 0])),
+    bloom: Object.fromEntries(Object.entries(bloom).filter(([day]) => day >= now.day)),
   };
 }
+
+export const servesOn = ({ from, before }: Glimpse, day: Day): boolean =>
+  day >= from && (before === null || day < before);
 
 export const dataOfGlimpse = ({ groups, totals, bloom }: Glimpse): Data => ({
   ...withStoredGroups(NO_DATA, groups),

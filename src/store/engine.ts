@@ -5,7 +5,7 @@ import { Outbox } from '@/db/outbox';
 import { tabs } from '@/db/tabs';
 import { NewerFormat, type KeyValues } from '@/db/values';
 import { NO_DATA, withRecords, withStoredGroups, type Data } from '@/domain/data';
-import { dataOfGlimpse, glimpseOf } from '@/domain/glimpse';
+import { dataOfGlimpse, glimpseOf, servesOn } from '@/domain/glimpse';
 import { closingDay, groupIdOf, mergeGroup } from '@/domain/groups';
 import { NEW_DEVICE, type DeviceState } from '@/types/device';
 import type { AnyRecord } from '@/types/records';
@@ -165,7 +165,7 @@ export function createEngine(storage: KeyValues, today: () => Day): Engine {
     glimpse: () =>
       enqueue(async () => {
         const stored = getState().status === 'loading' ? await db.glimpse() : null;
-        if (!stored?.glimpse.days.includes(today())) return false;
+        if (!stored || !servesOn(stored.glimpse, today())) return false;
         stale = true;
         setState({ status: 'ready', data: dataOfGlimpse(stored.glimpse), device: stored.device, historyFrom: today() });
         return true;
