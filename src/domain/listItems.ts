@@ -57,6 +57,8 @@ interface Layout {
   filtered: boolean;
   finishedToday: FinishedTask[];
   justAdded: string[];
+  /** A task that is yet to be added. It gets a line where it is likely to stand. */
+  next: string | null;
   unfolded: Partial<Record<Fold, boolean>>;
 }
 
@@ -73,14 +75,9 @@ export function openItems(list: OpenList, layout: Layout): ListItem[] {
     earlier.length > 0 ? [{ kind: 'stillAround', value: '', ids: earlier }, ...earlier] : [],
   );
   if (open.length === 0) open.push({ kind: 'empty', value: emptinessOf(list, layout) });
+  if (layout.next) open.splice(open[0] === JUST_ADDED ? 1 : 0, 0, layout.next);
   const finished = layout.finishedToday.map(({ task }) => task.id);
   return open.concat(folded('snoozed', idsOf(list.snoozed)), folded('finished', finished));
-}
-
-/** The items with a task that is yet to be added, where it is likely to stand. */
-export function withPlaceFor(id: string, items: ListItem[]): ListItem[] {
-  const place = keyOfItem(items[0]) === keyOfItem(JUST_ADDED) ? 1 : 0;
-  return [...items.slice(0, place), id, ...items.slice(place)];
 }
 
 export const finishedItems = (finished: FinishedTask[]): ListItem[] =>

@@ -1,9 +1,10 @@
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 
+import type { Groups } from '@/domain/data';
 import { finishedItems, openItems, type ListItem } from '@/domain/listItems';
 import { finishedList, openList, type OpenSegment } from '@/domain/lists';
 import { t } from '@/locales';
-import { useJustAdded } from '@/store/adding';
+import { useJustAdded, type JustAdded } from '@/store/adding';
 import { engine, useEngine } from '@/store/app';
 import { useClock } from '@/store/clock';
 import { useListView } from '@/store/listView';
@@ -12,17 +13,26 @@ import { useShown } from '@/store/shown';
 
 const PAGE = 40;
 
-export function useOpenItems(segment: OpenSegment, categoryId: string | null): ListItem[] {
+/** One more task in a run of adds fills the row that waits for it and moves no other, so sorting them all can follow. */
+function useListSource(): JustAdded & { groups: Groups } {
   const groups = useShown((shown) => shown.groups);
+  const { ids, next } = useJustAdded();
+  const source = { groups, ids, next };
+  const earlier = useDeferredValue(source);
+  return ids.length > 1 && ids[0] === earlier.next && ids[1] === earlier.ids[0] ? earlier : source;
+}
+
+export function useOpenItems(segment: OpenSegment, categoryId: string | null): ListItem[] {
+  const { groups, ids, next } = useListSource();
   const now = useClock();
   const unfolded = useListView((view) => view.unfolded);
-  const justAdded = useJustAdded(({ ids }) => ids);
   const finished = segment === 'today' ? finishedList(groups, now.day, categoryId) : [];
   return openItems(openList(groups, segment, now, categoryId), {
     segment,
     filtered: categoryId !== null,
     finishedToday: finished.filter(({ finish }) => finish.day === now.day),
-    justAdded,
+    justAdded: ids,
+    next,
     unfolded,
   });
 }

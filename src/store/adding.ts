@@ -10,7 +10,7 @@ import { perform } from './app';
 import { showNotice } from './notice';
 import { releaseLists } from './shown';
 
-interface JustAdded {
+export interface JustAdded {
   /** Tasks added during this look at Today. They stand at its top, where the user can see that they arrived. */
   ids: string[];
   /** The id that the task being typed will get. The list mounts its row meanwhile, so that adding only fills it. */

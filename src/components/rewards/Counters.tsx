@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Art } from '@/components/ui/Art';
@@ -23,13 +23,28 @@ interface Props {
   small?: boolean;
 }
 
-function Counter({ of, testID, small }: Props & { of: keyof typeof LOOKS }): ReactElement {
+type CounterProps = Props & { of: keyof typeof LOOKS };
+
+function useTotal(of: CounterProps['of']): number {
+  const companionId = useActiveCompanion();
+  return useEngine(({ data: { totals } }) => (of === 'xp' ? (totals.xp[companionId] ?? 0) : balanceOf(totals)));
+}
+
+function Figure({ of, testID, small }: CounterProps): ReactElement {
+  return (
+    <Text testID={testID} variant={small ? 'tiny' : 'label'} tone={LOOKS[of].tint} maxFontSizeMultiplier={1.3}>
+      {useTotal(of)}
+    </Text>
+  );
+}
+
+/** Only the figure is redrawn in the frame that answers a tap. The spoken label follows. */
+function Counter({ of, testID, small }: CounterProps): ReactElement {
   const t = useT();
   const { art, tint } = LOOKS[of];
   const backgroundColor = useColours()[`${tint}Soft`];
   const target = useTarget(of);
-  const companionId = useActiveCompanion();
-  const count = useEngine(({ data: { totals } }) => (of === 'xp' ? (totals.xp[companionId] ?? 0) : balanceOf(totals)));
+  const count = useDeferredValue(useTotal(of));
   return (
     <View
       ref={target}
@@ -39,9 +54,7 @@ function Counter({ of, testID, small }: Props & { of: keyof typeof LOOKS }): Rea
       style={[styles.pill, small && styles.small, { backgroundColor }]}
     >
       <Art source={art} size={small ? 14 : 20} />
-      <Text testID={testID} variant={small ? 'tiny' : 'label'} tone={tint} maxFontSizeMultiplier={1.3}>
-        {count}
-      </Text>
+      <Figure of={of} testID={testID} small={small} />
     </View>
   );
 }

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { withPlaceFor } from '@/domain/listItems';
 import type { OpenSegment } from '@/domain/lists';
 import { useFinishedItems, useOpenItems } from '@/hooks/useListItems';
 import { useT } from '@/hooks/useT';
 import { useColours } from '@/hooks/useTheme';
-import { useJustAdded } from '@/store/adding';
 
+import { isOfKind } from './lines';
 import { SwipeHint } from './SwipeHint';
 import { TaskList } from './TaskList';
 
@@ -15,9 +14,8 @@ const HINT = <SwipeHint />;
 
 export function OpenTasks({ segment, categoryId }: { segment: OpenSegment; categoryId: string | null }): ReactElement {
   const items = useOpenItems(segment, categoryId);
-  const next = useJustAdded((added) => added.next);
-  const empty = typeof items[0] !== 'string' && items[0].kind === 'empty';
-  return <TaskList items={next ? withPlaceFor(next, items) : items} footer={empty ? null : HINT} />;
+  const empty = items.some((item) => isOfKind(item, 'empty'));
+  return <TaskList items={items} footer={empty ? null : HINT} />;
 }
 
 export function FinishedTasks({ categoryId }: { categoryId: string | null }): ReactElement {

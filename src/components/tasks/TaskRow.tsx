@@ -8,7 +8,8 @@ import { finishItem, reopenItem } from '@/store/finishing';
 import { usePostponing } from '@/store/listView';
 import { useShown } from '@/store/shown';
 
-import { ClosingGap, type Gap } from './gaps';
+import { ClosingGap } from './ClosingGap';
+import type { Gap } from './lines';
 import { dismissSwipeHint } from './SwipeHint';
 import { SwipeRow } from './SwipeRow';
 import { TaskCard } from './TaskCard';

@@ -35,6 +35,9 @@ export function Sheet({ title, subtitle, next, onClose, children }: Props): Reac
       <View style={styles.column}>
         <BottomSheet
           enablePanDownToClose
+          // The room for an over-drag is sprung into place, which lays the sheet out on every frame for seconds.
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
           accessible={false}
           accessibilityRole={null}
           accessibilityLabel={null}
