@@ -41,9 +41,17 @@ const canonical = (record: AnyRecord): string =>
       : value,
   );
 
+/** Sync and a restore mostly meet a version that is already here, and `canonical` is slow. */
+function isCopy<T extends object>(record: T, of: T): boolean {
+  const fields = Object.keys(record) as (keyof T)[];
+  const isSame = (field: keyof T): boolean =>
+    record[field] === of[field] || JSON.stringify(record[field]) === JSON.stringify(of[field]);
+  return fields.length === Object.keys(of).length && fields.every(isSame);
+}
+
 /** The one merge rule. A tie goes to the version that is not deleted, then by content. */
 export function isNewer(record: AnyRecord, than: AnyRecord): boolean {
   if (record.updatedAt !== than.updatedAt) return record.updatedAt > than.updatedAt;
   if (record.deleted !== than.deleted) return than.deleted;
-  return canonical(record) > canonical(than);
+  return record !== than && !isCopy(record, than) && canonical(record) > canonical(than);
 }
