@@ -29,28 +29,23 @@ export interface Changes {
 
 const recordsOf = (page: Page): Group[] => page.map(({ records }) => records);
 
-async function readPages(session: Session, keys: string[]): Promise<Page> {
-  await session.read(keys);
-  return keys.flatMap((key) => session.page(key, true));
-}
-
 async function readDays(session: Session, from: Day, before?: Day): Promise<History> {
   const { oldestDay, newestDay } = session.head;
   const listed = newestDay !== null && newestDay >= from ? Object.keys(await session.directory()) : [];
   const keys = listed.filter((key) => dayOfPage(key) >= from && !(before && dayOfPage(key) >= before));
-  return { groups: recordsOf(await readPages(session, keys)), from, hasOlder: oldestDay !== null && oldestDay < from };
+  return { groups: recordsOf(await session.pages(keys)), from, hasOlder: oldestDay !== null && oldestDay < from };
 }
 
 async function readFromPast(session: Session, ids: string[]): Promise<Group[]> {
   const found = await session.findInPast(ids);
-  const pages = await readPages(session, [...new Set(found.values())]);
+  const pages = await session.pages([...found.values()]);
   return recordsOf(pages.filter(({ id }) => found.has(id)));
 }
 
 /** The open groups, those that closed on or after `from`, and any others in `alsoIds`. */
 export async function readSnapshot(storage: KeyValues, from: Day, alsoIds: Iterable<string>): Promise<Snapshot> {
   const session = await Session.begin(storage, [KEY.device]);
-  const open = await readPages(session, Object.keys(session.head.open));
+  const open = await session.pages(Object.keys(session.head.open));
   const totals = session.head.pastTotals;
   const missing = new Set(alsoIds);
   for (const { id, records } of open) {
@@ -99,6 +94,6 @@ export async function readChanges(storage: KeyValues, since: number, ownOnly: bo
   if (seq <= since) return { records: [], seq };
   const past = Object.entries(await session.directory()).map(([key, [, pageSeq]]) => [key, pageSeq] as const);
   const keys = [...Object.entries(open), ...past].filter(([, pageSeq]) => pageSeq > since).map(([key]) => key);
-  const groups = (await readPages(session, keys)).filter((group) => (ownOnly ? group.ownSeq : group.seq) > since);
+  const groups = (await session.pages(keys)).filter((group) => (ownOnly ? group.ownSeq : group.seq) > since);
   return { records: recordsOf(groups).flat(), seq };
 }

@@ -8,6 +8,7 @@ import type { Day } from '@/types/time';
 import { GROUPS_PER_PAGE, highestSeq, KEY, openKey, pastKey, whereKey } from './layout';
 import type { Head, Page, StoredGroup } from './layout';
 import { Session } from './session';
+import { inTurns } from './turns';
 import type { KeyValues } from './values';
 
 export interface SaveOptions {
@@ -64,7 +65,7 @@ async function refile(session: Session, groups: StoredGroup[], inPast: Map<strin
   });
   await session.read([...targets, ...groups.filter((_, index) => days[index]).map(({ id }) => whereKey(id))]);
 
-  groups.forEach((group, index) => {
+  await inTurns(groups, (group, index) => {
     const day = days[index];
     const from = inPast.get(group.id);
     pageAt(from ?? openKey(group.id), from !== undefined);
@@ -92,12 +93,12 @@ export async function save(storage: KeyValues, records: Iterable<AnyRecord>, opt
 
   const stored = new Map(openKeys.flatMap((key) => session.page(key)).map((group) => [group.id, group]));
   const inPast = await session.findInPast(ids.filter((id) => !stored.has(id)));
-  for (const key of new Set(inPast.values())) for (const group of session.page(key, true)) stored.set(group.id, group);
+  for (const group of await session.pages([...inPast.values()])) stored.set(group.id, group);
 
   const seq = session.head.seq + 1;
   const changed: StoredGroup[] = [];
   const saved: Saved = { accepted: 0, knewMore: inPast.size > 0 };
-  for (const [id, group] of incoming) {
+  await inTurns(incoming, ([id, group]) => {
     const { records: before = [], ownSeq = 0 } = stored.get(id) ?? {};
     const merged = mergeGroup(before, group);
     const kept = new Set(merged);
@@ -106,7 +107,7 @@ export async function save(storage: KeyValues, records: Iterable<AnyRecord>, opt
       else saved.knewMore ||= merged.some((other) => other.id === record.id && isNewer(other, record));
     }
     if (merged !== before) changed.push({ id, seq, ownSeq: options.fromCloud ? ownSeq : seq, records: merged });
-  }
+  });
 
   if (changed.length > 0) session.head.seq = seq;
   await refile(session, changed, inPast, options.archiveBefore);

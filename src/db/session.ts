@@ -12,6 +12,7 @@ import {
   type Page,
   type Whereabouts,
 } from './layout';
+import { inTurns } from './turns';
 import { DamagedValue, decode, encode, NewerFormat, readTexts, type KeyValues } from './values';
 
 export const emptyHead = (): Head => ({
@@ -79,6 +80,14 @@ export class Session {
     return page ?? [];
   }
 
+  /** The groups on these pages, which must all be listed. */
+  async pages(keys: string[]): Promise<Page> {
+    await this.read(keys);
+    const groups: Page = [];
+    await inTurns(new Set(keys), (key) => groups.push(...this.page(key, true)));
+    return groups;
+  }
+
   async directory(): Promise<Directory> {
     if (this.head.newestDay === null) return this.value<Directory>(KEY.pages) ?? {};
     await this.read([KEY.pages]);
@@ -97,16 +106,15 @@ export class Session {
     return places;
   }
 
-  /** Reads the `past/` pages that hold these groups, and returns the page key of each group that has one. */
+  /** The `past/` key of each of these groups that has one. */
   async findInPast(groupIds: string[]): Promise<Map<string, string>> {
     const found = new Map<string, string>();
     if (this.head.newestDay === null) return found;
     await this.read(groupIds.map(whereKey));
-    for (const id of groupIds) {
+    await inTurns(groupIds, (id) => {
       const key = this.placesNear(id).get(id);
       if (key) found.set(id, key);
-    }
-    await this.read([...found.values()]);
+    });
     return found;
   }
 
@@ -122,9 +130,9 @@ export class Session {
     if (this.changed.size === 0) return;
     if (!this.hadPast && this.head.newestDay !== null) for (const key of allWhereKeys()) this.changed.add(key);
     const texts: Record<string, string> = { [KEY.format]: String(FORMAT), [KEY.head]: encode(this.head) };
-    for (const key of this.changed) {
+    await inTurns(this.changed, (key) => {
       texts[key] = encode(key.startsWith(PREFIX.where) ? [...(this.places.get(key) ?? [])] : this.values.get(key));
-    }
+    });
     await this.storage.setMany(texts);
   }
 }

@@ -10,7 +10,7 @@ const BACKUP_FORMAT = 1;
 export const MAX_BACKUP_MB = 100;
 export const MAX_BACKUP_BYTES = MAX_BACKUP_MB * 1024 * 1024;
 
-const RECORDS_PER_SLICE = 4000;
+const RECORDS_PER_SLICE = 2000;
 
 /** Why a file cannot be restored. Entries count from 1. */
 export type BackupFault =

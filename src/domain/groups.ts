@@ -34,6 +34,7 @@ export function byGroup(records: Iterable<AnyRecord>): Map<string, AnyRecord[]> 
 
 /** Returns the very same group when nothing in `incoming` is newer. */
 export function mergeGroup(group: Group, incoming: Group): Group {
+  if (incoming.length === 0) return group;
   const merged = new Map(group.map((record) => [record.id, record]));
   let changed = false;
   for (const record of incoming) {

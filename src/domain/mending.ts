@@ -41,13 +41,12 @@ export function keptCopy(here: Groups, arrived: Groups, copy: Task, earlierId = 
   return needed ? [{ ...copy, deleted: false, updatedAt: copy.updatedAt + 1 }] : [];
 }
 
-/** The tasks that `settledCopy` has to look at. History that comes with its next copies is left unread. */
-export const unsettledIds = (here: Groups, arrived: Groups): string[] =>
-  [...arrived.keys()].filter((id) => {
-    const view = viewOfGroup(merged(here, arrived, id));
-    if (!view?.finish) return view !== null;
-    return view.task.repeat !== null && (here.has(id) || !arrived.has(successorId(id)));
-  });
+/** Whether `settledCopy` has to look at this task. History that comes with its next copies is left unread. */
+export function isUnsettled(here: Groups, arrived: Groups, id: string): boolean {
+  const view = viewOfGroup(merged(here, arrived, id));
+  if (!view?.finish) return view !== null;
+  return view.task.repeat !== null && (here.has(id) || !arrived.has(successorId(id)));
+}
 
 /**
  * A finished routine has a next copy, and an open task has none that is unused. The first fails when the task was

@@ -1,3 +1,4 @@
+import { nextTurn } from '@/db/turns';
 import { backupText, MAX_BACKUP_BYTES, readBackup, RefusedBackup, type BackupFault } from '@/domain/backupFormat';
 import { deletedSince, isLiveTask, undeleted } from '@/domain/restoring';
 import { chooseFile, offerFile, type ChosenFile } from '@/services/backupFile';
@@ -23,15 +24,17 @@ export type Outcome =
 /** Never rejects. Null when the user called it off. */
 export type BackupJob = (report: (progress: Progress) => void) => Promise<Outcome | null>;
 
-const letScreenDraw = (): Promise<void> => new Promise((resolve) => setTimeout(resolve));
-
 export const exportBackup: BackupJob = async (report) => {
   report({ stage: 'gathering' });
   const { at, day } = readNow();
   const name = `gentle-do-list-${day}.json`;
   try {
+    const records = await engine.everything();
+    await nextTurn();
+    const text = backupText(records, at);
+    await nextTurn();
     // A file that is too large to restore is still the user's only way to take their data out.
-    const size = await offerFile(name, backupText(await engine.everything(), at));
+    const size = await offerFile(name, text);
     return { kind: size > MAX_BACKUP_BYTES ? 'exportedTooLarge' : 'exported', name };
   } catch {
     return { kind: 'exportFailed' };
@@ -42,7 +45,7 @@ async function restoreText(text: string, report: Parameters<BackupJob>[0]): Prom
   const known = await engine.everything();
   const records = await readBackup(text, known, (fraction) => {
     report({ stage: 'checking', fraction });
-    return letScreenDraw();
+    return nextTurn();
   });
   report({ stage: 'saving' });
   const mends = await routineMends(engine, records);

@@ -1,7 +1,8 @@
+import { inTurns } from '@/db/turns';
 import type { Groups } from '@/domain/data';
 import { byGroup } from '@/domain/groups';
 import { successorId } from '@/domain/ids';
-import { earlierIdAmong, keptCopy, settledCopy, unsettledIds, withdrawnCopies } from '@/domain/mending';
+import { earlierIdAmong, isUnsettled, keptCopy, settledCopy, withdrawnCopies } from '@/domain/mending';
 import type { AnyRecord, Group } from '@/types/records';
 
 import type { Engine } from './engine';
@@ -21,7 +22,8 @@ export async function routineMends(engine: Engine, records: Group): Promise<AnyR
   }
   for (const copy of kept) arrived.get(copy.id)?.push(copy);
 
-  const ids = unsettledIds(here(), arrived);
+  const ids: string[] = [];
+  await inTurns(arrived.keys(), (id) => isUnsettled(here(), arrived, id) && ids.push(id));
   await engine.recallTasks([...ids, ...ids.map(successorId)]);
   return [...kept, ...ids.flatMap((id) => settledCopy(here(), arrived, id))];
 }

@@ -226,7 +226,7 @@ test('sample data follows its seed, is a valid backup, and a long restore report
   const stages = [];
   await restoreOn(device, backupText(records, device.at), ({ stage }) => stages.push(stage));
   const open = openTasks(device.data.groups);
-  expect(stages).toEqual(['reading', 'checking', 'saving']);
+  expect(stages).toEqual(['reading', 'checking', 'checking', 'saving']);
   expect(open.filter(({ task }) => task.dueDate === device.now.day)).toHaveLength(30);
   expect(open.filter(({ steps }) => steps.length > 0)).toHaveLength(10);
   expect(device.data.totals.coins).toBe(12_500);

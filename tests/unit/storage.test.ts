@@ -1,3 +1,4 @@
+import { nextTurn } from '@/db/turns';
 import { encode } from '@/db/values';
 import { sampleRecords } from '@/debug/sampleData';
 import { finish, reopen, wholeTask } from '@/domain/finishing';
@@ -85,6 +86,27 @@ test('one finish writes a few kilobytes, and a start reads the same, whatever th
   expect(large.writes).toBe(1);
   expect(large.written).toBeLessThan(Math.min(5000, 1.2 * small.written));
   expect(large.read).toBeLessThan(1.2 * small.read);
+});
+
+test('a long merge gives way to a tap, still lands as one write, and both are kept', async () => {
+  const storage = faultyStorage();
+  const device = await startDevice({ storage });
+  const { id } = add(device, 'Ticked meanwhile');
+  await device.engine.flush();
+  let writes = 0;
+  storage.onWrite = (_, write) => write().then(() => writes++);
+
+  const merging = device.engine.merge(sampleRecords({ open: 20, done: 1000, seed: 1, now: device.now }));
+  await nextTurn();
+  expect(writes).toBe(0);
+  device.perform(finish, wholeTask(id));
+  expect(device.data.totals.coins).toBe(5);
+  await merging;
+
+  expect(writes).toBe(2);
+  expect(device.data.totals.coins).toBe(5005);
+  await device.restart();
+  expect(device.data.totals.coins).toBe(5005);
 });
 
 test('on a full disk the user is told, work goes on in memory, and all is saved once there is room', async () => {

@@ -41,6 +41,17 @@ test('a phone restored from a device backup opens with its data, past onboarding
   expect((await engine.changes(0, false)).records).toHaveLength((await old.stored()).length);
 });
 
+test('the last change reaches the local copy on leaving the screen, where Android stops all timers', async () => {
+  const phone = await startPhone();
+  const sync = createSync(phone.engine, { local: localStore(), cloud: null });
+  await sync.run();
+  jest.useFakeTimers();
+  phone.add('On the way out');
+  await sync.pause().finally(jest.useRealTimers);
+  const { records } = await localStore().pull(newCursor());
+  expect(records).toContainEqual(expect.objectContaining({ title: 'On the way out' }));
+});
+
 if (Platform.OS === 'ios') {
   test('an iCloud file that is not downloaded is asked for, and read once it has come', async () => {
     const { store } = platformCloud();

@@ -1,5 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
+import { nextTurn } from '@/db/turns';
+
 import { folderStore } from './folderStore';
 import type { SyncStore } from './types';
 
@@ -17,7 +19,7 @@ export function localStore(): SyncStore | null {
     remove: async (name) => new File(directory, name).delete(),
     async write(name, text) {
       // Writing blocks, so taps get their turn between pieces.
-      await new Promise((resolve) => setTimeout(resolve));
+      await nextTurn();
       const draft = new File(directory, 'draft');
       draft.create({ intermediates: true, overwrite: true });
       draft.write(text);

@@ -1,3 +1,4 @@
+import { inTurns } from '@/db/turns';
 import { mergeGroup } from '@/domain/groups';
 import { checkRecord } from '@/domain/schema';
 import type { AnyRecord } from '@/types/records';
@@ -39,10 +40,11 @@ export async function pull(folder: Folder, since: Cursor, tooNew: Set<string>): 
     if (contents === 'newer') tooNew.add(name);
     if (contents && typeof contents === 'object') {
       for (const [other, last] of Object.entries(contents.after)) hear(other, last);
-      for (const checked of contents.records.map(checkRecord)) {
+      await inTurns(contents.records, (input) => {
+        const checked = checkRecord(input);
         if ('record' in checked) records.push(checked.record);
         else tooNew.add(name);
-      }
+      });
       if (!tooNew.has(name)) {
         cursor.read.push(name);
         continue;
