@@ -119,11 +119,8 @@ export async function save(storage: KeyValues, records: Iterable<AnyRecord>, opt
 /** Moves what closed before `today` out of the part that every start has to read. */
 export async function archive(storage: KeyValues, today: Day): Promise<void> {
   const session = await Session.begin(storage);
-  const keys = Object.keys(session.head.open);
-  await session.read(keys);
-  const closed = keys
-    .flatMap((key) => session.page(key))
-    .filter(({ records }) => (closingDay(records) ?? today) < today);
+  const open = await session.pages(Object.keys(session.head.open));
+  const closed = open.filter(({ records }) => (closingDay(records) ?? today) < today);
   await refile(session, closed, new Map(), today);
   await session.write();
 }
