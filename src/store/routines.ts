@@ -23,7 +23,9 @@ export async function routineMends(engine: Engine, records: Group): Promise<AnyR
   for (const copy of kept) arrived.get(copy.id)?.push(copy);
 
   const ids: string[] = [];
-  await inTurns(arrived.keys(), (id) => isUnsettled(here(), arrived, id) && ids.push(id));
+  await inTurns(arrived.keys(), (id) => {
+    if (isUnsettled(here(), arrived, id)) ids.push(id);
+  });
   await engine.recallTasks([...ids, ...ids.map(successorId)]);
   return [...kept, ...ids.flatMap((id) => settledCopy(here(), arrived, id))];
 }
