@@ -1,6 +1,6 @@
 import { sampleRecords, type SampleOptions } from '@/debug/sampleData';
-import { backupText } from '@/domain/backupFormat';
-import { momentAt } from '@/domain/calendar';
+import { backupText } from '@/domain/backup/format';
+import { momentAt } from '@/domain/time/calendar';
 import type { Instant, Moment } from '@/types/time';
 
 /** A moment in this computer's time zone. */

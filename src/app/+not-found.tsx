@@ -1,1 +1,1 @@
-export { Lost as default } from '@/components/shell/Lost';
+export { NotFound as default } from '@/components/shell/NotFound';

@@ -3,15 +3,15 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { Apology } from '@/components/shell/Apology';
-import { Background } from '@/components/shell/Background';
+import { ErrorScreen } from '@/components/shell/ErrorScreen';
+import { BackgroundServices } from '@/components/shell/BackgroundServices';
 import { ScreenStack, StackScreen } from '@/components/shell/ScreenStack';
-import { Themed } from '@/components/shell/Themed';
+import { ThemeProvider } from '@/components/shell/ThemeProvider';
 import { KeyboardProvider } from '@/components/ui/keyboard';
-import { useRollover } from '@/hooks/useRollover';
-import { openApp, useStartUp } from '@/hooks/useStartUp';
-import { withMemory, WordsContext } from '@/hooks/useT';
-import { engine, useEngine, useSetting } from '@/store/app';
+import { useRollover } from '@/hooks/root/useRollover';
+import { openApp, useStartUp } from '@/hooks/root/useStartUp';
+import { memoizeLookups, TranslationContext } from '@/hooks/useT';
+import { recordStore, useRecords, useSetting } from '@/store/records/recordStore';
 
 const BACKGROUND_AFTER_MS = 400;
 
@@ -23,7 +23,7 @@ function Routes(): ReactElement {
   useRollover();
   useEffect(() => {
     // Reminders, widgets and sync must see every open task, and a browser tab that is never painted must get here too.
-    const timer = setTimeout(() => engine.open().then(setSettled), BACKGROUND_AFTER_MS);
+    const timer = setTimeout(() => recordStore.open().then(setSettled), BACKGROUND_AFTER_MS);
     return () => clearTimeout(timer);
   }, []);
 
@@ -42,24 +42,24 @@ function Routes(): ReactElement {
           <StackScreen name="(onboarding)/welcome" options={{ animation: 'fade' }} />
         </Stack.Protected>
       </ScreenStack>
-      {settled && <Background />}
+      {settled && <BackgroundServices />}
     </>
   );
 }
 
 function Opened(): ReactElement {
   const { t } = useTranslation();
-  const status = useEngine((state) => state.status);
+  const status = useRecords((state) => state.status);
   if (status === 'ready')
     return (
-      <WordsContext value={withMemory(t)}>
+      <TranslationContext value={memoizeLookups(t)}>
         <Routes />
-      </WordsContext>
+      </TranslationContext>
     );
   return status === 'newerFormat' ? (
-    <Apology title={t('common.trouble.newerTitle')} body={t('common.trouble.newerBody')} />
+    <ErrorScreen title={t('common.trouble.newerTitle')} body={t('common.trouble.newerBody')} />
   ) : (
-    <Apology
+    <ErrorScreen
       title={t('common.trouble.unreadableTitle')}
       body={t('common.trouble.unreadableBody')}
       action={{ label: t('common.tryAgain'), run: openApp }}
@@ -72,9 +72,9 @@ export default function RootLayout(): ReactElement | null {
   return (
     <GestureHandlerRootView>
       <KeyboardProvider>
-        <Themed>
+        <ThemeProvider>
           <Opened />
-        </Themed>
+        </ThemeProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>
   );
@@ -83,12 +83,12 @@ export default function RootLayout(): ReactElement | null {
 export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Themed>
-      <Apology
+    <ThemeProvider>
+      <ErrorScreen
         title={t('common.trouble.crashTitle')}
         body={t('common.trouble.crashBody')}
         action={{ label: t('common.tryAgain'), run: retry }}
       />
-    </Themed>
+    </ThemeProvider>
   );
 }

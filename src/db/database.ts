@@ -10,9 +10,9 @@ import { readChanges, readGroups, readHistory, readSnapshot } from './reading';
 import type { Changes, History, Snapshot } from './reading';
 import { repair } from './repair';
 import { archive, save, type Saved, type SaveOptions } from './saving';
-import { Session } from './session';
-import { tabs } from './tabs';
-import { DamagedValue, type KeyValues } from './values';
+import { Transaction } from './transaction';
+import { crossTab } from './crossTab';
+import { DamagedValue, type KeyValues } from './encoding';
 
 export interface Database {
   glimpse(): Promise<Glimpsed | null>;
@@ -23,7 +23,7 @@ export interface Database {
   changes(since: number, ownOnly: boolean): Promise<Changes>;
   save(records: AnyRecord[], options: SaveOptions): Promise<Saved>;
   archive(today: Day): Promise<void>;
-  dismissSetAside(): Promise<void>;
+  dismissQuarantine(): Promise<void>;
   /** A service's own notes on this device, such as how far sync has come. Null when unset or unreadable. */
   readValue<T>(name: string): Promise<T | null>;
   writeValue(name: string, value: unknown): Promise<void>;
@@ -31,13 +31,13 @@ export interface Database {
 
 export const deviceStorage = (): KeyValues => createAsyncStorage('gentle-do-list');
 
-/** The caller runs one call at a time. `onSetAside` hears when some of the user's data could not be read. */
-export function createDatabase(storage: KeyValues, onSetAside: () => void): Database {
+/** The caller runs one call at a time. `onQuarantine` hears when some of the user's data could not be read. */
+export function createDatabase(storage: KeyValues, onQuarantine: () => void): Database {
   const run = <T>(work: () => Promise<T>): Promise<T> =>
-    tabs.exclusively(() =>
+    crossTab.exclusively(() =>
       work().catch(async (error: unknown) => {
         if (!(error instanceof DamagedValue)) throw error;
-        if (await repair(storage)) onSetAside();
+        if (await repair(storage)) onQuarantine();
         return work();
       }),
     );
@@ -52,22 +52,22 @@ export function createDatabase(storage: KeyValues, onSetAside: () => void): Data
     archive: (today) => run(() => archive(storage, today)),
     async save(records, options) {
       const saved = await run(() => save(storage, records, options));
-      if (saved.accepted > 0 || options.device) tabs.announceWrite();
+      if (saved.accepted > 0 || options.device) crossTab.announceWrite();
       return saved;
     },
-    dismissSetAside: () =>
+    dismissQuarantine: () =>
       run(async () => {
-        const session = await Session.begin(storage);
-        session.set(KEY.head, { ...session.head, setAside: false });
-        await session.write();
+        const transaction = await Transaction.begin(storage);
+        transaction.set(KEY.head, { ...transaction.head, setAside: false });
+        await transaction.write();
       }),
     readValue: <T>(name: string) =>
-      run(async () => (await Session.begin(storage, [PREFIX.value + name])).value<T>(PREFIX.value + name) ?? null),
+      run(async () => (await Transaction.begin(storage, [PREFIX.value + name])).value<T>(PREFIX.value + name) ?? null),
     writeValue: (name, value) =>
       run(async () => {
-        const session = await Session.begin(storage);
-        session.set(PREFIX.value + name, value);
-        await session.write();
+        const transaction = await Transaction.begin(storage);
+        transaction.set(PREFIX.value + name, value);
+        await transaction.write();
       }),
   };
 }

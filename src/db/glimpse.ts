@@ -2,8 +2,8 @@ import type { Glimpse } from '@/domain/glimpse';
 import type { DeviceState } from '@/types/device';
 
 import { KEY, PREFIX } from './layout';
-import { Session } from './session';
-import type { KeyValues } from './values';
+import { Transaction } from './transaction';
+import type { KeyValues } from './encoding';
 
 const GLIMPSE = `${PREFIX.value}glimpse`;
 
@@ -16,13 +16,15 @@ export interface Glimpsed {
 }
 
 export async function readGlimpse(storage: KeyValues): Promise<Glimpsed | null> {
-  const session = await Session.begin(storage, [KEY.device, GLIMPSE]);
-  const glimpse = session.value<Stored | null>(GLIMPSE);
-  return glimpse?.seq === session.head.seq && !session.head.setAside ? { glimpse, device: session.device() } : null;
+  const transaction = await Transaction.begin(storage, [KEY.device, GLIMPSE]);
+  const glimpse = transaction.value<Stored | null>(GLIMPSE);
+  return glimpse?.seq === transaction.head.seq && !transaction.head.setAside
+    ? { glimpse, device: transaction.device() }
+    : null;
 }
 
 export async function writeGlimpse(storage: KeyValues, glimpse: Glimpse): Promise<void> {
-  const session = await Session.begin(storage);
-  session.set(GLIMPSE, { ...glimpse, seq: session.head.seq } satisfies Stored);
-  await session.write();
+  const transaction = await Transaction.begin(storage);
+  transaction.set(GLIMPSE, { ...glimpse, seq: transaction.head.seq } satisfies Stored);
+  await transaction.write();
 }

@@ -1,6 +1,6 @@
 import { str as crc32 } from 'crc-32';
 
-import type { Totals } from '@/domain/totals';
+import type { Totals } from '@/domain/rewards/totals';
 import type { Group } from '@/types/records';
 import type { Day } from '@/types/time';
 
@@ -8,19 +8,27 @@ import type { Day } from '@/types/time';
 export const FORMAT = 1;
 
 const OPEN_SHARDS = 32;
-const WHERE_SHARDS = 128;
+const ARCHIVE_INDEX_SHARDS = 128;
 export const GROUPS_PER_PAGE = 40;
 
 export const KEY = { format: 'format', head: 'head', pages: 'pages', device: 'device' } as const;
-export const PREFIX = { open: 'open/', past: 'past/', where: 'where/', value: 'value/', aside: 'aside/' } as const;
+export const PREFIX = {
+  open: 'open/',
+  archive: 'past/',
+  archiveIndex: 'where/',
+  value: 'value/',
+  quarantine: 'aside/',
+} as const;
 
 const shardOf = (groupId: string, shards: number): number => (crc32(groupId) >>> 0) % shards;
 
 export const openKey = (groupId: string): string => PREFIX.open + shardOf(groupId, OPEN_SHARDS);
-export const whereKey = (groupId: string): string => PREFIX.where + shardOf(groupId, WHERE_SHARDS);
-export const allWhereKeys = (): string[] => Array.from({ length: WHERE_SHARDS }, (_, shard) => PREFIX.where + shard);
-export const pastKey = (day: Day, part: number): string => `${PREFIX.past}${day}.${part}`;
-export const dayOfPage = (key: string): Day => key.slice(PREFIX.past.length, key.lastIndexOf('.'));
+export const archiveIndexKey = (groupId: string): string =>
+  PREFIX.archiveIndex + shardOf(groupId, ARCHIVE_INDEX_SHARDS);
+export const allArchiveIndexKeys = (): string[] =>
+  Array.from({ length: ARCHIVE_INDEX_SHARDS }, (_, shard) => PREFIX.archiveIndex + shard);
+export const archiveKey = (day: Day, part: number): string => `${PREFIX.archive}${day}.${part}`;
+export const dayOfPage = (key: string): Day => key.slice(PREFIX.archive.length, key.lastIndexOf('.'));
 
 export interface StoredGroup {
   id: string;
@@ -52,6 +60,6 @@ export interface Head {
 export type Directory = Record<string, [groups: number, seq: number]>;
 
 /** The value of a `where/` key: which `past/` page holds each group. */
-export type Whereabouts = [groupId: string, pageKey: string][];
+export type ArchiveIndex = [groupId: string, pageKey: string][];
 
 export const highestSeq = (page: Page): number => page.reduce((highest, { seq }) => Math.max(highest, seq), 0);

@@ -1,8 +1,8 @@
-import { isNewer } from '@/domain/versions';
+import { isNewer } from '@/domain/records/versions';
 import type { DeviceState } from '@/types/device';
 import type { AnyRecord } from '@/types/records';
 
-import type { Unsaved } from './tabs';
+import type { Unsaved } from './crossTab';
 
 /** What is in memory and not yet in the storage. */
 export class Outbox {

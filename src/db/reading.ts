@@ -1,12 +1,12 @@
-import { groupIdOf } from '@/domain/groups';
-import { tally, type Totals } from '@/domain/totals';
+import { groupIdOf } from '@/domain/records/groups';
+import { tally, type Totals } from '@/domain/rewards/totals';
 import type { DeviceState } from '@/types/device';
 import type { AnyRecord, Group } from '@/types/records';
 import type { Day } from '@/types/time';
 
 import { dayOfPage, KEY, openKey, type Page } from './layout';
-import { Session } from './session';
-import type { KeyValues } from './values';
+import { Transaction } from './transaction';
+import type { KeyValues } from './encoding';
 
 export interface History {
   groups: Group[];
@@ -18,7 +18,7 @@ export interface History {
 export interface Snapshot extends History {
   totals: Totals;
   device: DeviceState;
-  setAside: boolean;
+  quarantined: boolean;
 }
 
 export interface Changes {
@@ -29,45 +29,45 @@ export interface Changes {
 
 const recordsOf = (page: Page): Group[] => page.map(({ records }) => records);
 
-async function readDays(session: Session, from: Day, before?: Day): Promise<History> {
-  const { oldestDay, newestDay } = session.head;
-  const listed = newestDay !== null && newestDay >= from ? Object.keys(await session.directory()) : [];
+async function readDays(transaction: Transaction, from: Day, before?: Day): Promise<History> {
+  const { oldestDay, newestDay } = transaction.head;
+  const listed = newestDay !== null && newestDay >= from ? Object.keys(await transaction.directory()) : [];
   const keys = listed.filter((key) => dayOfPage(key) >= from && !(before && dayOfPage(key) >= before));
-  return { groups: recordsOf(await session.pages(keys)), from, hasOlder: oldestDay !== null && oldestDay < from };
+  return { groups: recordsOf(await transaction.pages(keys)), from, hasOlder: oldestDay !== null && oldestDay < from };
 }
 
-async function readFromPast(session: Session, ids: string[]): Promise<Group[]> {
-  const found = await session.findInPast(ids);
-  const pages = await session.pages([...found.values()]);
+async function readFromArchive(transaction: Transaction, ids: string[]): Promise<Group[]> {
+  const found = await transaction.findInArchive(ids);
+  const pages = await transaction.pages([...found.values()]);
   return recordsOf(pages.filter(({ id }) => found.has(id)));
 }
 
 /** The open groups, those that closed on or after `from`, and any others in `alsoIds`. */
 export async function readSnapshot(storage: KeyValues, from: Day, alsoIds: Iterable<string>): Promise<Snapshot> {
-  const session = await Session.begin(storage, [KEY.device]);
-  const open = await session.pages(Object.keys(session.head.open));
-  const totals = session.head.pastTotals;
+  const transaction = await Transaction.begin(storage, [KEY.device]);
+  const open = await transaction.pages(Object.keys(transaction.head.open));
+  const totals = transaction.head.pastTotals;
   const missing = new Set(alsoIds);
   for (const { id, records } of open) {
     tally(totals, records, 1);
     missing.delete(id);
   }
-  const history = await readDays(session, from);
+  const history = await readDays(transaction, from);
   for (const [record] of history.groups) missing.delete(groupIdOf(record));
   return {
     ...history,
-    groups: [...recordsOf(open), ...history.groups, ...(await readFromPast(session, [...missing]))],
+    groups: [...recordsOf(open), ...history.groups, ...(await readFromArchive(transaction, [...missing]))],
     totals,
-    setAside: session.head.setAside,
-    device: session.device(),
+    quarantined: transaction.head.setAside,
+    device: transaction.device(),
   };
 }
 
 /** Whole days before `before`: back to a given day, or as many as it takes to hold a given number of groups. */
 export async function readHistory(storage: KeyValues, before: Day, reach: Day | number): Promise<History> {
-  const session = await Session.begin(storage);
-  if (typeof reach === 'string') return readDays(session, reach, before);
-  const directory = await session.directory();
+  const transaction = await Transaction.begin(storage);
+  if (typeof reach === 'string') return readDays(transaction, reach, before);
+  const directory = await transaction.directory();
   let from = before;
   let count = 0;
   for (const key of Object.keys(directory).sort().reverse()) {
@@ -76,24 +76,24 @@ export async function readHistory(storage: KeyValues, before: Day, reach: Day | 
     count += directory[key][0];
     if (count >= reach) break;
   }
-  return readDays(session, from, before);
+  return readDays(transaction, from, before);
 }
 
 export async function readGroups(storage: KeyValues, ids: string[]): Promise<Group[]> {
   const keys = [...new Set(ids.map(openKey))];
-  const session = await Session.begin(storage, keys);
+  const transaction = await Transaction.begin(storage, keys);
   const missing = new Set(ids);
-  const open = keys.flatMap((key) => session.page(key)).filter(({ id }) => missing.delete(id));
-  return [...recordsOf(open), ...(await readFromPast(session, [...missing]))];
+  const open = keys.flatMap((key) => transaction.page(key)).filter(({ id }) => missing.delete(id));
+  return [...recordsOf(open), ...(await readFromArchive(transaction, [...missing]))];
 }
 
 /** Every group changed by a write after `since`, whole. From 0 that is everything, deleted records included. */
 export async function readChanges(storage: KeyValues, since: number, ownOnly: boolean): Promise<Changes> {
-  const session = await Session.begin(storage);
-  const { seq, open } = session.head;
+  const transaction = await Transaction.begin(storage);
+  const { seq, open } = transaction.head;
   if (seq <= since) return { records: [], seq };
-  const past = Object.entries(await session.directory()).map(([key, [, pageSeq]]) => [key, pageSeq] as const);
+  const past = Object.entries(await transaction.directory()).map(([key, [, pageSeq]]) => [key, pageSeq] as const);
   const keys = [...Object.entries(open), ...past].filter(([, pageSeq]) => pageSeq > since).map(([key]) => key);
-  const groups = (await session.pages(keys)).filter((group) => (ownOnly ? group.ownSeq : group.seq) > since);
+  const groups = (await transaction.pages(keys)).filter((group) => (ownOnly ? group.ownSeq : group.seq) > since);
   return { records: recordsOf(groups).flat(), seq };
 }

@@ -1,21 +1,21 @@
-import { newId } from '@/domain/ids';
-import { tally } from '@/domain/totals';
+import { newId } from '@/domain/records/ids';
+import { tally } from '@/domain/rewards/totals';
 import { NEW_DEVICE } from '@/types/device';
 
-import { allWhereKeys, dayOfPage, FORMAT, highestSeq, KEY, PREFIX, whereKey } from './layout';
-import type { Directory, Head, Page, Whereabouts } from './layout';
+import { allArchiveIndexKeys, dayOfPage, FORMAT, highestSeq, KEY, PREFIX, archiveIndexKey } from './layout';
+import type { Directory, Head, Page, ArchiveIndex } from './layout';
 import { coverDay } from './saving';
-import { emptyHead, refuseNewer } from './session';
-import { DamagedValue, decode, encode, NewerFormat, readTexts, type KeyValues } from './values';
+import { emptyHead, refuseNewer } from './transaction';
+import { DamagedValue, decode, encode, NewerFormat, readTexts, type KeyValues } from './encoding';
 
-const isPage = (key: string): boolean => key.startsWith(PREFIX.open) || key.startsWith(PREFIX.past);
+const isPage = (key: string): boolean => key.startsWith(PREFIX.open) || key.startsWith(PREFIX.archive);
 
 /**
  * Copies every unreadable value to an `aside/` key and rebuilds the indexes and totals from the pages that are left,
  * all in one write. Returns whether any of the user's own data was among it, rather than only an index.
  */
 export async function repair(storage: KeyValues): Promise<boolean> {
-  const keys = (await storage.getAllKeys()).filter((key) => !key.startsWith(PREFIX.aside));
+  const keys = (await storage.getAllKeys()).filter((key) => !key.startsWith(PREFIX.quarantine));
   const { [KEY.format]: format = null, ...texts } = await readTexts(storage, keys);
   refuseNewer(format);
 
@@ -27,7 +27,7 @@ export async function repair(storage: KeyValues): Promise<boolean> {
       if (text !== null) values.set(key, decode(text));
     } catch (error) {
       if (!(error instanceof DamagedValue)) throw error;
-      writes[`${PREFIX.aside}${key}/${newId()}`] = text ?? '';
+      writes[`${PREFIX.quarantine}${key}/${newId()}`] = text ?? '';
       writes[key] = encode(key === KEY.device ? NEW_DEVICE : key.startsWith(PREFIX.value) ? null : []);
       lost ||= isPage(key) || key === KEY.device;
     }
@@ -40,7 +40,7 @@ export async function repair(storage: KeyValues): Promise<boolean> {
 
   const head = { ...emptyHead(), seq: oldHead?.seq ?? 0, setAside: lost || Boolean(oldHead?.setAside) };
   const directory: Directory = {};
-  const places = new Map(allWhereKeys().map((key) => [key, [] as Whereabouts]));
+  const places = new Map(allArchiveIndexKeys().map((key) => [key, [] as ArchiveIndex]));
   for (const key of [...values.keys()].filter(isPage)) {
     const page = values.get(key) as Page;
     head.seq = Math.max(head.seq, highestSeq(page));
@@ -52,7 +52,7 @@ export async function repair(storage: KeyValues): Promise<boolean> {
     coverDay(head, dayOfPage(key));
     for (const { id, records } of page) {
       tally(head.pastTotals, records, 1);
-      places.get(whereKey(id))?.push([id, key]);
+      places.get(archiveIndexKey(id))?.push([id, key]);
     }
   }
   for (const [key, near] of places) writes[key] = encode(near);

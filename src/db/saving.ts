@@ -1,15 +1,15 @@
-import { byGroup, closingDay, mergeGroup } from '@/domain/groups';
-import { tally } from '@/domain/totals';
-import { isNewer } from '@/domain/versions';
+import { byGroup, closingDay, mergeGroup } from '@/domain/records/groups';
+import { tally } from '@/domain/rewards/totals';
+import { isNewer } from '@/domain/records/versions';
 import type { DeviceState } from '@/types/device';
 import type { AnyRecord } from '@/types/records';
 import type { Day } from '@/types/time';
 
-import { GROUPS_PER_PAGE, highestSeq, KEY, openKey, pastKey, whereKey } from './layout';
+import { GROUPS_PER_PAGE, highestSeq, KEY, openKey, archiveKey, archiveIndexKey } from './layout';
 import type { Head, Page, StoredGroup } from './layout';
-import { Session } from './session';
-import { inTurns } from './turns';
-import type { KeyValues } from './values';
+import { Transaction } from './transaction';
+import { forEachYielding } from '@/utils/yielding';
+import type { KeyValues } from './encoding';
 
 export interface SaveOptions {
   device?: Partial<DeviceState>;
@@ -31,21 +31,26 @@ export function coverDay(head: Head, day: Day): void {
 }
 
 /** Takes groups out of their pages, and puts the given versions where they now belong. */
-async function refile(session: Session, groups: StoredGroup[], inPast: Map<string, string>, archiveBefore?: Day) {
-  const { head } = session;
+async function refile(
+  transaction: Transaction,
+  groups: StoredGroup[],
+  inArchive: Map<string, string>,
+  archiveBefore?: Day,
+) {
+  const { head } = transaction;
   const moving = new Set(groups.map(({ id }) => id));
   const days = groups.map(({ records }) => {
     const day = archiveBefore ? closingDay(records) : null;
     return day && archiveBefore && day < archiveBefore ? day : null;
   });
-  const touchesPast = groups.some(({ id }, index) => days[index] || inPast.has(id));
-  const directory = touchesPast ? await session.directory() : {};
+  const touchesArchive = groups.some(({ id }, index) => days[index] || inArchive.has(id));
+  const directory = touchesArchive ? await transaction.directory() : {};
 
   const pages = new Map<string, Page>();
   const pageAt = (key: string, past: boolean): Page => {
     let page = pages.get(key);
     if (!page) {
-      const stored = past ? session.page(key, key in directory && directory[key][1] > 0) : session.page(key);
+      const stored = past ? transaction.page(key, key in directory && directory[key][1] > 0) : transaction.page(key);
       if (past) for (const group of stored) if (moving.has(group.id)) tally(head.pastTotals, group.records, -1);
       pages.set(key, (page = stored.filter(({ id }) => !moving.has(id))));
     }
@@ -54,34 +59,37 @@ async function refile(session: Session, groups: StoredGroup[], inPast: Map<strin
 
   const targets = days.map((day, index) => {
     const { id } = groups[index];
-    const from = inPast.get(id);
+    const from = inArchive.get(id);
     if (from && from in directory) directory[from][0]--;
     if (!day) return openKey(id);
     let part = 0;
-    while ((directory[pastKey(day, part)]?.[0] ?? 0) >= GROUPS_PER_PAGE) part++;
-    const key = pastKey(day, part);
+    while ((directory[archiveKey(day, part)]?.[0] ?? 0) >= GROUPS_PER_PAGE) part++;
+    const key = archiveKey(day, part);
     (directory[key] ??= [0, 0])[0]++;
     return key;
   });
-  await session.read([...targets, ...groups.filter((_, index) => days[index]).map(({ id }) => whereKey(id))]);
+  await transaction.read([
+    ...targets,
+    ...groups.filter((_, index) => days[index]).map(({ id }) => archiveIndexKey(id)),
+  ]);
 
-  await inTurns(groups, (group, index) => {
+  await forEachYielding(groups, (group, index) => {
     const day = days[index];
-    const from = inPast.get(group.id);
+    const from = inArchive.get(group.id);
     pageAt(from ?? openKey(group.id), from !== undefined);
     pageAt(targets[index], day !== null).push(group);
-    if (day || from) session.setPlace(group.id, day && targets[index]);
+    if (day || from) transaction.setPlace(group.id, day && targets[index]);
     if (!day) return;
     tally(head.pastTotals, group.records, 1);
     coverDay(head, day);
   });
 
   for (const [key, page] of pages) {
-    session.set(key, page);
+    transaction.set(key, page);
     if (key in directory) directory[key] = [page.length, highestSeq(page)];
     else head.open[key] = highestSeq(page);
   }
-  if (touchesPast) session.set(KEY.pages, directory);
+  if (touchesArchive) transaction.set(KEY.pages, directory);
 }
 
 /** Merges records into what is stored, in one atomic write. Reading first is what keeps two tabs from overwriting. */
@@ -89,16 +97,16 @@ export async function save(storage: KeyValues, records: Iterable<AnyRecord>, opt
   const incoming = byGroup(records);
   const ids = [...incoming.keys()];
   const openKeys = [...new Set(ids.map(openKey))];
-  const session = await Session.begin(storage, [...openKeys, ...(options.device ? [KEY.device] : [])]);
+  const transaction = await Transaction.begin(storage, [...openKeys, ...(options.device ? [KEY.device] : [])]);
 
-  const stored = new Map(openKeys.flatMap((key) => session.page(key)).map((group) => [group.id, group]));
-  const inPast = await session.findInPast(ids.filter((id) => !stored.has(id)));
-  for (const group of await session.pages([...inPast.values()])) stored.set(group.id, group);
+  const stored = new Map(openKeys.flatMap((key) => transaction.page(key)).map((group) => [group.id, group]));
+  const inArchive = await transaction.findInArchive(ids.filter((id) => !stored.has(id)));
+  for (const group of await transaction.pages([...inArchive.values()])) stored.set(group.id, group);
 
-  const seq = session.head.seq + 1;
+  const seq = transaction.head.seq + 1;
   const changed: StoredGroup[] = [];
-  const saved: Saved = { accepted: 0, knewMore: inPast.size > 0 };
-  await inTurns(incoming, ([id, group]) => {
+  const saved: Saved = { accepted: 0, knewMore: inArchive.size > 0 };
+  await forEachYielding(incoming, ([id, group]) => {
     const { records: before = [], ownSeq = 0 } = stored.get(id) ?? {};
     const merged = mergeGroup(before, group);
     const kept = new Set(merged);
@@ -109,18 +117,18 @@ export async function save(storage: KeyValues, records: Iterable<AnyRecord>, opt
     if (merged !== before) changed.push({ id, seq, ownSeq: options.fromCloud ? ownSeq : seq, records: merged });
   });
 
-  if (changed.length > 0) session.head.seq = seq;
-  await refile(session, changed, inPast, options.archiveBefore);
-  if (options.device) session.set(KEY.device, { ...session.device(), ...options.device });
-  await session.write();
+  if (changed.length > 0) transaction.head.seq = seq;
+  await refile(transaction, changed, inArchive, options.archiveBefore);
+  if (options.device) transaction.set(KEY.device, { ...transaction.device(), ...options.device });
+  await transaction.write();
   return saved;
 }
 
 /** Moves what closed before `today` out of the part that every start has to read. */
 export async function archive(storage: KeyValues, today: Day): Promise<void> {
-  const session = await Session.begin(storage);
-  const open = await session.pages(Object.keys(session.head.open));
+  const transaction = await Transaction.begin(storage);
+  const open = await transaction.pages(Object.keys(transaction.head.open));
   const closed = open.filter(({ records }) => (closingDay(records) ?? today) < today);
-  await refile(session, closed, new Map(), today);
-  await session.write();
+  await refile(transaction, closed, new Map(), today);
+  await transaction.write();
 }

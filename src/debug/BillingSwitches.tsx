@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 
 import { Chip, Chips } from '@/components/ui/Chip';
 import { Text } from '@/components/ui/Text';
-import { ANSWERS, type Answer } from '@/services/localBilling';
-import { billing, endPlus, subscribe } from '@/store/plus';
+import { ANSWERS, type Answer } from '@/services/billing/local';
+import { billing, endPlus, subscribe } from '@/store/plus/plus';
 
 let lastAnswer: Answer = 'accept';
 

@@ -2,9 +2,9 @@ import { useState, type ReactElement } from 'react';
 
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
-import { engine, setSetting } from '@/store/app';
-import { readNow } from '@/store/clock';
-import { showNotice } from '@/store/notice';
+import { recordStore, setSetting } from '@/store/records/recordStore';
+import { readNow } from '@/store/time/clock';
+import { showToast } from '@/store/ui/toast';
 
 import { BillingSwitches } from './BillingSwitches';
 import { ReminderSwitches } from './ReminderSwitches';
@@ -18,12 +18,12 @@ export function DebugCard(): ReactElement {
   async function addSample(size: { open: number; done: number }): Promise<void> {
     setBusy(true);
     const now = readNow();
-    const text = await engine.merge(sampleRecords({ ...size, seed: now.at, now })).then(
+    const text = await recordStore.merge(sampleRecords({ ...size, seed: now.at, now })).then(
       () => 'Sample data added',
       (error: unknown) => `Sample data was not saved: ${String(error)}`,
     );
     setBusy(false);
-    showNotice({ text });
+    showToast({ text });
   }
 
   return (

@@ -3,12 +3,12 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Chip, Chips } from '@/components/ui/Chip';
 import { Text } from '@/components/ui/Text';
-import { changeTask } from '@/domain/tasks';
-import { openTasks } from '@/domain/taskView';
+import { changeTask } from '@/domain/tasks/tasks';
+import { openTasks } from '@/domain/tasks/taskView';
 import { createMemoryReminders } from '@/services/reminders/memory';
 import { systemReminders } from '@/services/reminders/system';
-import { currentContext, perform } from '@/store/app';
-import { askPermission, refreshReminders, useReminderState } from '@/store/reminders';
+import { currentContext, dispatch } from '@/store/records/recordStore';
+import { askPermission, refreshReminders, useReminderState } from '@/store/reminders/reminders';
 
 const SOURCES = ['system', 'granted', 'denied'] as const;
 const RING_AFTER_MS = 5000;
@@ -33,7 +33,7 @@ async function ringSoon(): Promise<string> {
     reminderOffsetMin: 0,
     snoozedUntil: now.at + RING_AFTER_MS,
   } as const;
-  perform((context) => changeTask(context, task.id, soon));
+  dispatch((context) => changeTask(context, task.id, soon));
   return `“${task.title}” rings in five seconds`;
 }
 
@@ -60,7 +60,12 @@ export function ReminderSwitches(): ReactElement {
           />
         ))}
       </Chips>
-      <Button testID="debug-reminders-ring" kind="soft" label="Ring soon" onPress={() => ringSoon().then(setResult)} />
+      <Button
+        testID="debug-reminders-ring"
+        kind="soft"
+        label="ScheduledReminder soon"
+        onPress={() => ringSoon().then(setResult)}
+      />
       <Button
         testID="debug-reminders-count"
         kind="soft"

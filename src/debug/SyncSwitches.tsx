@@ -4,16 +4,16 @@ import { create } from 'zustand';
 import { Button } from '@/components/ui/Button';
 import { Chip, Chips } from '@/components/ui/Chip';
 import { Text } from '@/components/ui/Text';
-import { newId } from '@/domain/ids';
+import { newId } from '@/domain/records/ids';
 import { folderStore } from '@/services/sync/folderStore';
 import { STAND_IN_MODES, standInFolder, type StandInMode } from '@/services/sync/standIn';
-import { engine } from '@/store/app';
-import { deviceSync, useShownSync } from '@/store/sync';
-import { createSync } from '@/store/syncEngine';
+import { recordStore } from '@/store/records/recordStore';
+import { deviceSync, useShownSync } from '@/store/sync/sync';
+import { createSync } from '@/store/sync/createSync';
 
 const folder = standInFolder();
 // Its files last only until the app closes, so each start is a cloud of its own.
-const standInSync = createSync(engine, {
+const standInSync = createSync(recordStore, {
   local: null,
   cloud: { name: `stand-in/${newId()}`, store: folderStore(folder) },
 });

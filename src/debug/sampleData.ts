@@ -1,10 +1,10 @@
 import { CATEGORY_COLOURS } from '@/constants/theme';
-import { HOUR, instantOf, MINUTE, shiftDay } from '@/domain/calendar';
-import { NO_DATA, type Context } from '@/domain/data';
-import { wholeTask } from '@/domain/finishing';
-import { finishOnboarding } from '@/domain/profile';
-import { repeatFrom } from '@/domain/repeats';
-import { grantReward, TASK_REWARD } from '@/domain/rewards';
+import { HOUR, instantOf, MINUTE, shiftDay } from '@/domain/time/calendar';
+import { NO_DATA, type Context } from '@/domain/records/data';
+import { wholeTask } from '@/domain/tasks/finishing';
+import { finishOnboarding } from '@/domain/profile/profile';
+import { repeatFrom } from '@/domain/routines/repeats';
+import { grantReward, TASK_REWARD } from '@/domain/rewards/rewards';
 import { PRIORITIES, REMINDER_OFFSETS, type AnyRecord, type Category, type Step, type Task } from '@/types/records';
 import type { Moment } from '@/types/time';
 
@@ -24,7 +24,7 @@ const TITLES = [
   'Water the plants',
   'Call the dentist',
   'Reply to Zoë',
-  'Fold the laundry',
+  'CollapsibleSection the laundry',
   'Take a short walk',
   'Pay the electricity bill',
   'Refill the prescription',

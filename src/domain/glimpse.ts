@@ -1,11 +1,11 @@
 import type { Group, Task } from '@/types/records';
 import type { Day, Moment } from '@/types/time';
 
-import { momentAt, nextMidnight } from './calendar';
-import { NO_DATA, withStoredGroups, type Data } from './data';
-import { PROFILE } from './groups';
-import { finishedList, openList } from './lists';
-import type { Totals } from './totals';
+import { momentAt, nextMidnight } from '@/domain/time/calendar';
+import { NO_DATA, withStoredGroups, type Data } from '@/domain/records/data';
+import { PROFILE } from '@/domain/records/groups';
+import { finishedList, openList } from '@/domain/lists/lists';
+import type { Totals } from '@/domain/rewards/totals';
 
 /** Enough of the data to draw the top of Today, however many tasks there are. */
 export interface Glimpse {

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { afterPaint } from '@/store/afterPaint';
+import { afterPaint } from '@/utils/afterPaint';
 
 /** `value`, one frame late. It keeps what can wait out of the frame that answers a tap. */
 export function useAfterPaint<T>(value: T, initial: T = value): T {

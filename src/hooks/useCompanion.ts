@@ -1,6 +1,6 @@
 import { OUTFITS, type CompanionId, type OutfitId, type Stage } from '@/constants/catalogue';
-import { stageOf } from '@/domain/growth';
-import { useEngine, usePlus, useProfile } from '@/store/app';
+import { stageOf } from '@/domain/companion/growth';
+import { useRecords, usePlus, useProfile } from '@/store/records/recordStore';
 
 import { useT } from './useT';
 
@@ -14,12 +14,12 @@ export interface CompanionLook {
   label: string;
 }
 
-export const useXp = (id: CompanionId): number => useEngine(({ data }) => data.totals.xp[id] ?? 0);
+export const useXp = (id: CompanionId): number => useRecords(({ data }) => data.totals.xp[id] ?? 0);
 
 export function useCompanion(id: CompanionId): CompanionLook {
   const t = useT();
   const plus = usePlus();
-  const stage = useEngine(({ data }) => stageOf(data.totals.xp[id] ?? 0));
+  const stage = useRecords(({ data }) => stageOf(data.totals.xp[id] ?? 0));
   const stored = useProfile(({ companions }) => companions[id]);
   const outfit = OUTFITS.find((candidate) => candidate.id === stored?.outfitId && (plus || !candidate.rare));
   const kind = t(`common.kinds.${id}`);

@@ -1,10 +1,10 @@
-import { engine } from '@/store/app';
-import { readNow } from '@/store/clock';
+import { recordStore } from '@/store/records/recordStore';
+import { readNow } from '@/store/time/clock';
 
-import { useKeptInStep } from './useKeptInStep';
+import { useDebouncedRefresh } from '@/hooks/root/useDebouncedRefresh';
 
-const keep = (): Promise<void> => engine.keepGlimpse(readNow());
+const keep = (): Promise<void> => recordStore.keepGlimpse(readNow());
 
 export function useGlimpse(): void {
-  useKeptInStep(keep);
+  useDebouncedRefresh(keep);
 }

@@ -1,7 +1,7 @@
-import { momentAt } from '@/domain/calendar';
-import { useEngine } from '@/store/app';
-import { useClock } from '@/store/clock';
-import { useFormat } from '@/store/locale';
+import { momentAt } from '@/domain/time/calendar';
+import { useRecords } from '@/store/records/recordStore';
+import { useClock } from '@/store/time/clock';
+import { useFormat } from '@/store/ui/locale';
 
 import { useT } from './useT';
 
@@ -10,7 +10,7 @@ export function usePlusUntil(): string {
   const t = useT();
   const format = useFormat();
   const now = useClock();
-  const expiresAt = useEngine(({ device }) => device.entitlement.expiresAt);
+  const expiresAt = useRecords(({ device }) => device.entitlement.expiresAt);
   return expiresAt === null
     ? t('plus.active')
     : t('plus.until', { date: format.date(momentAt(expiresAt, now.zone).day, now.day) });

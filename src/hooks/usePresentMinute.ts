@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
 
-import { MINUTE, momentAt } from '@/domain/calendar';
-import { useClock } from '@/store/clock';
+import { MINUTE, momentAt } from '@/domain/time/calendar';
+import { useClock } from '@/store/time/clock';
 import type { Instant, Moment } from '@/types/time';
 
 const minuteStart = (): Instant => Math.floor(Date.now() / MINUTE) * MINUTE;

@@ -4,7 +4,7 @@ import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { useSharedValue, withSpring, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { haptic } from '@/services/haptics';
+import { haptic } from '@/services/platform/haptics';
 
 export type Side = 'right' | 'left';
 

@@ -3,10 +3,10 @@ import { createContext, use } from 'react';
 
 import { t } from '@/locales';
 
-export const WordsContext = createContext<TFunction>(t);
+export const TranslationContext = createContext<TFunction>(t);
 
 /** The same `t`, which looks a key with no options up only once. Every row asks for the same few. */
-export function withMemory(translate: TFunction): TFunction {
+export function memoizeLookups(translate: TFunction): TFunction {
   const known = new Map<string, unknown>();
   return ((key: never, options: never) => {
     if (options) return translate(key, options);
@@ -16,4 +16,4 @@ export function withMemory(translate: TFunction): TFunction {
 }
 
 /** `t` for components. `useTranslation` is too slow to call in every row, so the root calls it once and hands it down. */
-export const useT = (): TFunction => use(WordsContext);
+export const useT = (): TFunction => use(TranslationContext);

@@ -24,7 +24,7 @@ import type { WidgetEnvironment } from 'expo-widgets';
 import type { ReactElement } from 'react';
 
 import type { Colours } from '@/constants/theme';
-import type { Tick } from '@/domain/widgets';
+import type { WidgetTick } from '@/domain/widgets/widgets';
 
 import type { Snapshot, WidgetTask } from './snapshot';
 
@@ -35,7 +35,7 @@ export interface TodayProps {
   /** A file that the widget may read, or empty. */
   portrait: string;
   /** Taps that the app has not taken in yet. */
-  ticks: Tick[];
+  ticks: WidgetTick[];
 }
 
 /**

@@ -1,9 +1,9 @@
 import { AppState, Platform } from 'react-native';
 
-import { remainingMs } from '@/domain/focus';
-import { currentContext, engine } from '@/store/app';
-import { refresher } from '@/store/queue';
-import { askPermission, readPermission, useReminderState } from '@/store/reminders';
+import { remainingMs } from '@/domain/focus/focus';
+import { currentContext, recordStore } from '@/store/records/recordStore';
+import { refresher } from '@/utils/queue';
+import { askPermission, readPermission, useReminderState } from '@/store/reminders/reminders';
 
 import { focusSnapshotOf, type FocusSnapshot } from './snapshot';
 import { surfaces } from './surfaces';
@@ -18,16 +18,16 @@ let shown: { focus: FocusSnapshot | null; how: string } | undefined;
 /** Makes the live activity or the count-down, and the notice at the end, follow from the running timer. */
 export const refreshFocus = refresher(async () => {
   const permission = await readPermission();
-  const { service, punctual } = useReminderState.getState();
+  const { service, exactAlarmsAllowed } = useReminderState.getState();
   const context = currentContext();
   const { at, zone } = context.now;
-  const running = engine.store.getState().device.focus;
+  const running = recordStore.store.getState().device.focus;
   const focus = running && remainingMs(running, at) > 0 ? focusSnapshotOf(context, running) : null;
 
   // A session that ran out with the user away keeps its notice, which may be late, until they are back.
   if (!focus && (shown?.focus?.endsAt ?? Infinity) <= at && AppState.currentState !== 'active') return;
 
-  const how = JSON.stringify([focus, permission, punctual, zone]);
+  const how = JSON.stringify([focus, permission, exactAlarmsAllowed, zone]);
   if (how === shown?.how) return;
   shown = { focus, how: '' };
 

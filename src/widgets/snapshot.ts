@@ -1,13 +1,13 @@
 import { PORTRAITS } from '@/constants/portraits';
-import type { Context } from '@/domain/data';
-import { countdownText, endsAt, plannedMs, remainingMs } from '@/domain/focus';
-import { stageOf } from '@/domain/growth';
-import { openList } from '@/domain/lists';
-import { profileOf } from '@/domain/profile';
-import { taskView } from '@/domain/taskView';
-import { finishStamp } from '@/domain/widgets';
+import type { Context } from '@/domain/records/data';
+import { countdownText, endsAt, plannedMs, remainingMs } from '@/domain/focus/focus';
+import { stageOf } from '@/domain/companion/growth';
+import { openList } from '@/domain/lists/lists';
+import { profileOf } from '@/domain/profile/profile';
+import { taskView } from '@/domain/tasks/taskView';
+import { finishStamp } from '@/domain/widgets/widgets';
 import { t } from '@/locales';
-import { useFormat } from '@/store/locale';
+import { useFormat } from '@/store/ui/locale';
 import type { RunningFocus } from '@/types/device';
 import type { Instant } from '@/types/time';
 

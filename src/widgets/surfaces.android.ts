@@ -6,7 +6,7 @@ import {
 } from 'react-native-android-widget';
 
 import { hideCountdown, showCountdown } from '@/services/reminders/countdown';
-import { currentContext } from '@/store/app';
+import { currentContext } from '@/store/records/recordStore';
 
 import { TICK, widgetFor } from './AndroidWidgets';
 import { snapshotOf } from './snapshot';
@@ -25,12 +25,12 @@ export const surfaces: Surfaces = {
 
   showFocus: (focus) => (focus ? showCountdown(focus, focus.endsAt, focus.portrait) : hideCountdown()),
 
-  listen(whenAwake) {
+  listen(runInBackground) {
     // Every event ends in `publish`, which draws all the widgets, a new or resized one among them.
     registerWidgetTaskHandler(async ({ widgetAction, clickAction, clickActionData }) => {
       if (widgetAction === 'WIDGET_DELETED') return;
       const at = Date.now();
-      await whenAwake(() => {
+      await runInBackground(() => {
         // Android does not say when the tap was, so a repeat is known by the stamp that the row was drawn with.
         if (clickAction === TICK)
           takeTick({ id: String(clickActionData?.id), at, asOf: Number(clickActionData?.asOf) });

@@ -3,8 +3,8 @@ import { File } from 'expo-file-system';
 import { createLiveActivity, createWidget, widgetsDirectory, type WidgetTimelineEntry } from 'expo-widgets';
 
 import { DARK, LIGHT } from '@/constants/theme';
-import { timelineMoments, type Tick } from '@/domain/widgets';
-import { currentContext, engine } from '@/store/app';
+import { timelineMoments, type WidgetTick } from '@/domain/widgets/widgets';
+import { currentContext, recordStore } from '@/store/records/recordStore';
 
 import { FocusActivity, type FocusProps } from './FocusActivity.ios';
 import { linkTo, snapshotOf } from './snapshot';
@@ -31,7 +31,7 @@ async function shared(portrait: number): Promise<string> {
 }
 
 /** A tap is stored only in the entry that was showing. The earliest comes first, and is the one that pays. */
-const waitingTicks = async (): Promise<Tick[]> =>
+const waitingTicks = async (): Promise<WidgetTick[]> =>
   (await widget.getTimeline()).flatMap(({ props }) => props.ticks ?? []).sort((a, b) => a.at - b.at);
 
 let published: string | undefined;
@@ -40,7 +40,7 @@ let published: string | undefined;
 async function publish(): Promise<void> {
   const ticks = await waitingTicks();
   ticks.forEach(takeTick);
-  if (ticks.length > 0 && !(await engine.flush())) return;
+  if (ticks.length > 0 && !(await recordStore.flush())) return;
 
   const { data, now } = currentContext();
   const entries: WidgetTimelineEntry<TodayProps>[] = [];

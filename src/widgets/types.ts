@@ -6,6 +6,6 @@ export interface Surfaces {
   publish(): Promise<void>;
   /** Null takes the timer away. */
   showFocus(focus: FocusSnapshot | null): Promise<void>;
-  /** Called once, at the start. `whenAwake` runs work with the data open, then saves and refreshes everything. */
-  listen(whenAwake: (work: () => void) => Promise<void>): void;
+  /** Called once, at the start. `runInBackground` runs work with the data open, then saves and refreshes everything. */
+  listen(runInBackground: (work: () => void) => Promise<void>): void;
 }

@@ -2,9 +2,9 @@
 import assert from 'node:assert/strict';
 
 import { seededRandom } from '@/debug/sampleData';
-import { groupIdOf } from '@/domain/groups';
-import { successorId } from '@/domain/ids';
-import { isNewer, isUserMade } from '@/domain/versions';
+import { groupIdOf } from '@/domain/records/groups';
+import { successorId } from '@/domain/records/ids';
+import { isNewer, isUserMade } from '@/domain/records/versions';
 
 import { byId } from './syncing';
 import { simulate } from './syncSimulation';

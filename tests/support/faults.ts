@@ -1,12 +1,12 @@
 import { seededRandom } from '@/debug/sampleData';
-import { categoryNamed } from '@/domain/categories';
-import { finish, reopen, wholeTask } from '@/domain/finishing';
-import { mergeGroup } from '@/domain/groups';
-import { reschedule, skipOccurrence, snooze } from '@/domain/postponing';
-import { changeSetting, put } from '@/domain/profile';
-import { addSteps } from '@/domain/steps';
-import { addTasks, changeTask, discardTask, setRepeat } from '@/domain/tasks';
-import { viewOfGroup } from '@/domain/taskView';
+import { categoryNamed } from '@/domain/tasks/categories';
+import { finish, reopen, wholeTask } from '@/domain/tasks/finishing';
+import { mergeGroup } from '@/domain/records/groups';
+import { reschedule, skipOccurrence, snooze } from '@/domain/tasks/postponing';
+import { changeSetting, put } from '@/domain/profile/profile';
+import { addSteps } from '@/domain/tasks/steps';
+import { addTasks, changeTask, discardTask, setRepeat } from '@/domain/tasks/tasks';
+import { viewOfGroup } from '@/domain/tasks/taskView';
 
 import { memoryStorage, startDevice } from './device';
 
@@ -52,8 +52,8 @@ function recount(records) {
 export async function restartOn(values: Map<string, string>, at: number) {
   const storage = memoryStorage(new Map(values));
   const device = await startDevice({ storage, at: new Date(at).toISOString() });
-  const records = await device.engine.everything();
-  await device.engine.flush();
+  const records = await device.recordStore.everything();
+  await device.recordStore.flush();
   return { device, storage, records, wrong: inconsistencies(device, records) };
 }
 
@@ -62,7 +62,7 @@ export function inconsistencies(device, records) {
   const [shown, counted] = [{ coins, xp: xp.blossom ?? 0, fed: fed.blossom ?? 0 }, recount(records)];
   const ids = new Set(records.map(({ id }) => id));
   return [
-    device.engine.store.getState().status !== 'ready' && 'did not open',
+    device.recordStore.store.getState().status !== 'ready' && 'did not open',
     JSON.stringify(shown) !== JSON.stringify(counted) && `shows ${JSON.stringify([shown, counted])}`,
     ids.size !== records.length && 'stores a record twice',
     records.some(({ type, id }) => type === 'reward' && !ids.has(id.slice(7))) && 'pays for something missing',
@@ -109,10 +109,10 @@ export function randomUser(device, seed: number) {
     device.at += 1 + random(60_000);
     if (!random(5)) {
       device.at += DAY;
-      device.engine.archive().catch(() => {});
+      device.recordStore.archive().catch(() => {});
     }
-    if (!random(6)) device.engine.loadHistory(1 + random(5)).catch(() => {});
-    user.records = mergeGroup(user.records, device.perform(...rule()));
+    if (!random(6)) device.recordStore.loadHistory(1 + random(5)).catch(() => {});
+    user.records = mergeGroup(user.records, device.dispatch(...rule()));
     user.reached.push(fingerprint(user.records));
   }
   return user;

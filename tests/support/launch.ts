@@ -42,11 +42,11 @@ export function coldStart() {
   AppState.currentState = 'background';
   require('../../index');
 
-  const { engine, perform, currentContext, setSetting } = require('@/store/app');
-  const { addTasks, changeTask } = require('@/domain/tasks');
-  const { taskView } = require('@/domain/taskView');
+  const { recordStore, dispatch, currentContext, setSetting } = require('@/store/records/recordStore');
+  const { addTasks, changeTask } = require('@/domain/tasks/tasks');
+  const { taskView } = require('@/domain/tasks/taskView');
   const app = {
-    engine,
+    recordStore,
     setSetting,
     AppState,
     get data() {
@@ -54,15 +54,15 @@ export function coldStart() {
     },
     view: (id) => taskView(app.data.groups, id),
     /** Runs a rule of `domain/` and commits it. */
-    perform: (rule, ...args) => perform((context) => rule(context, ...args)),
+    dispatch: (rule, ...args) => dispatch((context) => rule(context, ...args)),
     add(title, changes = {}) {
-      const [{ id }] = app.perform(addTasks, [title], currentContext().now.day, null);
-      app.perform(changeTask, id, changes);
+      const [{ id }] = app.dispatch(addTasks, [title], currentContext().now.day, null);
+      app.dispatch(changeTask, id, changes);
       return id;
     },
     /** What the mounted hooks do after a change. */
     async refresh() {
-      await engine.flush();
+      await recordStore.flush();
       await app.refreshWidgets();
       await app.refreshReminders();
       await app.refreshFocus();
@@ -80,13 +80,13 @@ export function coldStart() {
       await settle();
     },
   };
-  return Object.assign(app, require('@/store/reminders'), require('@/widgets/refresh'));
+  return Object.assign(app, require('@/store/reminders/reminders'), require('@/widgets/refresh'));
 }
 
 /** The app as a user opens it. */
 export async function openApp() {
   const app = coldStart();
   app.AppState.currentState = 'active';
-  await require('@/store/locale').wakeApp();
+  await require('@/store/ui/locale').loadApp();
   return app;
 }

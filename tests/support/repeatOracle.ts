@@ -4,7 +4,7 @@ import assert from 'node:assert/strict';
 import * as fc from 'fast-check';
 import { RRule } from 'rrule';
 
-import { nextDate } from '@/domain/repeats';
+import { nextDate } from '@/domain/routines/repeats';
 
 const DAY = 86_400_000;
 const WEEKDAYS = [RRule.SU, RRule.MO, RRule.TU, RRule.WE, RRule.TH, RRule.FR, RRule.SA];

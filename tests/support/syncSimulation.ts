@@ -1,11 +1,11 @@
-import { HOUR } from '@/domain/calendar';
-import { finish, reopen, wholeTask } from '@/domain/finishing';
-import { reschedule, skipOccurrence, snooze } from '@/domain/postponing';
-import { changeSetting, finishOnboarding } from '@/domain/profile';
-import { addSteps, changeStep, moveStep } from '@/domain/steps';
-import { addTasks, changeTask, discardTask, setRepeat } from '@/domain/tasks';
-import { viewOfGroup } from '@/domain/taskView';
-import { reversalsOf, revert } from '@/domain/undoing';
+import { HOUR } from '@/domain/time/calendar';
+import { finish, reopen, wholeTask } from '@/domain/tasks/finishing';
+import { reschedule, skipOccurrence, snooze } from '@/domain/tasks/postponing';
+import { changeSetting, finishOnboarding } from '@/domain/profile/profile';
+import { addSteps, changeStep, moveStep } from '@/domain/tasks/steps';
+import { addTasks, changeTask, discardTask, setRepeat } from '@/domain/tasks/tasks';
+import { viewOfGroup } from '@/domain/tasks/taskView';
+import { reversalsOf, revert } from '@/domain/records/undo';
 
 import { spend, startPhone, syncAll } from './syncing';
 
@@ -99,8 +99,8 @@ export async function simulate() {
   );
   const log = [];
   function watch(phone) {
-    const { commit } = phone.engine;
-    phone.engine.commit = (records) => {
+    const { commit } = phone.recordStore;
+    phone.recordStore.commit = (records) => {
       if (records.length > 0) log.push({ phone: phones.indexOf(phone), action: 'sync', records });
       commit(records);
     };
@@ -109,7 +109,7 @@ export async function simulate() {
 
   async function act(phone, action, rule) {
     const { data } = phone;
-    const records = phone.perform(rule);
+    const records = phone.dispatch(rule);
     if (records.length > 0) log.at(-1).action = action;
     if (!UNDOABLE.includes(action) || !chance(0.35)) return;
     phone.at += 2000;
@@ -137,8 +137,8 @@ export async function simulate() {
     if (chance(0.06)) {
       await phone.restart();
       watch(phone);
-      await phone.engine.archive();
-      await phone.engine.loadHistory('2000-01-01');
+      await phone.recordStore.archive();
+      await phone.recordStore.loadHistory('2000-01-01');
     }
   }
 

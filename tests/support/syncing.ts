@@ -1,26 +1,26 @@
-import { profileOf, put } from '@/domain/profile';
-import { addTasks } from '@/domain/tasks';
-import { openTasks } from '@/domain/taskView';
-import { balanceOf } from '@/domain/totals';
+import { profileOf, put } from '@/domain/profile/profile';
+import { addTasks } from '@/domain/tasks/tasks';
+import { openTasks } from '@/domain/tasks/taskView';
+import { balanceOf } from '@/domain/rewards/totals';
 import { folderStore } from '@/services/sync/folderStore';
 import { standInFolder } from '@/services/sync/standIn';
-import { createSync } from '@/store/syncEngine';
+import { createSync } from '@/store/sync/createSync';
 
 import { startDevice } from './device';
 
-/** A device with the real sync engine, over the folders given. A restart builds both anew, as a launch does. */
+/** A device with the real sync, over the folders given. A restart builds both anew, as a launch does. */
 export async function startPhone({ folder = standInFolder(), local = null, ...options } = {}) {
   const device = await startDevice(options);
   const restartEngine = device.restart;
   function connect() {
     const stores = { local: local && folderStore(local), cloud: { name: 'test', store: folderStore(folder) } };
-    phone.sync = createSync(device.engine, stores, () => device.at);
+    phone.sync = createSync(device.recordStore, stores, () => device.at);
   }
   const phone = Object.assign(device, {
     folder,
     sync: undefined,
     restart: () => restartEngine().then(connect),
-    add: (title) => device.perform(addTasks, [title], device.now.day, null)[0].id,
+    add: (title) => device.dispatch(addTasks, [title], device.now.day, null)[0].id,
     titles: () =>
       openTasks(device.data.groups)
         .map(({ task }) => task.title)
@@ -31,7 +31,7 @@ export async function startPhone({ folder = standInFolder(), local = null, ...op
         .purchases.map(({ decorationId }) => decorationId)
         .sort(),
     state: () => phone.sync.state.getState(),
-    stored: async () => byId((await device.engine.changes(0, false)).records),
+    stored: async () => byId((await device.recordStore.changes(0, false)).records),
   });
   connect();
   return phone;

@@ -1,5 +1,5 @@
-import { finish, reopen, wholeTask } from '@/domain/finishing';
-import { discardTask } from '@/domain/tasks';
+import { finish, reopen, wholeTask } from '@/domain/tasks/finishing';
+import { discardTask } from '@/domain/tasks/tasks';
 
 import { openApp, setTime } from './launch';
 
@@ -23,8 +23,8 @@ export function testTicks(tap: (title: string) => () => Promise<void>) {
     async function meanwhile(rule, argument) {
       jest.setSystemTime(Date.now() + 60_000);
       app = await openApp();
-      app.perform(rule, argument);
-      await app.engine.flush();
+      app.dispatch(rule, argument);
+      await app.recordStore.flush();
     }
     async function outcome() {
       await deliver();
@@ -35,7 +35,7 @@ export function testTicks(tap: (title: string) => () => Promise<void>) {
     test('with the app closed finishes the task, pays, and makes the next copy', async () => {
       expect(await outcome()).toEqual({ finished: true, coins: 5 });
       expect(app.view(id).finish).toMatchObject({ at: Date.parse('2027-01-06T10:05:00+01:00'), xp: 10 });
-      expect(app.view(jest.requireActual('@/domain/ids').successorId(id)).task.dueDate).toBe('2027-01-07');
+      expect(app.view(jest.requireActual('@/domain/records/ids').successorId(id)).task.dueDate).toBe('2027-01-07');
     });
 
     test('delivered twice pays once', async () => {

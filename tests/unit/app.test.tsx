@@ -5,8 +5,8 @@ import { DeviceEventEmitter, Platform } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { openTasks } from '@/domain/taskView';
-import { engine } from '@/store/app';
+import { openTasks } from '@/domain/tasks/taskView';
+import { recordStore } from '@/store/records/recordStore';
 
 jest.mock('react-native-modal-datetime-picker', () => ({
   __esModule: true,
@@ -16,13 +16,13 @@ jest.mock('react-native-modal-datetime-picker', () => ({
 jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), createURL: (path) => `app://${path}` }));
 
 // The widgets have tests of their own, with a file system for their pictures.
-jest.mock('@/hooks/useWidgets', () => ({ useWidgets() {} }));
+jest.mock('@/hooks/root/useWidgets', () => ({ useWidgets() {} }));
 
 const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 const press = (id) => fireEvent.press(screen.getByTestId(id));
 const text = (id) => screen.getByTestId(id);
 const rows = () => screen.queryAllByTestId('task-title').map(({ props }) => props.children);
-const onlyTask = () => openTasks(engine.store.getState().data.groups).at(-1).task;
+const onlyTask = () => openTasks(recordStore.store.getState().data.groups).at(-1).task;
 
 async function drag(path, velocityX = 0) {
   const moves = path.map((translationX) => ({ state: State.ACTIVE, translationX }));

@@ -2,13 +2,13 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { shareAsync } from 'expo-sharing';
 
 import { sampleRecords } from '@/debug/sampleData';
-import { backupText, readBackup } from '@/domain/backupFormat';
-import { finish, reopen, wholeTask } from '@/domain/finishing';
-import { skipOccurrence } from '@/domain/postponing';
-import { finishOnboarding, profileOf } from '@/domain/profile';
-import { addTasks, changeTask, discardTask, setRepeat } from '@/domain/tasks';
-import { openTasks } from '@/domain/taskView';
-import { bringBack, exportBackup, restoreFromFile } from '@/store/backup';
+import { backupText, readBackup } from '@/domain/backup/format';
+import { finish, reopen, wholeTask } from '@/domain/tasks/finishing';
+import { skipOccurrence } from '@/domain/tasks/postponing';
+import { finishOnboarding, profileOf } from '@/domain/profile/profile';
+import { addTasks, changeTask, discardTask, setRepeat } from '@/domain/tasks/tasks';
+import { openTasks } from '@/domain/tasks/taskView';
+import { bringBack, exportBackup, restoreFromFile } from '@/store/backup/backup';
 
 import fixture from '../fixtures/backup-v1.json';
 import { startDevice } from '../support/device';
@@ -18,9 +18,9 @@ let mockDevice;
 const mockFiles = new Map();
 let mockPadding = 0;
 
-jest.mock('@/store/app', () => ({
-  get engine() {
-    return mockDevice.engine;
+jest.mock('@/store/records/recordStore', () => ({
+  get recordStore() {
+    return mockDevice.recordStore;
   },
 }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
@@ -68,14 +68,14 @@ function restoreOn(device, file, report = ignore) {
 test('export then restore on a fresh install gives the same records and totals', async () => {
   for (let seed = 0; seed < 20; seed++) {
     const old = await startDevice();
-    old.perform(finishOnboarding, 'Momo', 8);
+    old.dispatch(finishOnboarding, 'Momo', 8);
     const user = randomUser(old, seed);
     for (let action = 0; action < 60; action++) user.act();
     const fresh = await startDevice({ at: new Date(old.at).toISOString() });
-    fresh.perform(finishOnboarding, 'Other', 3);
+    fresh.dispatch(finishOnboarding, 'Other', 3);
 
     expect(await restoreOn(fresh, await exportFrom(old))).toMatchObject({ kind: 'restored', deleted: [] });
-    expect(byId(await fresh.engine.everything())).toEqual(byId(await old.engine.everything()));
+    expect(byId(await fresh.recordStore.everything())).toEqual(byId(await old.recordStore.everything()));
     expect(fresh.data.totals.coins).toBe(old.data.totals.coins);
     expect(fresh.data.totals.xp.blossom ?? 0).toBe(old.data.totals.xp.blossom ?? 0);
     expect(profileOf(fresh.data).companions.blossom.nickname).toBe('Momo');
@@ -85,10 +85,10 @@ test('export then restore on a fresh install gives the same records and totals',
 test('a backup holds what could not be saved, and never the entitlement', async () => {
   const storage = faultyStorage();
   const device = await startDevice({ storage });
-  device.engine.commit([], { entitlement: { plusActive: true, expiresAt: null, productId: 'yearly' } });
-  await device.engine.flush();
+  device.recordStore.commit([], { entitlement: { plusActive: true, expiresAt: null, productId: 'yearly' } });
+  await device.recordStore.flush();
   storage.onWrite = refuse;
-  const tasks = device.perform(addTasks, ['Only in memory'], null, null);
+  const tasks = device.dispatch(addTasks, ['Only in memory'], null, null);
   const text = await exportFrom(device);
   expect(JSON.parse(text).records).toEqual(tasks);
   expect(text).not.toContain('plusActive');
@@ -111,7 +111,7 @@ const reversed = (_, value) =>
 test('a file that an editor saved again restores the same, and a second time changes nothing', async () => {
   const device = await startDevice();
   await restoreOn(device, `\uFEFF${JSON.stringify(fixture, reversed, '\t').replaceAll('\n', '\r\n')}\r\n`);
-  expect(byId(await device.engine.everything())).toEqual(byId(fixture.records));
+  expect(byId(await device.recordStore.everything())).toEqual(byId(fixture.records));
   const before = new Map(device.storage.values);
   expect(await restoreOn(device, JSON.stringify(fixture))).toMatchObject({ kind: 'nothingNew' });
   expect(device.storage.values).toEqual(before);
@@ -155,7 +155,7 @@ test.each([
 
 test('a record may not replace one of another kind that is already here', async () => {
   const device = await startDevice();
-  const [task] = device.perform(addTasks, ['Mine'], null, null);
+  const [task] = device.dispatch(addTasks, ['Mine'], null, null);
   const file = changed({ records: [{ ...first('focus'), id: task.id, updatedAt: task.updatedAt + 1 }] });
   expect(await restoreOn(device, file)).toEqual({ kind: 'refused', fault: { cause: 'clash', entry: 1 } });
   expect(openTitles(device)).toEqual(['Mine']);
@@ -164,7 +164,7 @@ test('a record may not replace one of another kind that is already here', async 
 test('a restore that cannot be saved says so and changes nothing', async () => {
   const device = await startDevice({ storage: Object.assign(faultyStorage(), { onWrite: refuse }) });
   expect(await restoreOn(device, changed({}))).toEqual({ kind: 'saveFailed' });
-  expect(await device.engine.everything()).toEqual([]);
+  expect(await device.recordStore.everything()).toEqual([]);
 });
 
 test('cancelling the picker is no failure', async () => {
@@ -175,19 +175,19 @@ test('cancelling the picker is no failure', async () => {
 test('restoring removes nothing newer, and offers back only what the user deleted since', async () => {
   const device = await startDevice();
   const titles = ['Renamed', 'Deleted', 'Skipped', 'Reopened', 'Deleted before'];
-  const [renamed, deleted, skipped, reopened, before] = device.perform(addTasks, titles, device.now.day, null);
-  for (const { id } of [skipped, reopened]) device.perform(setRepeat, id, { kind: 'daily' });
-  device.perform(finish, wholeTask(reopened.id));
-  device.perform(discardTask, before.id);
+  const [renamed, deleted, skipped, reopened, before] = device.dispatch(addTasks, titles, device.now.day, null);
+  for (const { id } of [skipped, reopened]) device.dispatch(setRepeat, id, { kind: 'daily' });
+  device.dispatch(finish, wholeTask(reopened.id));
+  device.dispatch(discardTask, before.id);
   const file = await exportFrom(device);
 
-  device.perform(changeTask, renamed.id, { title: 'New name' });
-  device.perform(discardTask, deleted.id);
-  device.perform(skipOccurrence, skipped.id);
-  device.perform(reopen, wholeTask(reopened.id));
-  device.perform(addTasks, ['Added'], null, null);
+  device.dispatch(changeTask, renamed.id, { title: 'New name' });
+  device.dispatch(discardTask, deleted.id);
+  device.dispatch(skipOccurrence, skipped.id);
+  device.dispatch(reopen, wholeTask(reopened.id));
+  device.dispatch(addTasks, ['Added'], null, null);
   device.at += DAY;
-  await device.engine.archive();
+  await device.recordStore.archive();
   await device.restart();
 
   const outcome = await restoreOn(device, file);
@@ -207,11 +207,11 @@ test.each([
   ['finished with its repeat off here, and edited there', [dropRepeat, whole(finish)], [edit], '2027-01-07'],
 ])('a routine that was %s stands once after a restore', async (_, mine, theirs, dueDate) => {
   const [here, there] = [await startDevice(), await startDevice({ at: '2027-01-06T11:00:00Z' })];
-  const [{ id }] = here.perform(addTasks, ['Stretch'], here.now.day, null);
-  here.perform(setRepeat, id, { kind: 'daily' });
+  const [{ id }] = here.dispatch(addTasks, ['Stretch'], here.now.day, null);
+  here.dispatch(setRepeat, id, { kind: 'daily' });
   await restoreOn(there, await exportFrom(here));
-  for (const rule of mine) here.perform(rule, id);
-  for (const rule of theirs) there.perform(rule, id);
+  for (const rule of mine) here.dispatch(rule, id);
+  for (const rule of theirs) there.dispatch(rule, id);
   await restoreOn(here, await exportFrom(there));
   expect(openTasks(here.data.groups)).toMatchObject([{ task: { dueDate } }]);
 });

@@ -1,4 +1,4 @@
-import { createLocalBilling } from '@/services/localBilling';
+import { createLocalBilling } from '@/services/billing/local';
 
 function openShop(at = '2027-01-31T10:00:00Z', locale = { language: 'en', tag: 'en-US' }) {
   const shop = { at: Date.parse(at), receipt: null, heard: [], billing: undefined };

@@ -1,5 +1,5 @@
-import { byGroup } from '@/domain/groups';
-import { createEngine } from '@/store/engine';
+import { byGroup } from '@/domain/records/groups';
+import { createRecordStore } from '@/store/records/createRecordStore';
 
 import { startDevice } from '../support/device';
 import { faultyStorage, fingerprint, inconsistencies, randomUser, refuse, restartOn, turns } from '../support/faults';
@@ -14,9 +14,9 @@ async function play(device, user, actions) {
   for (let action = 0; action < actions; action++) {
     user.act();
     await turns(user.random(120));
-    if (!user.random(8) && (await device.engine.flush())) {
+    if (!user.random(8) && (await device.recordStore.flush())) {
       await device.restart();
-      while (!(await device.engine.open()));
+      while (!(await device.recordStore.open()));
     }
   }
 }
@@ -33,7 +33,7 @@ test('stopped at every write of 1,000 runs, the app restarts in a state that the
       disks.push({ values: new Map(storage.values), at: device.at });
     };
     await play(device, user, 12);
-    await device.engine.flush();
+    await device.recordStore.flush();
 
     let latest = 0;
     const wrong = [];
@@ -63,19 +63,19 @@ test('through failed, late and wrongly reported writes and failed reads, nothing
     };
     for (let round = 0; round < 4; round++) {
       await play(device, user, 6);
-      const saved = await device.engine.flush();
+      const saved = await device.recordStore.flush();
       const { records, wrong: onDisk } = await restartOn(storage.values, device.at);
       wrong.push(...onDisk, ...inconsistencies(device, user.records));
       if (!user.reached.includes(fingerprint(records))) wrong.push('a state that was never reached');
       if (saved && fingerprint(records) !== user.reached.at(-1)) wrong.push('called saved, and is not');
-      if (saved === device.engine.store.getState().saveFailing) wrong.push('the user is told otherwise');
+      if (saved === device.recordStore.store.getState().saveFailing) wrong.push('the user is told otherwise');
     }
 
     Object.assign(storage, { onRead: async () => {}, onWrite: (_, write) => write() });
     await jest.advanceTimersByTimeAsync(60_000);
     const { records } = await restartOn(storage.values, device.at);
     expect({ seed, wrong, stored: fingerprint(records) }).toEqual({ seed, wrong: [], stored: user.reached.at(-1) });
-    expect(device.engine.store.getState().saveFailing).toBe(false);
+    expect(device.recordStore.store.getState().saveFailing).toBe(false);
   }
 }, 600_000);
 
@@ -120,9 +120,9 @@ describe.each(Object.entries(DAMAGE))('a stored value that is %s', (_, damage) =
           left: fingerprint(kept),
         });
         await found.device.restart();
-        if (lostIds.length > 0) expect(found.device.engine.store.getState().setAside).toBe(true);
+        if (lostIds.length > 0) expect(found.device.recordStore.store.getState().quarantined).toBe(true);
 
-        await found.device.engine.merge(user.records);
+        await found.device.recordStore.merge(user.records);
         const mended = await restartOn(found.storage.values, device.at);
         expect({ key, wrong: mended.wrong }).toEqual({ key, wrong: [] });
         expect(fingerprint(mended.records)).toBe(user.reached.at(-1));
@@ -136,15 +136,15 @@ describe.each(Object.entries(DAMAGE))('a stored value that is %s', (_, damage) =
       const { device, user } = await usedDevice(seed);
       for (const { key, values } of damaged(device.storage.values)) {
         const running = await restartOn(device.storage.values, device.at);
-        await running.device.engine.loadHistory(1000);
+        await running.device.recordStore.loadHistory(1000);
         if (values.has(key)) running.storage.values.set(key, values.get(key));
         else running.storage.values.delete(key);
 
         const later = randomUser(running.device, seed);
         later.records = user.records;
         for (let action = 0; action < 5; action++) later.act();
-        const backup = await running.device.engine.everything();
-        await running.device.engine.flush();
+        const backup = await running.device.recordStore.everything();
+        await running.device.recordStore.flush();
         const { records, wrong } = await restartOn(running.storage.values, running.device.at);
         const expected = later.reached.at(-1);
         expect({ key, wrong, stored: fingerprint(records) }).toEqual({ key, wrong: [], stored: expected });
@@ -161,15 +161,15 @@ test('a read that fails at any point of a start writes nothing, and the next try
       const storage = faultyStorage(new Map(device.storage.values));
       let reads = 0;
       storage.onRead = async () => void (++reads === failing && (await refuse()));
-      const engine = createEngine(storage, () => device.now.day);
-      opened = await engine.open();
+      const recordStore = createRecordStore(storage, () => device.now.day);
+      opened = await recordStore.open();
       if (opened) continue;
-      expect(engine.store.getState().status).toBe('unreadable');
-      engine.commit(user.records.map((record) => ({ ...record, updatedAt: 2e14, deleted: true })));
-      await engine.flush();
+      expect(recordStore.store.getState().status).toBe('unreadable');
+      recordStore.commit(user.records.map((record) => ({ ...record, updatedAt: 2e14, deleted: true })));
+      await recordStore.flush();
       expect(storage.values).toEqual(device.storage.values);
-      expect(await engine.open()).toBe(true);
-      expect(engine.store.getState().data.totals).toEqual(device.data.totals);
+      expect(await recordStore.open()).toBe(true);
+      expect(recordStore.store.getState().data.totals).toEqual(device.data.totals);
     }
   }
 });

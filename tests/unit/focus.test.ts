@@ -1,7 +1,7 @@
-import { MINUTE } from '@/domain/calendar';
-import { countdownText, endFocus, endsAt, newFocus, paused, remainingMs, resumed } from '@/domain/focus';
-import { linkableTasks, matching } from '@/domain/focusTasks';
-import { addTasks } from '@/domain/tasks';
+import { MINUTE } from '@/domain/time/calendar';
+import { countdownText, endFocus, endsAt, newFocus, paused, remainingMs, resumed } from '@/domain/focus/focus';
+import { linkableTasks, matching } from '@/domain/focus/focusTasks';
+import { addTasks } from '@/domain/tasks/tasks';
 
 import { startDevice } from '../support/device';
 
@@ -23,7 +23,7 @@ test.each([
 ])('%d minutes planned and ended at minute %d pay %d XP and %d coins', async (planned, passed, xp, coins, state) => {
   const { device, focus } = await focusing(planned);
   device.at += passed * MINUTE;
-  const [session] = device.perform(endFocus, focus);
+  const [session] = device.dispatch(endFocus, focus);
   expect(session).toMatchObject({ state, actualMin: Math.min(planned, Math.floor(passed)) });
   await device.restart();
   expect(earned(device)).toEqual({ xp, coins });
@@ -34,22 +34,22 @@ test.each([
 test('under a minute leaves no record', async () => {
   const { device, focus } = await focusing();
   device.at += MINUTE - 1;
-  expect(device.perform(endFocus, focus)).toEqual([]);
+  expect(device.dispatch(endFocus, focus)).toEqual([]);
 });
 
 test('a session pays once', async () => {
   const { device, focus } = await focusing();
   device.at += 40 * MINUTE;
-  device.perform(endFocus, focus);
+  device.dispatch(endFocus, focus);
   await device.restart();
-  expect(device.perform(endFocus, focus)).toEqual([]);
+  expect(device.dispatch(endFocus, focus)).toEqual([]);
   expect(earned(device)).toEqual({ xp: 5, coins: 10 });
 });
 
 test('a session that ran out while the app was closed belongs to the day on which it did', async () => {
   const { device, focus } = await focusing(25, '2027-01-06T23:00:00Z');
   device.at = Date.parse('2027-01-09T08:00:00Z');
-  const [session, reward] = device.perform(endFocus, focus);
+  const [session, reward] = device.dispatch(endFocus, focus);
   expect(session.endedAt).toBe(Date.parse('2027-01-06T23:25:00Z'));
   expect(reward.day).toBe('2027-01-06');
 });
@@ -73,9 +73,9 @@ test('the countdown shows 00:00 only at the very end', () => {
 
 test('tasks to link come today first, and are found whatever the case and accents', async () => {
   const device = await startDevice();
-  device.perform(addTasks, ['Café visit'], null, null);
-  device.perform(addTasks, ['İlaç al'], '2027-01-07', null);
-  device.perform(addTasks, ['Call (mum)'], '2027-01-06', null);
+  device.dispatch(addTasks, ['Café visit'], null, null);
+  device.dispatch(addTasks, ['İlaç al'], '2027-01-07', null);
+  device.dispatch(addTasks, ['Call (mum)'], '2027-01-06', null);
   const found = (query) => matching(linkableTasks(device.data.groups, device.now), query).map(({ title }) => title);
   expect(found(' ')).toEqual(['Call (mum)', 'İlaç al', 'Café visit']);
   expect(found('visit CAFE')).toEqual(['Café visit']);

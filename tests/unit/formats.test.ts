@@ -1,8 +1,8 @@
-import { readBackup } from '@/domain/backupFormat';
-import { finish, reopen, wholeTask } from '@/domain/finishing';
-import { finishedList } from '@/domain/lists';
-import { profileOf } from '@/domain/profile';
-import { openTasks } from '@/domain/taskView';
+import { readBackup } from '@/domain/backup/format';
+import { finish, reopen, wholeTask } from '@/domain/tasks/finishing';
+import { finishedList } from '@/domain/lists/lists';
+import { profileOf } from '@/domain/profile/profile';
+import { openTasks } from '@/domain/tasks/taskView';
 
 import backup from '../fixtures/backup-v1.json';
 import stored from '../fixtures/stored-v1.json';
@@ -13,18 +13,18 @@ const OPENERS = {
   storage: () => startDevice({ storage: memoryStorage(new Map(Object.entries(stored))) }),
   async backup() {
     const device = await startDevice();
-    await device.engine.merge(await readBackup(JSON.stringify(backup)));
+    await device.recordStore.merge(await readBackup(JSON.stringify(backup)));
     return device;
   },
 };
 
 test.each(Object.entries(OPENERS))('version 1 of the %s opens whole, and can be worked on', async (_, open) => {
   const device = await open();
-  await device.engine.loadHistory(100);
+  await device.recordStore.loadHistory(100);
   const openNow = () => Object.fromEntries(openTasks(device.data.groups).map((view) => [view.task.title, view]));
   const finished = finishedList(device.data.groups, '');
 
-  expect(await device.engine.everything()).toEqual(expect.arrayContaining(backup.records));
+  expect(await device.recordStore.everything()).toEqual(expect.arrayContaining(backup.records));
   expect([...device.storage.values.keys()].filter((key) => key.startsWith('aside/'))).toEqual([]);
   expect(device.data.totals).toEqual({ coins: 15, xp: { blossom: 28 }, fed: { blossom: 2 } });
   expect(finished.map(({ task }) => task.title)).toEqual(['Call the dentist', 'Water the plants']);
@@ -39,8 +39,8 @@ test.each(Object.entries(OPENERS))('version 1 of the %s opens whole, and can be 
     placements: [{ decorationId: 'plant-cactus', slot: 0 }],
   });
 
-  device.perform(finish, wholeTask(openNow()['Fold the laundry'].task.id));
-  device.perform(reopen, wholeTask(finished[1].task.id));
+  device.dispatch(finish, wholeTask(openNow()['CollapsibleSection the laundry'].task.id));
+  device.dispatch(reopen, wholeTask(finished[1].task.id));
   await device.restart();
   expect(device.data.totals).toEqual({ coins: 11, xp: { blossom: 28 }, fed: { blossom: 2 } });
   expect(openNow()['Water the plants'].task.dueDate).toBe('2027-01-04');

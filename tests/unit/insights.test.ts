@@ -1,24 +1,24 @@
-import { MINUTE } from '@/domain/calendar';
-import { categoryNamed, changeCategory } from '@/domain/categories';
-import { finish, reopen, wholeTask } from '@/domain/finishing';
-import { endFocus, newFocus } from '@/domain/focus';
-import { weekFrom } from '@/domain/insights';
-import { addSteps } from '@/domain/steps';
-import { addTasks } from '@/domain/tasks';
-import { taskView } from '@/domain/taskView';
+import { MINUTE } from '@/domain/time/calendar';
+import { categoryNamed, changeCategory } from '@/domain/tasks/categories';
+import { finish, reopen, wholeTask } from '@/domain/tasks/finishing';
+import { endFocus, newFocus } from '@/domain/focus/focus';
+import { weekFrom } from '@/domain/insights/week';
+import { addSteps } from '@/domain/tasks/steps';
+import { addTasks } from '@/domain/tasks/tasks';
+import { taskView } from '@/domain/tasks/taskView';
 
 import { startDevice } from '../support/device';
 
 test('a week counts its own tasks, steps and focus, also once they are in the past', async () => {
   const device = await startDevice();
   const on = (day) => (device.at = Date.parse(`${day}T10:00:00Z`));
-  const [home, work] = ['Home', 'Work'].map((name) => device.perform((context) => [categoryNamed(context, name)])[0]);
-  const add = (category) => device.perform(addTasks, ['Task'], null, category?.id ?? null)[0].id;
-  const finishOne = (category) => device.perform(finish, wholeTask(add(category)))[0];
+  const [home, work] = ['Home', 'Work'].map((name) => device.dispatch((context) => [categoryNamed(context, name)])[0]);
+  const add = (category) => device.dispatch(addTasks, ['Task'], null, category?.id ?? null)[0].id;
+  const finishOne = (category) => device.dispatch(finish, wholeTask(add(category)))[0];
   function focus(minutes) {
     const session = newFocus(25, null, device.at);
     device.at += minutes * MINUTE;
-    device.perform(endFocus, session);
+    device.dispatch(endFocus, session);
   }
 
   on('2027-01-03');
@@ -27,19 +27,19 @@ test('a week counts its own tasks, steps and focus, also once they are in the pa
   on('2027-01-04');
   finishOne(home);
   finishOne(null);
-  device.perform(reopen, wholeTask(finishOne(home).ownerId));
+  device.dispatch(reopen, wholeTask(finishOne(home).ownerId));
   focus(3);
   on('2027-01-10');
   const report = add(work);
-  for (const step of device.perform(addSteps, report, ['One', 'Two']).filter(({ type }) => type === 'step')) {
-    device.perform(finish, { itemId: step.id, ownerId: report });
+  for (const step of device.dispatch(addSteps, report, ['One', 'Two']).filter(({ type }) => type === 'step')) {
+    device.dispatch(finish, { itemId: step.id, ownerId: report });
   }
   focus(25);
   on('2027-01-11');
-  device.perform(finish, wholeTask(report));
-  await device.engine.archive();
+  device.dispatch(finish, wholeTask(report));
+  await device.recordStore.archive();
   await device.restart();
-  await device.engine.loadHistory('2027-01-04');
+  await device.recordStore.loadHistory('2027-01-04');
 
   const week = weekFrom(device.data, '2027-01-04');
   expect(week.days.map(({ finished }) => finished)).toEqual([2, 0, 0, 0, 0, 0, 2]);
@@ -49,7 +49,7 @@ test('a week counts its own tasks, steps and focus, also once they are in the pa
     { category: home, finished: 1 },
   ]);
 
-  device.perform(changeCategory, work.id, { deleted: true });
+  device.dispatch(changeCategory, work.id, { deleted: true });
   expect(weekFrom(device.data, '2027-01-04')).toMatchObject({ finished: 4, topCategories: [{ category: home }] });
   expect(taskView(device.data.groups, report)).not.toBeNull();
 });

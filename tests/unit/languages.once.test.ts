@@ -1,8 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 
-import { isSameName } from '@/domain/categories';
+import { isSameName } from '@/domain/tasks/categories';
 import { LANGUAGES } from '@/locales/languages';
-import { createFormat } from '@/services/format';
+import { createFormat } from '@/services/platform/format';
 
 const PLURAL = /_(zero|one|two|few|many|other)$/;
 const flat = (words, path = []) =>

@@ -1,7 +1,7 @@
 import { openKey } from '@/db/layout';
 import { sampleRecords } from '@/debug/sampleData';
-import { PROFILE } from '@/domain/groups';
-import { profileOf } from '@/domain/profile';
+import { PROFILE } from '@/domain/records/groups';
+import { profileOf } from '@/domain/profile/profile';
 
 import { startDevice } from '../support/device';
 import { newPhone, openApp } from '../support/launch';
@@ -14,8 +14,8 @@ beforeEach(newPhone);
 
 async function start() {
   const app = await openApp();
-  await jest.requireActual('@/store/sync').restoreIfNew();
-  await app.engine.flush();
+  await jest.requireActual('@/store/sync/sync').restoreIfNew();
+  await app.recordStore.flush();
   return app;
 }
 
@@ -25,13 +25,13 @@ test.each([
 ])('with the profile’s page damaged, someone with %s is past onboarding and is told', async (_, size) => {
   const device = await startDevice({ storage: phone.storage });
   const records = sampleRecords({ ...size, seed: 1, now: device.now });
-  await device.engine.merge(records);
+  await device.recordStore.merge(records);
   phone.storage.values.set(openKey(PROFILE), 'rubbish');
 
   const app = await start();
-  expect([profileOf(app.data).settings.onboarded, app.engine.store.getState().setAside]).toEqual([true, true]);
+  expect([profileOf(app.data).settings.onboarded, app.recordStore.store.getState().quarantined]).toEqual([true, true]);
 
-  await app.engine.merge(records);
+  await app.recordStore.merge(records);
   expect(profileOf(app.data)).toEqual(profileOf(device.data));
 });
 

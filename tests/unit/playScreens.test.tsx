@@ -4,8 +4,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Companion from '@/app/(tabs)/companion';
 import Focus from '@/app/(tabs)/focus';
 import World from '@/app/(tabs)/world';
-import { MINUTE } from '@/domain/calendar';
-import { engine } from '@/store/app';
+import { MINUTE } from '@/domain/time/calendar';
+import { recordStore } from '@/store/records/recordStore';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -20,7 +20,7 @@ jest.useFakeTimers();
 
 const show = (Tab) => render(<Tab />, { wrapper: GestureHandlerRootView });
 
-beforeAll(() => engine.open());
+beforeAll(() => recordStore.open());
 
 test('on a phone, a long press plays', () => {
   show(Companion);

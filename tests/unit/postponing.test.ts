@@ -1,9 +1,9 @@
-import { HOUR, instantOf, momentAt, nextMidnight } from '@/domain/calendar';
-import { nextRollover, openList } from '@/domain/lists';
-import { reschedule, snooze, snoozeChoices, snoozeEnd, wake } from '@/domain/postponing';
-import { addTasks, changeTask, setDueTime } from '@/domain/tasks';
-import { taskView } from '@/domain/taskView';
-import { reversalsOf, revert } from '@/domain/undoing';
+import { HOUR, instantOf, momentAt, nextMidnight } from '@/domain/time/calendar';
+import { nextRollover, openList } from '@/domain/lists/lists';
+import { reschedule, snooze, snoozeChoices, snoozeEnd, wake } from '@/domain/tasks/postponing';
+import { addTasks, changeTask, setDueTime } from '@/domain/tasks/tasks';
+import { taskView } from '@/domain/tasks/taskView';
+import { reversalsOf, revert } from '@/domain/records/undo';
 
 import { startDevice } from '../support/device';
 
@@ -13,7 +13,7 @@ const berlin = (wall) => momentAt(instantOf(...wall.split(' '), zone), zone);
 let device;
 beforeEach(async () => void (device = await startDevice({ at: '2027-01-06T09:00:00Z', zone })));
 
-const add = (title, day) => device.perform(addTasks, [title], day)[0].id;
+const add = (title, day) => device.dispatch(addTasks, [title], day)[0].id;
 const task = (id) => taskView(device.data.groups, id).task;
 const list = (segment) =>
   Object.fromEntries(
@@ -47,7 +47,7 @@ test('this evening is offered until 17:00, and the default snooze comes first', 
 
 test('a snoozed task stands among the tasks of the day on which it wakes', () => {
   const id = add('Call', '2027-01-06');
-  device.perform(snooze, id, snoozeEnd('tomorrow', device.now));
+  device.dispatch(snooze, id, snoozeEnd('tomorrow', device.now));
   expect([list('today'), task(id).dueDate]).toEqual([{ snoozed: ['Call'] }, '2027-01-06']);
   expect(nextRollover(device.data.groups, device.now)).toBe(berlin('2027-01-07 00:00').at);
   device.at = berlin('2027-01-07 08:59').at;
@@ -60,26 +60,26 @@ test('a snoozed task stands among the tasks of the day on which it wakes', () =>
 
 test('a task woken early stands among today’s too', () => {
   const id = add('Call', '2027-01-05');
-  device.perform(snooze, id, device.at + HOUR);
-  device.perform(wake, id);
+  device.dispatch(snooze, id, device.at + HOUR);
+  device.dispatch(wake, id);
   expect(list('today')).toEqual({ due: ['Call'] });
 });
 
 test('rescheduling keeps the time and clears the snooze, and its undo keeps a later edit', () => {
   const id = add('Call', '2027-01-06');
-  device.perform(setDueTime, id, '19:00');
-  device.perform(snooze, id, device.at + HOUR);
+  device.dispatch(setDueTime, id, '19:00');
+  device.dispatch(snooze, id, device.at + HOUR);
   const before = { data: device.data, task: task(id) };
-  const reversals = reversalsOf(before.data, device.perform(reschedule, [id], '2027-01-08'));
+  const reversals = reversalsOf(before.data, device.dispatch(reschedule, [id], '2027-01-08'));
   expect(task(id)).toMatchObject({ dueDate: '2027-01-08', dueTime: '19:00', snoozedUntil: null });
-  device.perform(changeTask, id, { title: 'Call back' });
-  device.perform(revert, reversals);
+  device.dispatch(changeTask, id, { title: 'Call back' });
+  device.dispatch(revert, reversals);
   expect(task(id)).toEqual({ ...before.task, title: 'Call back', updatedAt: expect.any(Number) });
 });
 
 test('travel moves today, and leaves a task’s date and time as they were', () => {
   const id = add('Call', '2027-01-06');
-  device.perform(setDueTime, id, '08:00');
+  device.dispatch(setDueTime, id, '08:00');
   device.zone = 'Pacific/Honolulu';
   expect([device.now.day, list('tomorrow'), task(id).dueTime]).toEqual(['2027-01-05', { due: ['Call'] }, '08:00']);
 });

@@ -1,8 +1,8 @@
-import { refresher, sharedRuns } from '@/store/queue';
+import { refresher, coalesced } from '@/utils/queue';
 
 test('runs never overlap, and all the calls made during one share the next', async () => {
   const ends = [];
-  const run = sharedRuns(() => new Promise((end) => ends.push(end)));
+  const run = coalesced(() => new Promise((end) => ends.push(end)));
   const first = run();
   await null;
   const [second, third] = [run(), run()];

@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
 
-import { instantOf, momentAt, shiftDay } from '@/domain/calendar';
-import { finish, wholeTask } from '@/domain/finishing';
-import { reschedule, snooze } from '@/domain/postponing';
-import { planReminders } from '@/domain/reminders';
-import { addTasks, changeTask, discardTask, setReminder } from '@/domain/tasks';
+import { instantOf, momentAt, shiftDay } from '@/domain/time/calendar';
+import { finish, wholeTask } from '@/domain/tasks/finishing';
+import { reschedule, snooze } from '@/domain/tasks/postponing';
+import { planReminders } from '@/domain/reminders/reminders';
+import { addTasks, changeTask, discardTask, setReminder } from '@/domain/tasks/tasks';
 
 import { startDevice } from '../support/device';
 
@@ -12,8 +12,8 @@ let device;
 beforeEach(async () => (device = await startDevice({ at: '2027-01-06T10:00:00+01:00', zone: 'Europe/Berlin' })));
 
 function add(changes) {
-  const [{ id }] = device.perform(addTasks, ['Task'], '2027-01-06', null);
-  device.perform(changeTask, id, { dueTime: '19:00', reminderOffsetMin: 0, ...changes });
+  const [{ id }] = device.dispatch(addTasks, ['Task'], '2027-01-06', null);
+  device.dispatch(changeTask, id, { dueTime: '19:00', reminderOffsetMin: 0, ...changes });
   return id;
 }
 
@@ -34,7 +34,7 @@ test.each([
 
 test('a task with no time gets 09:00, and a time already past schedules nothing', () => {
   for (const dueDate of ['2027-01-06', '2027-01-07']) {
-    const [task] = device.perform(setReminder, add({ dueDate, dueTime: null, reminderOffsetMin: null }), 0);
+    const [task] = device.dispatch(setReminder, add({ dueDate, dueTime: null, reminderOffsetMin: null }), 0);
     expect(task.dueTime).toBe('09:00');
   }
   add({ dueTime: '10:00' });
@@ -42,32 +42,32 @@ test('a task with no time gets 09:00, and a time already past schedules nothing'
 });
 
 test('finished and deleted tasks never ring', () => {
-  device.perform(finish, wholeTask(add({})));
-  device.perform(discardTask, add({ repeat: { kind: 'daily' } }));
+  device.dispatch(finish, wholeTask(add({})));
+  device.dispatch(discardTask, add({ repeat: { kind: 'daily' } }));
   expect(planned()).toEqual([]);
 });
 
 test('a reminder moves with its task, and rests in Someday', () => {
   const id = add({});
-  device.perform(reschedule, [id], '2027-01-08');
+  device.dispatch(reschedule, [id], '2027-01-08');
   expect(planned()).toEqual(['01-08 19:00']);
-  device.perform(reschedule, [id], null);
+  device.dispatch(reschedule, [id], null);
   expect(planned()).toEqual([]);
-  device.perform(reschedule, [id], '2027-01-07');
+  device.dispatch(reschedule, [id], '2027-01-07');
   expect(planned()).toEqual(['01-07 19:00']);
 });
 
 test('a reminder inside a snooze waits for its end, and one after it does not move', () => {
   const until = instantOf('2027-01-06', '18:00', device.zone);
-  device.perform(snooze, add({ dueTime: '12:00' }), until);
-  device.perform(snooze, add({}), until);
+  device.dispatch(snooze, add({ dueTime: '12:00' }), until);
+  device.dispatch(snooze, add({}), until);
   expect(planned()).toEqual(['01-06 18:00', '01-06 19:00']);
 });
 
 test('a routine left unfinished reminds on its next days, and once for a snooze that covers two', () => {
   const id = add({ dueDate: '2026-12-01', dueTime: '08:00', repeat: { kind: 'weekdays' } });
   expect(planned(3)).toEqual(['01-07 08:00', '01-08 08:00', '01-11 08:00']);
-  device.perform(snooze, id, instantOf('2027-01-07', '09:00', device.zone));
+  device.dispatch(snooze, id, instantOf('2027-01-07', '09:00', device.zone));
   expect(planned(2)).toEqual(['01-07 09:00', '01-08 08:00']);
 });
 

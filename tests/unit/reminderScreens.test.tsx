@@ -4,14 +4,14 @@ import { AppState, Linking, Platform } from 'react-native';
 
 import { ReminderField } from '@/components/reminders/ReminderField';
 import { RemindersSection } from '@/components/settings/RemindersSection';
-import { momentAt, shiftDay } from '@/domain/calendar';
-import { addTasks } from '@/domain/tasks';
-import { taskView } from '@/domain/taskView';
-import { useReminders } from '@/hooks/useReminders';
-import { perform, useEngine } from '@/store/app';
-import { readNow } from '@/store/clock';
-import { wakeApp } from '@/store/locale';
-import { answerReminder, refreshReminders, useReminderState } from '@/store/reminders';
+import { momentAt, shiftDay } from '@/domain/time/calendar';
+import { addTasks } from '@/domain/tasks/tasks';
+import { taskView } from '@/domain/tasks/taskView';
+import { useReminders } from '@/hooks/root/useReminders';
+import { dispatch, useRecords } from '@/store/records/recordStore';
+import { readNow } from '@/store/time/clock';
+import { loadApp } from '@/store/ui/locale';
+import { answerReminder, refreshReminders, useReminderState } from '@/store/reminders/reminders';
 
 import { phone } from '../support/phone';
 
@@ -22,18 +22,18 @@ const SLOW = { timeout: 20_000 };
 
 function Detail({ id }) {
   useReminders();
-  return <ReminderField task={useEngine(({ data }) => taskView(data.groups, id).task)} />;
+  return <ReminderField task={useRecords(({ data }) => taskView(data.groups, id).task)} />;
 }
 
 beforeEach(async () => {
   phone.authorization = 1;
-  await wakeApp();
+  await loadApp();
 });
 afterEach(() => jest.useRealTimers());
 
 test('a refusal gives the note and a link, and allowing in the settings schedules on return', async () => {
   Object.assign(phone, { authorization: android ? 0 : -1, answer: 0 });
-  const [{ id }] = perform((context) => addTasks(context, ['Call'], shiftDay(context.now.day, 2), null));
+  const [{ id }] = dispatch((context) => addTasks(context, ['Call'], shiftDay(context.now.day, 2), null));
   const listen = jest.spyOn(AppState, 'addEventListener');
   render(<Detail id={id} />);
   fireEvent.press(screen.getByTestId('reminder-toggle'));
@@ -53,7 +53,7 @@ test('a refusal gives the note and a link, and allowing in the settings schedule
 test('the next nudge gives way once its time has come, with the screen left open', () => {
   jest.useFakeTimers({ now: Date.parse('2027-01-06T10:00:30Z') });
   useReminderState.setState({ permission: 'granted' });
-  const [added] = perform((context) => addTasks(context, ['Call'], context.now.day, null));
+  const [added] = dispatch((context) => addTasks(context, ['Call'], context.now.day, null));
   const { day, time } = momentAt(Date.parse('2027-01-06T10:02:00Z'), readNow().zone);
   render(<ReminderField task={{ ...added, dueDate: day, dueTime: time, reminderOffsetMin: 0 }} />);
   act(() => jest.advanceTimersByTime(89_000));

@@ -1,8 +1,8 @@
 import { Platform } from 'react-native';
 
-import { shiftDay } from '@/domain/calendar';
-import { finish, wholeTask } from '@/domain/finishing';
-import { changeTask, discardTask } from '@/domain/tasks';
+import { shiftDay } from '@/domain/time/calendar';
+import { finish, wholeTask } from '@/domain/tasks/finishing';
+import { changeTask, discardTask } from '@/domain/tasks/tasks';
 
 import { coldStart, newPhone, openApp, settle, setTime, START } from '../support/launch';
 import { phone } from '../support/phone';
@@ -48,8 +48,8 @@ test('of 100 reminders the soonest 48 pass notifee’s validators, and the rest 
   expect(times().slice(0, 4)).toEqual(['01-06T11:00', '01-07T10:50', '01-08T10:30', '01-09T10:00']);
   expect(triggers()[1].notification.body).toBe('Coming up at 12:00. No rush.');
 
-  app.perform(finish, wholeTask(ids[0]));
-  app.perform(discardTask, ids[1]);
+  app.dispatch(finish, wholeTask(ids[0]));
+  app.dispatch(discardTask, ids[1]);
   await app.refresh();
   expect(titles()).toEqual(from(2));
 
@@ -62,7 +62,7 @@ test('only what changed is scheduled again, but a new start renews everything', 
   const [renamed] = [app.add('One', AT_NOON), app.add('Two', { ...AT_NOON, dueTime: '13:00' })];
   await app.refresh();
   const [, before] = triggers();
-  app.perform(changeTask, renamed, { title: 'First' });
+  app.dispatch(changeTask, renamed, { title: 'First' });
   await app.refresh();
   expect(triggers()[0].notification.title).toBe('First');
   expect(triggers()[1]).toBe(before);
@@ -125,7 +125,7 @@ test('a reminder that is late is left to ring, and a shown one goes when its tas
   await app.refresh();
   expect(times()).toEqual(['01-06T11:00']);
   ring();
-  app.perform(finish, wholeTask(id));
+  app.dispatch(finish, wholeTask(id));
   await app.refresh();
   expect(phone.displayed.size).toBe(0);
 });
@@ -171,7 +171,7 @@ if (android) {
     app.add('Call', AT_NOON);
     await app.refresh();
     expect(triggers()[0].trigger.alarmManager).toEqual({ type: 1 });
-    expect(app.useReminderState.getState().punctual).toBe(false);
+    expect(app.useReminderState.getState().exactAlarmsAllowed).toBe(false);
     phone.exactAlarms = true;
     await app.refresh();
     expect(triggers()[0].trigger.alarmManager).toEqual({ type: 3 });
@@ -189,7 +189,7 @@ test('a start with no screen plans from every task, not from the stored glimpse'
   const id = app.add('Now', AT_NOON);
   app.add('Next month', { ...AT_NOON, dueDate: '2027-02-06' });
   await app.refresh();
-  await app.engine.keepGlimpse({ at: START, zone: phone.zone, day: '2027-01-06', time: '10:00' });
+  await app.recordStore.keepGlimpse({ at: START, zone: phone.zone, day: '2027-01-06', time: '10:00' });
   const rung = ring();
 
   app = coldStart();

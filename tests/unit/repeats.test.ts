@@ -1,10 +1,10 @@
-import { finish, reopen, wholeTask } from '@/domain/finishing';
-import { reschedule, skipOccurrence } from '@/domain/postponing';
-import { nextDate } from '@/domain/repeats';
-import { addSteps, changeStep } from '@/domain/steps';
-import { addTasks, changeTask, setRepeat } from '@/domain/tasks';
-import { openTasks } from '@/domain/taskView';
-import { reversalsOf, revert } from '@/domain/undoing';
+import { finish, reopen, wholeTask } from '@/domain/tasks/finishing';
+import { reschedule, skipOccurrence } from '@/domain/tasks/postponing';
+import { nextDate } from '@/domain/routines/repeats';
+import { addSteps, changeStep } from '@/domain/tasks/steps';
+import { addTasks, changeTask, setRepeat } from '@/domain/tasks/tasks';
+import { openTasks } from '@/domain/tasks/taskView';
+import { reversalsOf, revert } from '@/domain/records/undo';
 
 import { startDevice } from '../support/device';
 
@@ -14,8 +14,8 @@ let device;
 beforeEach(async () => void (device = await startDevice()));
 
 function routine(repeat, day) {
-  const [{ id }] = device.perform(addTasks, ['Stretch'], day);
-  device.perform(setRepeat, id, repeat);
+  const [{ id }] = device.dispatch(addTasks, ['Stretch'], day);
+  device.dispatch(setRepeat, id, repeat);
   return id;
 }
 const open = () => openTasks(device.data.groups);
@@ -30,14 +30,14 @@ test.each([
   ['2027-01-06', '2027-01-07'],
   ['2027-01-07', '2027-01-08'],
 ])('a daily due %s and finished on 6 January comes back on %s', (due, next) => {
-  device.perform(finish, wholeTask(routine(daily, due)));
+  device.dispatch(finish, wholeTask(routine(daily, due)));
   expect(dates()).toEqual([next]);
 });
 
 test('a weekly on Sunday that was moved to Tuesday comes back on Sunday', () => {
   const id = routine({ kind: 'weekly', weekday: 0 }, '2027-01-03');
-  device.perform(reschedule, [id], '2027-01-05');
-  device.perform(finish, wholeTask(id));
+  device.dispatch(reschedule, [id], '2027-01-05');
+  device.dispatch(finish, wholeTask(id));
   expect(dates()).toEqual(['2027-01-10']);
 });
 
@@ -55,13 +55,13 @@ test('a custom rule keeps its weeks when its task is moved to before the week th
 
 test('finish, reopen and finish again leave one copy, with the steps as they now are, undone', () => {
   const id = routine(daily, '2027-01-06');
-  const [neck, back] = device.perform(addSteps, id, ['Neck', 'Back']);
-  device.perform(finish, { itemId: neck.id, ownerId: id });
-  device.perform(finish, wholeTask(id));
-  device.perform(reopen, wholeTask(id));
+  const [neck, back] = device.dispatch(addSteps, id, ['Neck', 'Back']);
+  device.dispatch(finish, { itemId: neck.id, ownerId: id });
+  device.dispatch(finish, wholeTask(id));
+  device.dispatch(reopen, wholeTask(id));
   expect(dates()).toEqual(['2027-01-06']);
-  device.perform(changeStep, id, back.id, { deleted: true });
-  device.perform(finish, wholeTask(id));
+  device.dispatch(changeStep, id, back.id, { deleted: true });
+  device.dispatch(finish, wholeTask(id));
   expect(open()).toMatchObject([
     { task: { dueDate: '2027-01-07' }, steps: [{ step: { title: 'Neck' }, done: false }] },
   ]);
@@ -70,49 +70,49 @@ test('finish, reopen and finish again leave one copy, with the steps as they now
 
 test('a touched copy survives reopening and is not made twice', () => {
   const id = routine(daily, '2027-01-06');
-  device.perform(finish, wholeTask(id));
-  device.perform(changeTask, open()[0].task.id, { title: 'Stretch longer' });
-  device.perform(reopen, wholeTask(id));
+  device.dispatch(finish, wholeTask(id));
+  device.dispatch(changeTask, open()[0].task.id, { title: 'Stretch longer' });
+  device.dispatch(reopen, wholeTask(id));
   expect(dates()).toEqual(['2027-01-06', '2027-01-07']);
-  device.perform(finish, wholeTask(id));
+  device.dispatch(finish, wholeTask(id));
   expect(open().map(({ task }) => task.title)).toEqual(['Stretch longer']);
 });
 
 test('two finishes in a row, both taken back, leave the routine as it was', () => {
   const id = routine(daily, '2027-01-05');
-  device.perform(finish, wholeTask(id));
+  device.dispatch(finish, wholeTask(id));
   const copy = wholeTask(open()[0].task.id);
-  device.perform(finish, copy);
-  device.perform(reopen, copy);
-  device.perform(reopen, wholeTask(id));
+  device.dispatch(finish, copy);
+  device.dispatch(reopen, copy);
+  device.dispatch(reopen, wholeTask(id));
   expect(dates()).toEqual(['2027-01-05']);
 });
 
 test('a copy that was finished long ago is not brought back by finishing its forerunner again', async () => {
   const id = routine(daily, '2027-01-06');
-  device.perform(finish, wholeTask(id));
-  device.perform(finish, wholeTask(open()[0].task.id));
-  device.perform(reopen, wholeTask(id));
+  device.dispatch(finish, wholeTask(id));
+  device.dispatch(finish, wholeTask(open()[0].task.id));
+  device.dispatch(reopen, wholeTask(id));
   device.at += 2 * 86_400_000;
-  await device.engine.archive();
+  await device.recordStore.archive();
   await device.restart();
-  device.perform(finish, wholeTask(id));
-  await device.engine.flush();
+  device.dispatch(finish, wholeTask(id));
+  await device.recordStore.flush();
   expect([dates(), device.data.totals.coins]).toEqual([['2027-01-08'], 10]);
 });
 
 test('skipping pays nothing and can be undone', () => {
   const id = routine(daily, '2027-01-06');
-  const reversals = reversalsOf(device.data, device.perform(skipOccurrence, id));
+  const reversals = reversalsOf(device.data, device.dispatch(skipOccurrence, id));
   expect([dates(), device.data.totals.coins]).toEqual([['2027-01-07'], 0]);
-  device.perform(revert, reversals);
+  device.dispatch(revert, reversals);
   expect(open().map(({ task }) => task.id)).toEqual([id]);
 });
 
 test('a repeat dates a Someday task today, and rests while it has no date', () => {
   const id = routine(daily, null);
   expect(dates()).toEqual(['2027-01-06']);
-  device.perform(reschedule, [id], null);
-  device.perform(finish, wholeTask(id));
+  device.dispatch(reschedule, [id], null);
+  device.dispatch(finish, wholeTask(id));
   expect(dates()).toEqual([]);
 });

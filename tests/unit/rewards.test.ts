@@ -1,12 +1,12 @@
-import { finish, reopen, wholeTask } from '@/domain/finishing';
-import { growthOf } from '@/domain/growth';
-import { milestoneOf } from '@/domain/milestones';
-import { put } from '@/domain/profile';
-import { paidBy } from '@/domain/rewards';
-import { addSteps } from '@/domain/steps';
-import { addTasks, discardTask } from '@/domain/tasks';
-import { taskView } from '@/domain/taskView';
-import { balanceOf } from '@/domain/totals';
+import { finish, reopen, wholeTask } from '@/domain/tasks/finishing';
+import { growthOf } from '@/domain/companion/growth';
+import { milestoneOf } from '@/domain/rewards/milestones';
+import { put } from '@/domain/profile/profile';
+import { paidBy } from '@/domain/rewards/rewards';
+import { addSteps } from '@/domain/tasks/steps';
+import { addTasks, discardTask } from '@/domain/tasks/tasks';
+import { taskView } from '@/domain/tasks/taskView';
+import { balanceOf } from '@/domain/rewards/totals';
 
 import { startDevice } from '../support/device';
 
@@ -14,17 +14,17 @@ let device;
 beforeEach(async () => void (device = await startDevice()));
 
 const add = (count) =>
-  device.perform(addTasks, Array(count).fill('Task'), device.now.day).map(({ id }) => wholeTask(id));
+  device.dispatch(addTasks, Array(count).fill('Task'), device.now.day).map(({ id }) => wholeTask(id));
 const addStepsTo = ({ ownerId }, count) =>
-  device.perform(addSteps, ownerId, Array(count).fill('Step')).map(({ id }) => ({ itemId: id, ownerId }));
-const all = (rule, items) => items.map((item) => device.perform(rule, item)[0]);
+  device.dispatch(addSteps, ownerId, Array(count).fill('Step')).map(({ id }) => ({ itemId: id, ownerId }));
+const all = (rule, items) => items.map((item) => device.dispatch(rule, item)[0]);
 const totals = () => ({
   coins: balanceOf(device.data.totals),
   xp: device.data.totals.xp.blossom ?? 0,
   bloom: device.data.bloom[device.now.day] ?? 0,
 });
 const buyRug = () =>
-  device.perform((context) => [
+  device.dispatch((context) => [
     put(context, { type: 'purchase', id: 'purchase:rug-round', decorationId: 'rug-round', coins: 30, at: device.at }),
   ]);
 
@@ -87,15 +87,15 @@ test('open steps stay unpaid, the last step never finishes its task, and deletin
   addStepsTo(first, 2);
   all(finish, [first, ...addStepsTo(second, 1)]);
   expect(taskView(device.data.groups, second.ownerId).finish).toBeNull();
-  device.perform(discardTask, first.ownerId);
-  device.perform(discardTask, second.ownerId);
-  expect(device.perform(finish, second)).toEqual([]);
+  device.dispatch(discardTask, first.ownerId);
+  device.dispatch(discardTask, second.ownerId);
+  expect(device.dispatch(finish, second)).toEqual([]);
   expect(totals()).toEqual({ coins: 6, xp: 13, bloom: 2 });
 });
 
 test('the bloom and a new stage are each marked once, when they are reached', () => {
   const milestones = add(21).map((task) => {
-    const [reward] = device.perform(finish, task);
+    const [reward] = device.dispatch(finish, task);
     return milestoneOf(device.data, reward);
   });
   expect(milestones.flatMap((milestone, index) => (milestone ? [[index + 1, milestone]] : []))).toEqual([

@@ -1,21 +1,21 @@
 import { DECORATIONS } from '@/constants/catalogue';
-import { finish, wholeTask } from '@/domain/finishing';
-import { profileOf } from '@/domain/profile';
-import { addTasks } from '@/domain/tasks';
-import { decorationsOf, layoutOf } from '@/domain/world';
-import { engine, perform } from '@/store/app';
-import { clearNotice, useNotice } from '@/store/notice';
-import { endPlus, subscribe } from '@/store/plus';
-import { buyDecoration, moveDecoration, placeDecoration } from '@/store/world';
+import { finish, wholeTask } from '@/domain/tasks/finishing';
+import { profileOf } from '@/domain/profile/profile';
+import { addTasks } from '@/domain/tasks/tasks';
+import { decorationsOf, layoutOf } from '@/domain/world/world';
+import { recordStore, dispatch } from '@/store/records/recordStore';
+import { clearToast, useToast } from '@/store/ui/toast';
+import { endPlus, subscribe } from '@/store/plus/plus';
+import { buyDecoration, moveDecoration, placeDecoration } from '@/store/world/world';
 
-const room = (worldId) => layoutOf(profileOf(engine.store.getState().data), worldId);
+const room = (worldId) => layoutOf(profileOf(recordStore.store.getState().data), worldId);
 
-beforeAll(() => engine.open());
-afterEach(clearNotice);
+beforeAll(() => recordStore.open());
+afterEach(clearToast);
 
 test('Place in a full room says so and replaces nothing', () => {
-  for (const { id } of perform((context) => addTasks(context, Array(200).fill('Task'), null, null))) {
-    perform((context) => finish(context, wholeTask(id)));
+  for (const { id } of dispatch((context) => addTasks(context, Array(200).fill('Task'), null, null))) {
+    dispatch((context) => finish(context, wholeTask(id)));
   }
   const [last, ...others] = decorationsOf('bedroom')
     .slice(1, 14)
@@ -24,9 +24,9 @@ test('Place in a full room says so and replaces nothing', () => {
   others.forEach(placeDecoration);
   const full = room('bedroom');
   expect(full).not.toContain(null);
-  clearNotice();
+  clearToast();
   placeDecoration(last);
-  expect(useNotice.getState().notice.text).toContain('Every spot is taken');
+  expect(useToast.getState().toast.text).toContain('Every spot is taken');
   expect(room('bedroom')).toEqual(full);
 });
 

@@ -1,16 +1,16 @@
-import { nextTurn } from '@/db/turns';
-import { encode } from '@/db/values';
+import { yieldToUi } from '@/utils/yielding';
+import { encode } from '@/db/encoding';
 import { sampleRecords } from '@/debug/sampleData';
-import { finish, reopen, wholeTask } from '@/domain/finishing';
-import { successorId } from '@/domain/ids';
-import { finishedList } from '@/domain/lists';
-import { addTasks } from '@/domain/tasks';
+import { finish, reopen, wholeTask } from '@/domain/tasks/finishing';
+import { successorId } from '@/domain/records/ids';
+import { finishedList } from '@/domain/lists/lists';
+import { addTasks } from '@/domain/tasks/tasks';
 
 import { memoryStorage, startDevice } from '../support/device';
 import { DAY, faultyStorage, refuse, restartOn } from '../support/faults';
 
-const stateOf = (device) => device.engine.store.getState();
-const add = (device, title) => device.perform(addTasks, [title], device.now.day, null)[0];
+const stateOf = (device) => device.recordStore.store.getState();
+const add = (device, title) => device.dispatch(addTasks, [title], device.now.day, null)[0];
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
@@ -20,14 +20,14 @@ async function deviceWithHistory(days, perDay) {
   const ids = [];
   for (let day = 0; day < days; day++) {
     const titles = Array.from({ length: perDay }, (_, index) => `Task ${day}.${index}`);
-    for (const { id } of device.perform(addTasks, titles, device.now.day, null)) {
-      device.perform(finish, wholeTask(id));
+    for (const { id } of device.dispatch(addTasks, titles, device.now.day, null)) {
+      device.dispatch(finish, wholeTask(id));
       ids.push(id);
     }
     device.at += DAY;
   }
-  await device.engine.flush();
-  await device.engine.archive();
+  await device.recordStore.flush();
+  await device.recordStore.archive();
   await device.restart();
   return { device, ids };
 }
@@ -40,20 +40,20 @@ test('a start reads no history, and still has its totals', async () => {
 
 test('history is read in whole days, the latest first', async () => {
   const { device } = await deviceWithHistory(5, 50);
-  await device.engine.loadHistory(60);
-  expect(device.engine.store.getState()).toMatchObject({ historyFrom: '2027-01-09', hasOlder: true });
+  await device.recordStore.loadHistory(60);
+  expect(device.recordStore.store.getState()).toMatchObject({ historyFrom: '2027-01-09', hasOlder: true });
   expect(finishedList(device.data.groups, '')).toHaveLength(100);
-  await device.engine.loadHistory(1000);
-  expect(device.engine.store.getState().hasOlder).toBe(false);
+  await device.recordStore.loadHistory(1000);
+  expect(device.recordStore.store.getState().hasOlder).toBe(false);
   expect(finishedList(device.data.groups, '')).toHaveLength(250);
 });
 
 test('a task in the past can be found and reopened, and is counted once', async () => {
   const { device, ids } = await deviceWithHistory(3, 2);
-  await device.engine.recallTasks([ids[0]]);
-  device.perform(reopen, wholeTask(ids[0]));
+  await device.recordStore.loadTasks([ids[0]]);
+  device.dispatch(reopen, wholeTask(ids[0]));
   await device.restart();
-  await device.engine.loadHistory(1000);
+  await device.recordStore.loadHistory(1000);
   expect(device.data.totals.coins).toBe(25);
   expect(finishedList(device.data.groups, '')).toHaveLength(5);
   expect(device.data.groups.size).toBe(6);
@@ -69,7 +69,7 @@ test('one finish writes a few kilobytes, and a start reads the same, whatever th
     const storage = faultyStorage();
     const device = await startDevice({ storage });
     const records = sampleRecords({ open: 20, done, seed: 1, now: device.now });
-    await device.engine.merge(records);
+    await device.recordStore.merge(records);
     const cost = { read: 0, written: 0, writes: 0 };
     storage.onRead = async (keys) => keys.forEach((key) => (cost.read += storage.values.get(key)?.length ?? 0));
     storage.onWrite = (entries, write) => {
@@ -78,8 +78,8 @@ test('one finish writes a few kilobytes, and a start reads the same, whatever th
       return write();
     };
     await device.restart();
-    device.perform(finish, wholeTask(records.find(({ type }) => type === 'task').id));
-    await device.engine.flush();
+    device.dispatch(finish, wholeTask(records.find(({ type }) => type === 'task').id));
+    await device.recordStore.flush();
     costs.push(cost);
   }
   const [small, large] = costs;
@@ -92,14 +92,14 @@ test('a long merge gives way to a tap, still lands as one write, and both are ke
   const storage = faultyStorage();
   const device = await startDevice({ storage });
   const { id } = add(device, 'Ticked meanwhile');
-  await device.engine.flush();
+  await device.recordStore.flush();
   let writes = 0;
   storage.onWrite = (_, write) => write().then(() => writes++);
 
-  const merging = device.engine.merge(sampleRecords({ open: 20, done: 1000, seed: 1, now: device.now }));
-  await nextTurn();
+  const merging = device.recordStore.merge(sampleRecords({ open: 20, done: 1000, seed: 1, now: device.now }));
+  await yieldToUi();
   expect(writes).toBe(0);
-  device.perform(finish, wholeTask(id));
+  device.dispatch(finish, wholeTask(id));
   expect(device.data.totals.coins).toBe(5);
   await merging;
 
@@ -117,14 +117,14 @@ test('on a full disk the user is told, work goes on in memory, and all is saved 
     JSON.stringify({ ...Object.fromEntries(storage.values), ...entries }).length > room ? refuse() : write();
   const saved = [];
   for (let index = 0; index < 10; index++) {
-    device.perform(finish, wholeTask(add(device, `Task ${index}`).id));
-    saved.push(await device.engine.flush());
+    device.dispatch(finish, wholeTask(add(device, `Task ${index}`).id));
+    saved.push(await device.recordStore.flush());
   }
   expect([saved[0], saved[9]]).toEqual([true, false]);
   expect(stateOf(device)).toMatchObject({ saveFailing: true, data: { totals: { coins: 50 } } });
   const meanwhile = await restartOn(storage.values, device.at);
   expect(meanwhile.device.data.totals.coins).toBe(5 * saved.indexOf(false));
-  expect(await device.engine.everything()).toHaveLength(20);
+  expect(await device.recordStore.everything()).toHaveLength(20);
 
   room = Infinity;
   await jest.advanceTimersByTimeAsync(30_000);
@@ -150,22 +150,22 @@ test('damage on a full disk is left as it is until it can be set aside', async (
   const stuck = await startDevice({ storage });
   expect([stateOf(stuck).status, storage.values.get('head')]).toEqual(['unreadable', 'rubbish']);
   storage.onWrite = (_, write) => write();
-  await stuck.engine.open();
-  expect(stateOf(stuck)).toMatchObject({ status: 'ready', setAside: false, data: { totals: { coins: 10 } } });
+  await stuck.recordStore.open();
+  expect(stateOf(stuck)).toMatchObject({ status: 'ready', quarantined: false, data: { totals: { coins: 10 } } });
 });
 
 test('the message about data set aside returns at each start until it is dismissed', async () => {
   const device = await startDevice();
   add(device, 'Unlucky');
-  await device.engine.flush();
+  await device.recordStore.flush();
   const page = [...device.storage.values.keys()].find((key) => key.startsWith('open/'));
   device.storage.values.set(page, 'rubbish');
   await device.restart();
   await device.restart();
-  expect(stateOf(device).setAside).toBe(true);
-  device.engine.store.setState({ setAside: false });
+  expect(stateOf(device).quarantined).toBe(true);
+  device.recordStore.store.setState({ quarantined: false });
   await device.restart();
-  expect(stateOf(device).setAside).toBe(false);
+  expect(stateOf(device).quarantined).toBe(false);
 });
 
 test.each([
@@ -175,9 +175,9 @@ test.each([
   const storage = memoryStorage(new Map(Object.entries(newer)));
   const device = await startDevice({ storage });
   const task = add(device, 'Too soon');
-  await device.engine.flush();
-  await expect(device.engine.merge([task])).rejects.toThrow();
-  await expect(device.engine.writeValue('note', 1)).rejects.toThrow();
+  await device.recordStore.flush();
+  await expect(device.recordStore.merge([task])).rejects.toThrow();
+  await expect(device.recordStore.writeValue('note', 1)).rejects.toThrow();
   expect(stateOf(device).status).toBe('newerFormat');
   expect(Object.fromEntries(storage.values)).toEqual(newer);
 });
@@ -186,7 +186,7 @@ test('a running app stops writing when a newer one has taken the storage over', 
   const { device } = await deviceWithHistory(1, 2);
   const before = new Map(device.storage.values.set('format', '2'));
   add(device, 'Too late');
-  expect(await device.engine.flush()).toBe(false);
+  expect(await device.recordStore.flush()).toBe(false);
   expect(stateOf(device).status).toBe('newerFormat');
   expect(device.storage.values).toEqual(before);
 });

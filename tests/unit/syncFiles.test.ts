@@ -1,9 +1,9 @@
 import { str as crc32 } from 'crc-32';
 
 import { sampleRecords } from '@/debug/sampleData';
-import { HOUR } from '@/domain/calendar';
-import { finish, wholeTask } from '@/domain/finishing';
-import { PIECE_BYTES } from '@/services/sync/pieces';
+import { HOUR } from '@/domain/time/calendar';
+import { finish, wholeTask } from '@/domain/tasks/finishing';
+import { PIECE_BYTES } from '@/services/sync/chunks';
 import { standInFolder } from '@/services/sync/standIn';
 
 import { spend, startPhone, startPhones, syncAll } from '../support/syncing';
@@ -15,7 +15,7 @@ beforeEach(async () => {
 });
 
 const bytes = () => [...files.values()].join('').length;
-const fill = (phone) => phone.engine.merge(sampleRecords({ open: 30, done: 1200, seed: 1, now: phone.now }));
+const fill = (phone) => phone.recordStore.merge(sampleRecords({ open: 30, done: 1200, seed: 1, now: phone.now }));
 
 /** Syncs, and returns the name and text of the newest file. */
 async function send(phone) {
@@ -58,7 +58,7 @@ describe('writing', () => {
 
   test('an upload that broke off goes on where it stopped, and leaves no purchase ahead of its rewards', async () => {
     await fill(a);
-    a.perform(spend, 'rug', 30);
+    a.dispatch(spend, 'rug', 30);
     const { write } = a.folder;
     a.folder.write = (name, text) => (files.size < 2 ? write(name, text) : Promise.reject(new Error('cut')));
     await syncAll([a, b]);
@@ -83,7 +83,7 @@ describe('writing', () => {
   });
 
   test('a piece that the cloud lost is made good by its writer', async () => {
-    a.add('Lost');
+    a.add('NotFound');
     const [name] = await send(a);
     a.add('Kept');
     await a.sync.run();
@@ -91,7 +91,7 @@ describe('writing', () => {
     await a.sync.run();
     a.at += HOUR;
     await syncAll([a, a, b]);
-    expect([b.titles(), a.state().status, b.state().status]).toEqual([['Kept', 'Lost'], 'ok', 'ok']);
+    expect([b.titles(), a.state().status, b.state().status]).toEqual([['Kept', 'NotFound'], 'ok', 'ok']);
   });
 });
 
@@ -130,10 +130,10 @@ describe('a file that cannot be read means later', () => {
     let c, name, text;
     beforeEach(async () => {
       [c] = await startPhones(1, files);
-      a.perform(finish, wholeTask(a.add('Earn')));
+      a.dispatch(finish, wholeTask(a.add('Earn')));
       [name, text] = await send(a);
       await b.sync.run();
-      b.perform(spend, 'rug', 5);
+      b.dispatch(spend, 'rug', 5);
       await b.sync.run();
       files.delete(name);
       await c.sync.run();
@@ -141,7 +141,7 @@ describe('a file that cannot be read means later', () => {
     });
 
     test('waits for them, so that no coins are minted', async () => {
-      c.perform(finish, wholeTask(c.add('Meanwhile')));
+      c.dispatch(finish, wholeTask(c.add('Meanwhile')));
       files.set(name, text);
       await c.sync.run();
       expect([c.owned(), c.coins()]).toEqual([['rug'], 5]);

@@ -6,15 +6,15 @@ import { getNetworkStateAsync } from 'expo-network';
 import { Platform } from 'react-native';
 
 import { SyncSection } from '@/components/settings/SyncSection';
-import { finishOnboarding, profileOf } from '@/domain/profile';
+import { finishOnboarding, profileOf } from '@/domain/profile/profile';
 import { platformCloud } from '@/services/sync/cloud';
 import { newCursor } from '@/services/sync/folderStore';
 import { localStore } from '@/services/sync/local';
-import { engine } from '@/store/app';
-import { wakeApp } from '@/store/locale';
-import { clearNotice, useNotice } from '@/store/notice';
-import { deviceSync, restoreIfNew } from '@/store/sync';
-import { createSync } from '@/store/syncEngine';
+import { recordStore } from '@/store/records/recordStore';
+import { loadApp } from '@/store/ui/locale';
+import { clearToast, useToast } from '@/store/ui/toast';
+import { deviceSync, restoreIfNew } from '@/store/sync/sync';
+import { createSync } from '@/store/sync/createSync';
 
 import { startPhone } from '../support/syncing';
 
@@ -24,26 +24,26 @@ const icloud = jest.requireMock('react-native-cloud-storage/dist/commonjs/specs/
 
 const SENTENCE = 'Sync off — data stays on this device';
 
-beforeAll(wakeApp);
-afterEach(clearNotice);
+beforeAll(loadApp);
+afterEach(clearToast);
 
 test('a phone restored from a device backup opens with its data, past onboarding', async () => {
   const old = await startPhone();
-  old.perform(finishOnboarding, 'Momo', 3);
+  old.dispatch(finishOnboarding, 'Momo', 3);
   old.add('水やり');
-  const oldSync = createSync(old.engine, { local: localStore(), cloud: null });
+  const oldSync = createSync(old.recordStore, { local: localStore(), cloud: null });
   await oldSync.run();
   expect(oldSync.state.getState().status).toBe('off');
   expect(new Directory(Paths.document, 'sync').list()).toHaveLength(1);
 
   await restoreIfNew();
-  expect(profileOf(engine.store.getState().data).settings).toMatchObject({ onboarded: true, bloomTarget: 3 });
-  expect((await engine.changes(0, false)).records).toHaveLength((await old.stored()).length);
+  expect(profileOf(recordStore.store.getState().data).settings).toMatchObject({ onboarded: true, bloomTarget: 3 });
+  expect((await recordStore.changes(0, false)).records).toHaveLength((await old.stored()).length);
 });
 
 test('the last change reaches the local copy on leaving the screen, where Android stops all timers', async () => {
   const phone = await startPhone();
-  const sync = createSync(phone.engine, { local: localStore(), cloud: null });
+  const sync = createSync(phone.recordStore, { local: localStore(), cloud: null });
   await sync.run();
   jest.useFakeTimers();
   phone.add('On the way out');
@@ -89,7 +89,7 @@ if (Platform.OS === 'ios') {
 
     GoogleSignin.signIn.mockRejectedValueOnce(new Error('DEVELOPER_ERROR'));
     fireEvent.press(screen.getByRole('switch', { checked: false }));
-    await waitFor(() => expect(useNotice.getState().notice.text).toMatch(/nothing was changed/));
+    await waitFor(() => expect(useToast.getState().toast.text).toMatch(/nothing was changed/));
 
     GoogleSignin.signIn.mockImplementationOnce(async () => GoogleSignin.hasPreviousSignIn.mockReturnValue(true));
     GoogleSignin.signInSilently.mockRejectedValue(new Error('NETWORK_ERROR'));

@@ -1,12 +1,12 @@
-import { HOUR } from '@/domain/calendar';
-import { finish, reopen, wholeTask } from '@/domain/finishing';
-import { successorId } from '@/domain/ids';
-import { skipOccurrence } from '@/domain/postponing';
-import { finishOnboarding, profileOf } from '@/domain/profile';
-import { addSteps } from '@/domain/steps';
-import { changeTask, discardTask, setRepeat } from '@/domain/tasks';
-import { openTasks, taskView } from '@/domain/taskView';
-import { reversalsOf, revert } from '@/domain/undoing';
+import { HOUR } from '@/domain/time/calendar';
+import { finish, reopen, wholeTask } from '@/domain/tasks/finishing';
+import { successorId } from '@/domain/records/ids';
+import { skipOccurrence } from '@/domain/tasks/postponing';
+import { finishOnboarding, profileOf } from '@/domain/profile/profile';
+import { addSteps } from '@/domain/tasks/steps';
+import { changeTask, discardTask, setRepeat } from '@/domain/tasks/tasks';
+import { openTasks, taskView } from '@/domain/tasks/taskView';
+import { reversalsOf, revert } from '@/domain/records/undo';
 
 import { spend, startPhones, syncAll } from '../support/syncing';
 
@@ -15,12 +15,12 @@ beforeEach(async () => {
   [a, b] = both = await startPhones(2);
 });
 
-const done = (phone, id) => phone.perform(finish, wholeTask(id));
+const done = (phone, id) => phone.dispatch(finish, wholeTask(id));
 const dueDates = (phone) => openTasks(phone.data.groups).map(({ task }) => task.dueDate);
 
 async function sharedTask(repeat = null) {
   const id = a.add('Stretch');
-  a.perform(setRepeat, id, repeat);
+  a.dispatch(setRepeat, id, repeat);
   await syncAll(both);
   return id;
 }
@@ -38,10 +38,10 @@ test('both devices finish the same daily offline: one successor, one reward', as
 });
 
 test('onboarding a second device never resets the first one’s progress', async () => {
-  a.perform(finishOnboarding, 'Momo', 8);
+  a.dispatch(finishOnboarding, 'Momo', 8);
   done(a, a.add('Water plants'));
   b.at += HOUR;
-  b.perform(finishOnboarding, 'Sakura', 3);
+  b.dispatch(finishOnboarding, 'Sakura', 3);
   await syncAll(both);
   for (const phone of both) {
     expect(profileOf(phone.data)).toMatchObject({
@@ -63,7 +63,7 @@ test('one finishes a task, the other renames it later: finished and renamed', as
   const id = await sharedTask();
   done(a, id);
   b.at += HOUR;
-  b.perform(changeTask, id, { title: 'Stretch gently' });
+  b.dispatch(changeTask, id, { title: 'Stretch gently' });
   await syncAll(both);
   for (const phone of both) {
     expect(taskView(phone.data.groups, id)).toMatchObject({ task: { title: 'Stretch gently' }, finish: { xp: 10 } });
@@ -73,8 +73,8 @@ test('one finishes a task, the other renames it later: finished and renamed', as
 test('both spend the same coins: both purchases stay, 0 coins, and the next task pays 5', async () => {
   for (let count = 0; count < 6; count++) done(a, a.add('Small thing'));
   await syncAll(both);
-  a.perform(spend, 'rug', 30);
-  b.perform(spend, 'lamp', 30);
+  a.dispatch(spend, 'rug', 30);
+  b.dispatch(spend, 'lamp', 30);
   await syncAll(both);
   for (const phone of both) expect([phone.owned(), phone.coins()]).toEqual([['lamp', 'rug'], 0]);
   done(b, b.add('One more'));
@@ -85,27 +85,27 @@ test('both spend the same coins: both purchases stay, 0 coins, and the next task
 test('an edit on a clock that is a day behind still wins over the version that it edits', async () => {
   const id = await sharedTask();
   b.at -= 24 * HOUR;
-  b.perform(changeTask, id, { title: 'Edited second' });
+  b.dispatch(changeTask, id, { title: 'Edited second' });
   await syncAll(both);
   expect(a.titles()).toEqual(['Edited second']);
 });
 
 test('a tie is broken the same way on both, and a deletion travels', async () => {
   const id = await sharedTask();
-  a.perform(changeTask, id, { title: 'Mine' });
-  b.perform(changeTask, id, { title: 'Yours' });
+  a.dispatch(changeTask, id, { title: 'Mine' });
+  b.dispatch(changeTask, id, { title: 'Yours' });
   await syncAll(both);
   expect([a.titles(), b.titles()]).toEqual([['Yours'], ['Yours']]);
-  a.perform(discardTask, id);
+  a.dispatch(discardTask, id);
   await syncAll(both);
   expect(b.titles()).toEqual([]);
 });
 
 test('the entitlement is never synced', async () => {
-  a.engine.commit([], { entitlement: { plusActive: true, expiresAt: null, productId: 'yearly' } });
+  a.recordStore.commit([], { entitlement: { plusActive: true, expiresAt: null, productId: 'yearly' } });
   await sharedTask();
   expect([...a.folder.files.values()].join()).not.toContain('yearly');
-  expect(b.engine.store.getState().device.entitlement.plusActive).toBe(false);
+  expect(b.recordStore.store.getState().device.entitlement.plusActive).toBe(false);
 });
 
 describe('a next copy that the other device takes back', () => {
@@ -117,7 +117,7 @@ describe('a next copy that the other device takes back', () => {
 
   function skipAndUndo(phone) {
     const { data } = phone;
-    phone.perform(revert, reversalsOf(data, phone.perform(skipOccurrence, id)));
+    phone.dispatch(revert, reversalsOf(data, phone.dispatch(skipOccurrence, id)));
   }
   async function expectDue(dates) {
     await syncAll([b, a]);
@@ -127,15 +127,15 @@ describe('a next copy that the other device takes back', () => {
   test('goes when the task was simply reopened', async () => {
     done(a, id);
     await syncAll(both);
-    b.perform(reopen, wholeTask(id));
+    b.dispatch(reopen, wholeTask(id));
     await expectDue(['2027-01-06']);
   });
 
   test('goes when the routine was reopened and stopped', async () => {
     done(a, id);
     await syncAll(both);
-    b.perform(reopen, wholeTask(id));
-    b.perform(discardTask, id);
+    b.dispatch(reopen, wholeTask(id));
+    b.dispatch(discardTask, id);
     await expectDue([]);
   });
 
@@ -146,17 +146,17 @@ describe('a next copy that the other device takes back', () => {
   });
 
   test('stays when this one skipped the task', async () => {
-    a.perform(skipOccurrence, id);
+    a.dispatch(skipOccurrence, id);
     done(b, id);
-    b.perform(reopen, wholeTask(id));
+    b.dispatch(reopen, wholeTask(id));
     await expectDue(['2027-01-07']);
   });
 
   test('stays when this one gave it steps', async () => {
     done(a, id);
     await syncAll(both);
-    a.perform(addSteps, successorId(id), ['Find the mat']);
-    b.perform(reopen, wholeTask(id));
+    a.dispatch(addSteps, successorId(id), ['Find the mat']);
+    b.dispatch(reopen, wholeTask(id));
     await expectDue(['2027-01-06', '2027-01-07']);
   });
 });
@@ -169,7 +169,7 @@ describe.each([
   async function expectDue(dates) {
     for (const phone of both) {
       phone.at += 72 * HOUR;
-      await phone.engine.archive();
+      await phone.recordStore.archive();
       await phone.restart();
     }
     await sync();
@@ -180,9 +180,9 @@ describe.each([
   async function skippedThenRenamed() {
     const id = await sharedTask({ kind: 'daily' });
     a.at += HOUR;
-    a.perform(skipOccurrence, id);
+    a.dispatch(skipOccurrence, id);
     b.at += 2 * HOUR;
-    b.perform(changeTask, id, { title: 'Stretch gently' });
+    b.dispatch(changeTask, id, { title: 'Stretch gently' });
     return id;
   }
 
@@ -195,23 +195,23 @@ describe.each([
   });
 
   test('the copy of such a skip stays if it was worked on', async () => {
-    a.perform(addSteps, successorId(await skippedThenRenamed()), ['Find the mat']);
+    a.dispatch(addSteps, successorId(await skippedThenRenamed()), ['Find the mat']);
     await expectDue(['2027-01-06', '2027-01-07']);
   });
 
   test('edited on one and skipped later on the other, it stays skipped', async () => {
     const id = await sharedTask({ kind: 'daily' });
-    a.perform(changeTask, id, { title: 'Stretch gently' });
+    a.dispatch(changeTask, id, { title: 'Stretch gently' });
     b.at += HOUR;
-    b.perform(skipOccurrence, id);
+    b.dispatch(skipOccurrence, id);
     await expectDue(['2027-01-07']);
   });
 
   test('finished on one and given a repeat on the other, it gets the copy that the finish would have made', async () => {
     const id = await sharedTask();
     done(a, id);
-    b.perform(setRepeat, id, { kind: 'daily' });
-    b.perform(addSteps, id, ['Neck']);
+    b.dispatch(setRepeat, id, { kind: 'daily' });
+    b.dispatch(addSteps, id, ['Neck']);
     await expectDue(['2027-01-07']);
     expect(openTasks(a.data.groups)[0].steps).toMatchObject([{ step: { title: 'Neck' }, done: false }]);
     expect([a.coins(), b.coins()]).toEqual([5, 5]);
@@ -220,9 +220,9 @@ describe.each([
   test('a next copy that the user stopped is not made again by an edit of the finished one', async () => {
     const id = await sharedTask({ kind: 'daily' });
     done(a, id);
-    a.perform(discardTask, successorId(id));
+    a.dispatch(discardTask, successorId(id));
     b.at += HOUR;
-    b.perform(changeTask, id, { title: 'Stretch gently' });
+    b.dispatch(changeTask, id, { title: 'Stretch gently' });
     await expectDue([]);
   });
 });

@@ -74,7 +74,7 @@ test('a slow cloud reads as pending, and holds up neither saving nor the copy on
   void phone.sync.run();
   await pass(1);
   phone.add('Quick');
-  expect(await phone.engine.flush()).toBe(true);
+  expect(await phone.recordStore.flush()).toBe(true);
   await pass(5);
   expect([phone.state().status, local.files.size, phone.folder.files.size]).toEqual(['pending', 1, 0]);
   await pass(30);

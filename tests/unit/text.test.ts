@@ -1,4 +1,4 @@
-import { readLines, readName } from '@/domain/text';
+import { readLines, readName } from '@/domain/text/text';
 
 test.each(['', '   ', '\u3000', '\u200B\u200B', '\uFEFF \u2060', '\n\r\n', '\u3164', '- \n* '])(
   '%j is blank',

@@ -1,15 +1,15 @@
 import * as fc from 'fast-check';
 
 import { deviceStorage } from '@/db/database';
-import { wholeTask } from '@/domain/finishing';
-import { addSteps } from '@/domain/steps';
-import { taskView } from '@/domain/taskView';
-import { engine, perform } from '@/store/app';
-import { readNow } from '@/store/clock';
-import { finishItem, reopenItem } from '@/store/finishing';
-import { clearNotice, useNotice } from '@/store/notice';
-import { quickAdd, useJustAdded } from '@/store/adding';
-import { removeTask } from '@/store/taskActions';
+import { wholeTask } from '@/domain/tasks/finishing';
+import { addSteps } from '@/domain/tasks/steps';
+import { taskView } from '@/domain/tasks/taskView';
+import { recordStore, dispatch } from '@/store/records/recordStore';
+import { readNow } from '@/store/time/clock';
+import { finishItem, reopenItem } from '@/store/tasks/finishing';
+import { clearToast, useToast } from '@/store/ui/toast';
+import { quickAdd, useJustAdded } from '@/store/capture/quickAdd';
+import { removeTask } from '@/store/tasks/taskActions';
 
 import { startDevice } from '../support/device';
 
@@ -41,7 +41,7 @@ const shown = ({ totals, bloom }, today) => ({
 
 test('after any sequence of actions the totals equal a simple model’s, before and after a restart', async () => {
   jest.useFakeTimers({ now: Date.parse('2027-01-06T10:00:00Z') });
-  await engine.open();
+  await recordStore.open();
   const things = [];
 
   const property = fc.asyncProperty(sequences, async (sequence) => {
@@ -49,7 +49,7 @@ test('after any sequence of actions the totals equal a simple model’s, before 
     // What Undo would take back, the latest last. Only finishes in a row pile up.
     let undos = [];
     const setDay = (thing, day) => () => (thing.day = day);
-    clearNotice();
+    clearToast();
 
     for (const [action, pick, pickStep] of sequence) {
       const present = tasks.filter(({ deleted }) => !deleted);
@@ -61,18 +61,18 @@ test('after any sequence of actions the totals equal a simple model’s, before 
         things.push(tasks.at(-1));
       } else if (action === 'wait') {
         jest.advanceTimersByTime(7 * 3_600_000);
-        await engine.archive();
+        await recordStore.archive();
         undos = [];
       } else if (action === 'undo') {
-        const { notice } = useNotice.getState();
-        expect(Boolean(notice?.undo)).toBe(undos.length > 0);
-        clearNotice();
-        notice?.undo?.();
+        const { toast } = useToast.getState();
+        expect(Boolean(toast?.undo)).toBe(undos.length > 0);
+        clearToast();
+        toast?.undo?.();
         undos.pop()?.run();
       } else if (!thing) {
         continue;
       } else if (action === 'addStep') {
-        const [{ id }] = perform((context) => addSteps(context, task.item.itemId, ['Step']));
+        const [{ id }] = dispatch((context) => addSteps(context, task.item.itemId, ['Step']));
         task.steps.push({ item: { itemId: id, ownerId: task.item.itemId } });
         things.push(task.steps.at(-1));
       } else if (action === 'delete') {
@@ -89,15 +89,15 @@ test('after any sequence of actions the totals equal a simple model’s, before 
         if (thing.day) undos = [];
         thing.day = null;
       }
-      expect(shown(engine.store.getState().data, readNow().day)).toEqual(expected(things, readNow().day));
+      expect(shown(recordStore.store.getState().data, readNow().day)).toEqual(expected(things, readNow().day));
     }
 
-    await engine.flush();
+    await recordStore.flush();
     const { at, zone, day } = readNow();
     const storage = deviceStorage();
     const restarted = await startDevice({ storage, at: new Date(at).toISOString(), zone });
     expect(shown(restarted.data, day)).toEqual(expected(things, day));
-    await restarted.engine.recallTasks(tasks.map(({ item }) => item.itemId));
+    await restarted.recordStore.loadTasks(tasks.map(({ item }) => item.itemId));
     for (const task of tasks) {
       const view = taskView(restarted.data.groups, task.item.itemId);
       expect(view && Boolean(view.finish)).toBe(task.deleted ? null : Boolean(task.day));

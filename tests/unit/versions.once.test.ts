@@ -1,4 +1,4 @@
-import { isNewer } from '@/domain/versions';
+import { isNewer } from '@/domain/records/versions';
 
 const task = { id: 'a', updatedAt: 5, deleted: false, title: 'Water', repeat: { every: 1, unit: 'day' } };
 const winners = (a, b) => Number(isNewer(a, b)) + Number(isNewer(b, a));

@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 
 import { DARK, LIGHT } from '@/constants/theme';
-import { MINUTE } from '@/domain/calendar';
-import { newFocus, paused } from '@/domain/focus';
+import { MINUTE } from '@/domain/time/calendar';
+import { newFocus, paused } from '@/domain/focus/focus';
 
 import config from '../../app.config';
 import { newPhone, openApp, setTime, START } from '../support/launch';
@@ -148,7 +148,7 @@ test('the live activity counts down beside the companion, holds still when pause
   const app = await openApp();
   const focus = newFocus(25, null, START);
   async function activity(focus, environment = {}) {
-    app.engine.commit([], { focus });
+    app.recordStore.commit([], { focus });
     await app.refresh();
     return runtime.render(phone.layouts.FocusActivity, JSON.parse(phone.activities[0].props), environment);
   }

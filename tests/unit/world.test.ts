@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
 
 import { DECORATIONS, WORLDS } from '@/constants/catalogue';
-import { finish, wholeTask } from '@/domain/finishing';
-import { profileOf } from '@/domain/profile';
-import { addTasks } from '@/domain/tasks';
-import { arrange, buy, decorationsOf, layoutOf, slotNear, worldOf } from '@/domain/world';
+import { finish, wholeTask } from '@/domain/tasks/finishing';
+import { profileOf } from '@/domain/profile/profile';
+import { addTasks } from '@/domain/tasks/tasks';
+import { arrange, buy, decorationsOf, layoutOf, slotNear, worldOf } from '@/domain/world/world';
 
 import { startDevice } from '../support/device';
 
@@ -12,8 +12,8 @@ const item = (id) => DECORATIONS.find((decoration) => decoration.id === id);
 const room = ({ data }, worldId = 'bedroom') => layoutOf(profileOf(data), worldId).map((placed) => placed?.id ?? null);
 
 function earn(device, tasks) {
-  for (const { id } of device.perform(addTasks, Array(tasks).fill('Task'), null, null))
-    device.perform(finish, wholeTask(id));
+  for (const { id } of device.dispatch(addTasks, Array(tasks).fill('Task'), null, null))
+    device.dispatch(finish, wholeTask(id));
 }
 
 test('the catalogue has enough for every world, and something for the first day', () => {
@@ -30,21 +30,21 @@ test('the catalogue has enough for every world, and something for the first day'
 test('a decoration is paid for once, only with enough coins, and placed only when owned', async () => {
   const device = await startDevice();
   earn(device, 5);
-  expect(device.perform(buy, item('rug-round'))).toEqual([]);
-  expect(device.perform(arrange, item('rug-round'), 0)).toEqual([]);
+  expect(device.dispatch(buy, item('rug-round'))).toEqual([]);
+  expect(device.dispatch(arrange, item('rug-round'), 0)).toEqual([]);
   earn(device, 8);
-  device.perform(buy, item('rug-round'));
-  device.perform(buy, item('rug-round'));
-  device.perform(buy, item('cushion-plain'));
+  device.dispatch(buy, item('rug-round'));
+  device.dispatch(buy, item('rug-round'));
+  device.dispatch(buy, item('cushion-plain'));
   expect(device.data.totals.coins).toBe(35);
 });
 
 test('a full slot swaps, with another slot or with the tray', async () => {
   const device = await startDevice();
-  device.perform(arrange, item('plant-succulent'), 5);
+  device.dispatch(arrange, item('plant-succulent'), 5);
   expect(room(device).slice(5, 7)).toEqual(['plant-succulent', 'light-bedside']);
-  device.perform(arrange, item('cushion-plain'), 6);
-  device.perform(arrange, item('plant-succulent'), null);
+  device.dispatch(arrange, item('cushion-plain'), 6);
+  device.dispatch(arrange, item('plant-succulent'), null);
   await device.restart();
   expect(room(device).filter(Boolean)).toEqual(['cushion-plain']);
   expect(room(device)[6]).toBe('cushion-plain');
@@ -52,12 +52,12 @@ test('a full slot swaps, with another slot or with the tray', async () => {
 
 test('two devices that fill the same slot agree, and both decorations stay in view', async () => {
   const [one, other] = [await startDevice(), await startDevice({ at: '2027-01-06T11:00:00Z' })];
-  const first = one.perform(arrange, item('cushion-plain'), 2);
-  await one.engine.merge(other.perform(arrange, item('light-bedside'), 2));
-  await other.engine.merge(first);
+  const first = one.dispatch(arrange, item('cushion-plain'), 2);
+  await one.recordStore.merge(other.dispatch(arrange, item('light-bedside'), 2));
+  await other.recordStore.merge(first);
   expect(room(one)).toEqual(room(other));
   expect(room(one).slice(0, 3)).toEqual(['cushion-plain', null, 'light-bedside']);
-  one.perform(arrange, item('light-bedside'), null);
+  one.dispatch(arrange, item('light-bedside'), null);
   expect(room(one).slice(0, 3)).toEqual(['cushion-plain', null, null]);
 });
 
@@ -67,7 +67,7 @@ test('any moves leave the moved decoration where it was sent, and never a second
     fc.asyncProperty(moves, async (steps) => {
       const device = await startDevice();
       for (const [decoration, slot] of steps) {
-        device.perform(arrange, decoration, slot);
+        device.dispatch(arrange, decoration, slot);
         const layout = room(device, 'seaside');
         expect(layout.indexOf(decoration.id)).toBe(slot ?? -1);
         expect(new Set(layout.filter(Boolean)).size).toBe(layout.filter(Boolean).length);

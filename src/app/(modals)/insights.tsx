@@ -7,11 +7,11 @@ import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen, Scroll } from '@/components/ui/Screen';
 import { LiveText } from '@/components/ui/LiveText';
-import { shiftDay, weekStartOf } from '@/domain/calendar';
+import { shiftDay, weekStartOf } from '@/domain/time/calendar';
 import { useT } from '@/hooks/useT';
-import { usePlus } from '@/store/app';
-import { useClock } from '@/store/clock';
-import { useFormat } from '@/store/locale';
+import { usePlus } from '@/store/records/recordStore';
+import { useClock } from '@/store/time/clock';
+import { useFormat } from '@/store/ui/locale';
 
 export default function Insights(): ReactElement {
   const t = useT();

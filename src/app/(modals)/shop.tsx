@@ -9,11 +9,11 @@ import { Grid } from '@/components/ui/Grid';
 import { ShopItem } from '@/components/world/ShopItem';
 import { DECORATION_CATEGORIES } from '@/constants/catalogue';
 import { SPACE } from '@/constants/theme';
-import { canDecorate, decorationsOf, layoutOf, owns } from '@/domain/world';
+import { canDecorate, decorationsOf, layoutOf, owns } from '@/domain/world/world';
 import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { useT } from '@/hooks/useT';
-import { usePlus, useProfile } from '@/store/app';
-import { useWorldId } from '@/store/world';
+import { usePlus, useProfile } from '@/store/records/recordStore';
+import { useWorldId } from '@/store/world/world';
 
 const THREE_ACROSS_FROM = 375;
 /** Enough to fill a phone's screen. The rest follow a frame later. */

@@ -15,12 +15,12 @@ import { Text } from '@/components/ui/Text';
 import { SPOT_ART } from '@/constants/art';
 import { TEXT_LIMITS } from '@/constants/limits';
 import { SIZE, SPACE } from '@/constants/theme';
-import { finishOnboarding } from '@/domain/profile';
-import { isProblem, readName } from '@/domain/text';
+import { finishOnboarding } from '@/domain/profile/profile';
+import { isProblem, readName } from '@/domain/text/text';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useT } from '@/hooks/useT';
-import { perform } from '@/store/app';
-import { hintFor } from '@/store/textHints';
+import { dispatch } from '@/store/records/recordStore';
+import { hintFor } from '@/store/ui/textHints';
 import type { BloomTarget } from '@/types/records';
 
 const PAGES = ['welcome', 'companion', 'bloom'] as const;
@@ -41,7 +41,7 @@ export default function Welcome(): ReactElement {
     if (page === 'welcome') return setIndex(1);
     if (isProblem(name)) return setHint(hintFor(name));
     if (page === 'companion') return setIndex(2);
-    perform((context) => finishOnboarding(context, name, target));
+    dispatch((context) => finishOnboarding(context, name, target));
   }
 
   const pictures = {

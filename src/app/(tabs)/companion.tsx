@@ -9,7 +9,7 @@ import { Header } from '@/components/ui/Header';
 import { Screen, Scroll } from '@/components/ui/Screen';
 import { useCompanion } from '@/hooks/useCompanion';
 import { useT } from '@/hooks/useT';
-import { useActiveCompanion } from '@/store/app';
+import { useActiveCompanion } from '@/store/records/recordStore';
 
 export default function Companion(): ReactElement {
   const t = useT();

@@ -11,11 +11,11 @@ import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
 import { Screen, Scroll } from '@/components/ui/Screen';
 import { SPACE } from '@/constants/theme';
-import { MINUTE } from '@/domain/calendar';
+import { MINUTE } from '@/domain/time/calendar';
 import { useCompanion } from '@/hooks/useCompanion';
 import { useT } from '@/hooks/useT';
-import { useActiveCompanion, useEngine } from '@/store/app';
-import { lineUpTask, startFocus, useFocusPlan } from '@/store/focus';
+import { useActiveCompanion, useRecords } from '@/store/records/recordStore';
+import { lineUpTask, startFocus, useFocusPlan } from '@/store/focus/focus';
 
 /** `/focus?task=ID` lines that task up. The id is then dropped, so that coming back to the tab does not repeat it. */
 function useTaskFromLink(): void {
@@ -31,7 +31,7 @@ function useTaskFromLink(): void {
 export default function Focus(): ReactElement {
   const t = useT();
   const look = useCompanion(useActiveCompanion());
-  const focus = useEngine(({ device }) => device.focus);
+  const focus = useRecords(({ device }) => device.focus);
   const { minutes, result } = useFocusPlan();
   useTaskFromLink();
 

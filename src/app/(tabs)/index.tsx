@@ -2,16 +2,16 @@ import { router, useFocusEffect } from 'expo-router';
 import { type ReactElement } from 'react';
 
 import { CoinCounter, XpCounter } from '@/components/rewards/Counters';
-import { Garden } from '@/components/rewards/Garden';
+import { TodayHeader } from '@/components/today/TodayHeader';
 import { RewardStage } from '@/components/rewards/RewardStage';
 import { LaterSheet } from '@/components/tasks/LaterSheet';
-import { OpenTasks } from '@/components/tasks/Lists';
-import { QuickAdd } from '@/components/tasks/QuickAdd';
+import { OpenTasks } from '@/components/lists/Lists';
+import { QuickAdd } from '@/components/capture/QuickAdd';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { useT } from '@/hooks/useT';
-import { forgetJustAdded } from '@/store/adding';
+import { forgetJustAdded } from '@/store/capture/quickAdd';
 
 const forgetJustAddedOnLeaving = (): (() => void) => forgetJustAdded;
 
@@ -30,7 +30,7 @@ export default function Today(): ReactElement {
           onPress={() => router.navigate('/settings')}
         />
       </Header>
-      <Garden />
+      <TodayHeader />
     </>
   );
   return (

@@ -4,14 +4,14 @@ import type { ReactElement } from 'react';
 import { RewardStage } from '@/components/rewards/RewardStage';
 import { RewardStrip } from '@/components/rewards/RewardStrip';
 import { LaterSheet } from '@/components/tasks/LaterSheet';
-import { CategoryFilter, Segments } from '@/components/tasks/ListFilters';
-import { FinishedTasks, OpenTasks } from '@/components/tasks/Lists';
+import { CategoryFilter, Segments } from '@/components/lists/ListFilters';
+import { FinishedTasks, OpenTasks } from '@/components/lists/Lists';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { useT } from '@/hooks/useT';
-import { useProfile } from '@/store/app';
-import { useListView } from '@/store/listView';
+import { useProfile } from '@/store/records/recordStore';
+import { useListView } from '@/store/lists/listView';
 
 export default function Tasks(): ReactElement {
   const t = useT();

@@ -8,10 +8,10 @@ import { Screen } from '@/components/ui/Screen';
 import { WorldEditor } from '@/components/world/WorldEditor';
 import { WorldView } from '@/components/world/WorldView';
 import { SPACE } from '@/constants/theme';
-import { canDecorate, layoutOf, worldOf } from '@/domain/world';
+import { canDecorate, layoutOf, worldOf } from '@/domain/world/world';
 import { useT } from '@/hooks/useT';
-import { usePlus, useProfile } from '@/store/app';
-import { useWorldId } from '@/store/world';
+import { usePlus, useProfile } from '@/store/records/recordStore';
+import { useWorldId } from '@/store/world/world';
 
 export default function World(): ReactElement {
   const t = useT();

@@ -6,7 +6,7 @@ import { Grid } from '@/components/ui/Grid';
 import { COMPANION_IDS, type CompanionId } from '@/constants/catalogue';
 import { useCompanion, useXp } from '@/hooks/useCompanion';
 import { useT } from '@/hooks/useT';
-import { setSetting, useActiveCompanion, usePlus } from '@/store/app';
+import { setSetting, useActiveCompanion, usePlus } from '@/store/records/recordStore';
 
 import { CompanionArt } from './CompanionArt';
 

@@ -9,19 +9,19 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { TEXT_LIMITS } from '@/constants/limits';
 import { SPACE } from '@/constants/theme';
-import { growthOf, STAGE_XP } from '@/domain/growth';
-import { changeCompanion } from '@/domain/profile';
+import { growthOf, STAGE_XP } from '@/domain/companion/growth';
+import { changeCompanion } from '@/domain/profile/profile';
 import { useXp, type CompanionLook } from '@/hooks/useCompanion';
 import { useT } from '@/hooks/useT';
 import { useColours } from '@/hooks/useTheme';
-import { perform, useEngine } from '@/store/app';
+import { dispatch, useRecords } from '@/store/records/recordStore';
 
 export function GrowthCard({ look: { id, name } }: { look: CompanionLook }): ReactElement {
   const t = useT();
   const { lilac } = useColours();
   const [renaming, setRenaming] = useState(false);
   const xp = useXp(id);
-  const fed = useEngine(({ data }) => data.totals.fed[id] ?? 0);
+  const fed = useRecords(({ data }) => data.totals.fed[id] ?? 0);
   const { stage, next, progress } = growthOf(xp);
   const ahead = next
     ? t('companion.toNext', { count: STAGE_XP[next] - xp, stage: t(`common.stages.${next}`) })
@@ -77,7 +77,7 @@ export function GrowthCard({ look: { id, name } }: { look: CompanionLook }): Rea
           title={t('companion.rename')}
           initial={name}
           limit={TEXT_LIMITS.nickname}
-          onSave={(nickname) => perform((context) => changeCompanion(context, id, { nickname }))}
+          onSave={(nickname) => dispatch((context) => changeCompanion(context, id, { nickname }))}
           onClose={() => setRenaming(false)}
         />
       )}

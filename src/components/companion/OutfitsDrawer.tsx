@@ -6,11 +6,11 @@ import { PictureChoice } from '@/components/ui/PictureChoice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Grid } from '@/components/ui/Grid';
 import { OUTFITS, type OutfitId } from '@/constants/catalogue';
-import { changeCompanion } from '@/domain/profile';
+import { changeCompanion } from '@/domain/profile/profile';
 import type { CompanionLook } from '@/hooks/useCompanion';
 import { useT } from '@/hooks/useT';
-import { haptic } from '@/services/haptics';
-import { perform, usePlus } from '@/store/app';
+import { haptic } from '@/services/platform/haptics';
+import { dispatch, usePlus } from '@/store/records/recordStore';
 
 import { CompanionArt } from './CompanionArt';
 
@@ -23,7 +23,7 @@ export function OutfitsDrawer({ look, onClose }: { look: CompanionLook; onClose(
   function wear(outfitId: OutfitId | null): void {
     // A rare outfit that waits for Plus shows as none, and tapping that must not take it off.
     if (outfitId === look.outfitId) return;
-    perform((context) => changeCompanion(context, look.id, { outfitId }));
+    dispatch((context) => changeCompanion(context, look.id, { outfitId }));
     haptic('light');
   }
 

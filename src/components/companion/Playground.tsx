@@ -17,7 +17,7 @@ import type { CompanionLook } from '@/hooks/useCompanion';
 import { useIsShort } from '@/hooks/useIsShort';
 import { useT } from '@/hooks/useT';
 import { themedStyles } from '@/hooks/useTheme';
-import { haptic } from '@/services/haptics';
+import { haptic } from '@/services/platform/haptics';
 
 import { Breathing } from './Breathing';
 import { CompanionArt } from './CompanionArt';

@@ -4,20 +4,20 @@ import { Card } from '@/components/ui/Card';
 import { Chip, Chips } from '@/components/ui/Chip';
 import { NameDialog } from '@/components/ui/NameDialog';
 import { TEXT_LIMITS } from '@/constants/limits';
-import { categoryNamed } from '@/domain/categories';
-import { changeTask } from '@/domain/tasks';
+import { categoryNamed } from '@/domain/tasks/categories';
+import { changeTask } from '@/domain/tasks/tasks';
 import { useT } from '@/hooks/useT';
-import { perform, useProfile } from '@/store/app';
+import { dispatch, useProfile } from '@/store/records/recordStore';
 
 export function CategoryCard({ id, categoryId }: { id: string; categoryId: string | null }): ReactElement {
   const t = useT();
   const categories = useProfile((profile) => profile.categories);
   const [naming, setNaming] = useState(false);
   const choose = (chosen: string | null): void =>
-    void perform((context) => changeTask(context, id, { categoryId: chosen }));
+    void dispatch((context) => changeTask(context, id, { categoryId: chosen }));
 
   function create(name: string): void {
-    perform((context) => {
+    dispatch((context) => {
       const category = categoryNamed(context, name);
       return [category, ...changeTask(context, id, { categoryId: category.id })];
     });

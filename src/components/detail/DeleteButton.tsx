@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { useT } from '@/hooks/useT';
-import { removeTask, skipTask } from '@/store/taskActions';
+import { removeTask, skipTask } from '@/store/tasks/taskActions';
 import type { Task } from '@/types/records';
 
 interface Props {

@@ -7,13 +7,13 @@ import { Chip } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';
 import { Text } from '@/components/ui/Text';
 import { TEXT_LIMITS } from '@/constants/limits';
-import { changeTask } from '@/domain/tasks';
-import { exceeds } from '@/domain/text';
+import { changeTask } from '@/domain/tasks/tasks';
+import { exceeds } from '@/domain/text/text';
 import { useT } from '@/hooks/useT';
 import { themedStyles } from '@/hooks/useTheme';
-import { perform } from '@/store/app';
-import { setDraft, useDraft } from '@/store/drafts';
-import { hintFor } from '@/store/textHints';
+import { dispatch } from '@/store/records/recordStore';
+import { setDraft, useDraft } from '@/store/capture/drafts';
+import { hintFor } from '@/store/ui/textHints';
 
 const limit = TEXT_LIMITS.notes;
 
@@ -32,7 +32,7 @@ export function NotesCard({ id, notes }: { id: string; notes: string }): ReactEl
   function change(text: string): void {
     const fits = !exceeds(text, limit);
     setDraft(draft, fits ? undefined : text);
-    if (fits) perform((context) => changeTask(context, id, { notes: text }));
+    if (fits) dispatch((context) => changeTask(context, id, { notes: text }));
   }
 
   return (

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import { Card } from '@/components/ui/Card';
 import { Chip, Chips } from '@/components/ui/Chip';
-import { changeTask } from '@/domain/tasks';
+import { changeTask } from '@/domain/tasks/tasks';
 import { useT } from '@/hooks/useT';
-import { perform } from '@/store/app';
+import { dispatch } from '@/store/records/recordStore';
 import { PRIORITIES, type Priority } from '@/types/records';
 
 const RISING = [...PRIORITIES].reverse();
@@ -20,7 +20,7 @@ export function PriorityCard({ id, priority }: { id: string; priority: Priority 
             testID={`priority-${choice}`}
             label={t(`detail.priorities.${choice}`)}
             selected={choice === priority}
-            onPress={() => perform((context) => changeTask(context, id, { priority: choice }))}
+            onPress={() => dispatch((context) => changeTask(context, id, { priority: choice }))}
           />
         ))}
       </Chips>

@@ -4,7 +4,7 @@ import { Chip, Chips } from '@/components/ui/Chip';
 import { Stepper } from '@/components/ui/Stepper';
 import { MAX_REPEAT_INTERVAL } from '@/constants/limits';
 import { useT } from '@/hooks/useT';
-import { useFormat } from '@/store/locale';
+import { useFormat } from '@/store/ui/locale';
 import type { Repeat } from '@/types/records';
 import type { Day } from '@/types/time';
 

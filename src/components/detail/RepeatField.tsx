@@ -8,13 +8,13 @@ import { PlusBadge } from '@/components/ui/PlusBadge';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { needsPlus, REPEAT_KINDS, repeatFrom } from '@/domain/repeats';
-import { setRepeat } from '@/domain/tasks';
+import { needsPlus, REPEAT_KINDS, repeatFrom } from '@/domain/routines/repeats';
+import { setRepeat } from '@/domain/tasks/tasks';
 import { useT } from '@/hooks/useT';
-import type { Format } from '@/services/format';
-import { perform, usePlus } from '@/store/app';
-import { useClock } from '@/store/clock';
-import { useFormat } from '@/store/locale';
+import type { Format } from '@/services/platform/format';
+import { dispatch, usePlus } from '@/store/records/recordStore';
+import { useClock } from '@/store/time/clock';
+import { useFormat } from '@/store/ui/locale';
 import type { Repeat, Task } from '@/types/records';
 
 import { RepeatEditor } from './RepeatEditor';
@@ -57,7 +57,7 @@ export function RepeatField({ task: { id, repeat, dueDate } }: { task: Task }): 
 
   function save(rule: Repeat | null): void {
     setChoosing(false);
-    perform((context) => setRepeat(context, id, rule));
+    dispatch((context) => setRepeat(context, id, rule));
   }
   function choose(kind: Repeat['kind']): void {
     if (plus || !needsPlus(kind)) {

@@ -2,20 +2,20 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Sortable from 'react-native-sortables';
 
-import { Tick } from '@/components/tasks/Tick';
+import { Checkbox } from '@/components/tasks/Checkbox';
 import { Chip, Chips } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { TEXT_LIMITS } from '@/constants/limits';
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
-import { changeStep, moveStep } from '@/domain/steps';
-import type { StepView } from '@/domain/taskView';
+import { changeStep, moveStep } from '@/domain/tasks/steps';
+import type { StepView } from '@/domain/tasks/taskView';
 import { useT } from '@/hooks/useT';
 import { themedStyles } from '@/hooks/useTheme';
-import { perform } from '@/store/app';
-import { removeStep } from '@/store/taskActions';
+import { dispatch } from '@/store/records/recordStore';
+import { removeStep } from '@/store/tasks/taskActions';
 
-import { SavedName } from './SavedName';
+import { AutosaveField } from './AutosaveField';
 
 interface Props extends StepView {
   index: number;
@@ -28,19 +28,19 @@ export function StepRow({ step, done, index, isLast }: Props): ReactElement {
   const [open, setOpen] = useState(false);
   const { id, taskId, title } = step;
   const options = t('detail.steps.options', { title });
-  const moveTo = (place: number): void => void perform((context) => moveStep(context, taskId, id, place));
+  const moveTo = (place: number): void => void dispatch((context) => moveStep(context, taskId, id, place));
   return (
     <View testID="step-row" style={styles.step}>
       <View style={styles.line}>
-        <Tick testID="step-check" label={title} done={done} itemId={id} ownerId={taskId} />
+        <Checkbox testID="step-check" label={title} done={done} itemId={id} ownerId={taskId} />
         <View style={styles.grow}>
-          <SavedName
+          <AutosaveField
             testID="step-title"
             label={t('detail.steps.name', { number: index + 1 })}
             draft={id}
             saved={title}
             limit={TEXT_LIMITS.step}
-            onSave={(name) => perform((context) => changeStep(context, taskId, id, { title: name }))}
+            onSave={(name) => dispatch((context) => changeStep(context, taskId, id, { title: name }))}
             style={done && styles.done}
           />
         </View>

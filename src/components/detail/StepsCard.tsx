@@ -8,11 +8,11 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { TEXT_LIMITS } from '@/constants/limits';
 import { SPACE } from '@/constants/theme';
-import { addSteps, moveStep } from '@/domain/steps';
-import type { StepView } from '@/domain/taskView';
+import { addSteps, moveStep } from '@/domain/tasks/steps';
+import type { StepView } from '@/domain/tasks/taskView';
 import { useT } from '@/hooks/useT';
-import { speak } from '@/services/screenReader';
-import { perform } from '@/store/app';
+import { speak } from '@/services/platform/screenReader';
+import { dispatch } from '@/store/records/recordStore';
 
 import { StepRow } from './StepRow';
 
@@ -42,7 +42,7 @@ export function StepsCard({ taskId, steps, done }: { taskId: string; steps: Step
             overDrag="vertical"
             itemEntering={null}
             itemExiting={null}
-            onDragEnd={({ key, toIndex }) => perform((context) => moveStep(context, taskId, key, toIndex))}
+            onDragEnd={({ key, toIndex }) => dispatch((context) => moveStep(context, taskId, key, toIndex))}
           />
         </View>
       )}
@@ -55,7 +55,7 @@ export function StepsCard({ taskId, steps, done }: { taskId: string; steps: Step
         submitLabel={t('detail.steps.submit')}
         limit={TEXT_LIMITS.step}
         onAdd={(titles) => {
-          perform((context) => addSteps(context, taskId, titles));
+          dispatch((context) => addSteps(context, taskId, titles));
           speak(t('tasks.said.stepsAdded'));
         }}
       />

@@ -1,30 +1,30 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Tick } from '@/components/tasks/Tick';
+import { Checkbox } from '@/components/tasks/Checkbox';
 import { Card } from '@/components/ui/Card';
 import { TEXT_LIMITS } from '@/constants/limits';
 import { SPACE } from '@/constants/theme';
 import { TYPE } from '@/constants/type';
-import { changeTask } from '@/domain/tasks';
+import { changeTask } from '@/domain/tasks/tasks';
 import { useT } from '@/hooks/useT';
-import { perform } from '@/store/app';
+import { dispatch } from '@/store/records/recordStore';
 
-import { SavedName } from './SavedName';
+import { AutosaveField } from './AutosaveField';
 
 export function TitleCard({ id, title, done }: { id: string; title: string; done: boolean }): ReactElement {
   const t = useT();
   return (
     <Card style={styles.card}>
-      <Tick testID="detail-check" label={title} done={done} itemId={id} ownerId={id} />
+      <Checkbox testID="detail-check" label={title} done={done} itemId={id} ownerId={id} />
       <View style={styles.grow}>
-        <SavedName
+        <AutosaveField
           testID="detail-title"
           label={t('detail.title')}
           draft={id}
           saved={title}
           limit={TEXT_LIMITS.title}
-          onSave={(name) => perform((context) => changeTask(context, id, { title: name }))}
+          onSave={(name) => dispatch((context) => changeTask(context, id, { title: name }))}
           style={styles.title}
         />
       </View>

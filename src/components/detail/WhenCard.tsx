@@ -8,12 +8,12 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Picker } from '@/components/ui/Picker';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { reschedule } from '@/domain/postponing';
-import { BUCKETS, dayOfBucket, DEFAULT_TIME, setDueTime } from '@/domain/tasks';
+import { reschedule } from '@/domain/tasks/postponing';
+import { BUCKETS, dayOfBucket, DEFAULT_TIME, setDueTime } from '@/domain/tasks/tasks';
 import { useT } from '@/hooks/useT';
-import { perform } from '@/store/app';
-import { useClock } from '@/store/clock';
-import { useFormat } from '@/store/locale';
+import { dispatch } from '@/store/records/recordStore';
+import { useClock } from '@/store/time/clock';
+import { useFormat } from '@/store/ui/locale';
 import type { Task } from '@/types/records';
 import type { Day, Time } from '@/types/time';
 
@@ -27,8 +27,8 @@ export function WhenCard({ task, done }: { task: Task; done: boolean }): ReactEl
   const { id, dueDate, dueTime } = task;
   const otherDate = BUCKETS.some((bucket) => dayOfBucket(bucket, today) === dueDate) ? null : dueDate;
 
-  const setDate = (day: Day | null): void => void perform((context) => reschedule(context, [id], day));
-  const setTime = (time: Time | null): void => void perform((context) => setDueTime(context, id, time));
+  const setDate = (day: Day | null): void => void dispatch((context) => reschedule(context, [id], day));
+  const setTime = (time: Time | null): void => void dispatch((context) => setDueTime(context, id, time));
   const stopPicking = (): void => setPicking(null);
 
   return (

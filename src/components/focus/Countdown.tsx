@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { LiveText } from '@/components/ui/LiveText';
 import { Text } from '@/components/ui/Text';
-import { countdownText } from '@/domain/focus';
+import { countdownText } from '@/domain/focus/focus';
 import { useT } from '@/hooks/useT';
 
 export function Countdown({ ms, caption }: { ms: number; caption: string }): ReactElement {

@@ -5,12 +5,12 @@ import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { SideBySide } from '@/components/ui/SideBySide';
 import { Text } from '@/components/ui/Text';
-import { plannedMs, remainingMs } from '@/domain/focus';
-import { openTask } from '@/domain/focusTasks';
+import { plannedMs, remainingMs } from '@/domain/focus/focus';
+import { openTask } from '@/domain/focus/focusTasks';
 import type { CompanionLook } from '@/hooks/useCompanion';
 import { useT } from '@/hooks/useT';
-import { useEngine } from '@/store/app';
-import { checkFocus, stopFocus, togglePause } from '@/store/focus';
+import { useRecords } from '@/store/records/recordStore';
+import { checkFocus, stopFocus, togglePause } from '@/store/focus/focus';
 import type { RunningFocus } from '@/types/device';
 
 import { Countdown } from './Countdown';
@@ -38,7 +38,7 @@ function useRemaining(focus: RunningFocus): number {
 export function RunningSession({ focus, look }: { focus: RunningFocus; look: CompanionLook }): ReactElement {
   const t = useT();
   const remaining = useRemaining(focus);
-  const title = useEngine(({ data }) => openTask(data.groups, focus.taskId)?.title);
+  const title = useRecords(({ data }) => openTask(data.groups, focus.taskId)?.title);
   const isPaused = focus.resumedAt === null;
   return (
     <>

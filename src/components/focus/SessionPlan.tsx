@@ -7,11 +7,11 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
-import { FOCUS_MINUTES } from '@/domain/focus';
-import { openTask } from '@/domain/focusTasks';
+import { FOCUS_MINUTES } from '@/domain/focus/focus';
+import { openTask } from '@/domain/focus/focusTasks';
 import { useT } from '@/hooks/useT';
-import { useEngine } from '@/store/app';
-import { planFocus, useFocusPlan } from '@/store/focus';
+import { useRecords } from '@/store/records/recordStore';
+import { planFocus, useFocusPlan } from '@/store/focus/focus';
 
 import { TaskPicker } from './TaskPicker';
 
@@ -19,7 +19,7 @@ import { TaskPicker } from './TaskPicker';
 export function SessionPlan(): ReactElement {
   const t = useT();
   const { minutes, taskId } = useFocusPlan();
-  const title = useEngine(({ data }) => openTask(data.groups, taskId)?.title);
+  const title = useRecords(({ data }) => openTask(data.groups, taskId)?.title);
   const [picking, setPicking] = useState(false);
   return (
     <Card title={t('focus.length')}>

@@ -4,21 +4,21 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { wholeTask } from '@/domain/finishing';
-import { openTask } from '@/domain/focusTasks';
+import { wholeTask } from '@/domain/tasks/finishing';
+import { openTask } from '@/domain/focus/focusTasks';
 import type { CompanionLook } from '@/hooks/useCompanion';
 import { useIsShort } from '@/hooks/useIsShort';
 import { useT } from '@/hooks/useT';
-import { useEngine } from '@/store/app';
-import { finishItem } from '@/store/finishing';
-import { dismissResult, type FocusResult } from '@/store/focus';
+import { useRecords } from '@/store/records/recordStore';
+import { finishItem } from '@/store/tasks/finishing';
+import { dismissResult, type FocusResult } from '@/store/focus/focus';
 
 import { FocusDial } from './FocusDial';
 
 export function SessionResult({ result, look }: { result: FocusResult; look: CompanionLook }): ReactElement {
   const t = useT();
   const short = useIsShort();
-  const task = useEngine(({ data }) => openTask(data.groups, result.taskId));
+  const task = useRecords(({ data }) => openTask(data.groups, result.taskId));
   const earned = {
     xp: t('common.xp', { count: result.paid.xp }),
     coins: t('common.coins', { count: result.paid.coins }),

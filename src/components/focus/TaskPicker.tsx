@@ -7,12 +7,12 @@ import { Press } from '@/components/ui/Press';
 import { LiveText } from '@/components/ui/LiveText';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
-import { linkableTasks, matching } from '@/domain/focusTasks';
+import { linkableTasks, matching } from '@/domain/focus/focusTasks';
 import { useT } from '@/hooks/useT';
 import { themedStyles } from '@/hooks/useTheme';
-import { useEngine } from '@/store/app';
-import { useClock } from '@/store/clock';
-import { useFormat } from '@/store/locale';
+import { useRecords } from '@/store/records/recordStore';
+import { useClock } from '@/store/time/clock';
+import { useFormat } from '@/store/ui/locale';
 
 /** A few to choose from is calmer than hundreds, and as quick with any number of tasks. */
 const SHOWN = 6;
@@ -22,7 +22,7 @@ export function TaskPicker({ onPick, onClose }: { onPick(taskId: string): void; 
   const styles = useStyles();
   const format = useFormat();
   const now = useClock();
-  const groups = useEngine(({ data }) => data.groups);
+  const groups = useRecords(({ data }) => data.groups);
   const [query, setQuery] = useState('');
   const tasks = linkableTasks(groups, now);
   const found = matching(tasks, query);

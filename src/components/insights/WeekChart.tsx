@@ -3,11 +3,11 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACE } from '@/constants/theme';
-import { weekdayOf } from '@/domain/calendar';
-import type { Week } from '@/domain/insights';
+import { weekdayOf } from '@/domain/time/calendar';
+import type { Week } from '@/domain/insights/week';
 import { useT } from '@/hooks/useT';
 import { themedStyles } from '@/hooks/useTheme';
-import { useFormat } from '@/store/locale';
+import { useFormat } from '@/store/ui/locale';
 import type { Day } from '@/types/time';
 
 const TALLEST = 120;

@@ -8,9 +8,9 @@ import { Meter } from '@/components/ui/Meter';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/theme';
-import { weekFrom, type Week } from '@/domain/insights';
+import { weekFrom, type Week } from '@/domain/insights/week';
 import { useT } from '@/hooks/useT';
-import { engine, useEngine } from '@/store/app';
+import { recordStore, useRecords } from '@/store/records/recordStore';
 import type { Day } from '@/types/time';
 
 import { WeekChart } from './WeekChart';
@@ -39,12 +39,12 @@ function TopCategories({ top }: { top: Week['topCategories'] }): ReactElement {
 
 export function WeekReport({ start, today }: { start: Day; today: Day }): ReactElement {
   const t = useT();
-  const data = useEngine((state) => state.data);
-  const loaded = useEngine(({ historyFrom }) => historyFrom <= start);
+  const data = useRecords((state) => state.data);
+  const loaded = useRecords(({ historyFrom }) => historyFrom <= start);
   const [failed, setFailed] = useState(false);
 
   useEffect(() => {
-    if (!loaded && !failed) engine.loadHistory(start).catch(() => setFailed(true));
+    if (!loaded && !failed) recordStore.loadHistory(start).catch(() => setFailed(true));
   }, [start, loaded, failed]);
 
   if (!loaded) {

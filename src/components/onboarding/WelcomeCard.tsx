@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { useIsShort } from '@/hooks/useIsShort';
 import { themedStyles } from '@/hooks/useTheme';
-import { focusHeading } from '@/services/keyFocus';
+import { focusHeading } from '@/services/platform/keyboardFocus';
 
 interface Props {
   picture(size: number): ReactNode;

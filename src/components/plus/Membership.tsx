@@ -6,7 +6,7 @@ import { Dialog } from '@/components/ui/Dialog';
 import { Row } from '@/components/ui/Row';
 import { usePlusUntil } from '@/hooks/usePlusUntil';
 import { useT } from '@/hooks/useT';
-import { endPlus } from '@/store/plus';
+import { endPlus } from '@/store/plus/plus';
 
 export function Membership(): ReactElement {
   const t = useT();

@@ -7,8 +7,8 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/theme';
 import { useT } from '@/hooks/useT';
-import type { Period, Product } from '@/services/billing';
-import { billing, subscribe } from '@/store/plus';
+import type { Period, Product } from '@/services/billing/types';
+import { billing, subscribe } from '@/store/plus/plus';
 
 export function Plans({ onSubscribed }: { onSubscribed?(): void }): ReactElement {
   const t = useT();

@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 
 import { Chip, Chips } from '@/components/ui/Chip';
 import { ToggleRow } from '@/components/ui/ToggleRow';
-import { nextRing } from '@/domain/reminders';
-import { setReminder } from '@/domain/tasks';
-import { taskView } from '@/domain/taskView';
+import { nextReminderAt } from '@/domain/reminders/reminders';
+import { setReminder } from '@/domain/tasks/tasks';
+import { taskView } from '@/domain/tasks/taskView';
 import { usePresentMinute } from '@/hooks/usePresentMinute';
 import { useT } from '@/hooks/useT';
-import { perform, useEngine } from '@/store/app';
-import { useFormat } from '@/store/locale';
-import { askPermission, useReminderState } from '@/store/reminders';
+import { dispatch, useRecords } from '@/store/records/recordStore';
+import { useFormat } from '@/store/ui/locale';
+import { askPermission, useReminderState } from '@/store/reminders/reminders';
 import { REMINDER_OFFSETS, type ReminderOffset, type Task } from '@/types/records';
 
 import { ReminderNote } from './ReminderNote';
@@ -18,7 +18,7 @@ export function ReminderField({ task }: { task: Task }): ReactElement {
   const t = useT();
   const format = useFormat();
   const now = usePresentMinute();
-  const finished = useEngine(({ data }) => Boolean(taskView(data.groups, task.id)?.finish));
+  const finished = useRecords(({ data }) => Boolean(taskView(data.groups, task.id)?.finish));
   const granted = useReminderState(({ permission }) => permission === 'granted');
   const on = task.reminderOffsetMin !== null;
 
@@ -26,13 +26,13 @@ export function ReminderField({ task }: { task: Task }): ReactElement {
     if (!on) return t('reminders.off');
     if (finished) return t('reminders.finished');
     if (task.dueDate === null) return t('reminders.resting');
-    const next = nextRing(task, now);
+    const next = nextReminderAt(task, now);
     if (next === null) return t('reminders.passed');
     return granted ? t('reminders.next', { when: format.instant(next, now) }) : undefined;
   }
 
   const choose = (offset: ReminderOffset | null): void =>
-    void perform((context) => setReminder(context, task.id, offset));
+    void dispatch((context) => setReminder(context, task.id, offset));
 
   function toggle(wanted: boolean): void {
     choose(wanted ? 0 : null);

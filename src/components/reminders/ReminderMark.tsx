@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { useT } from '@/hooks/useT';
-import { useReminderState } from '@/store/reminders';
+import { useReminderState } from '@/store/reminders/reminders';
 import type { Task } from '@/types/records';
 
 /** A bell, crossed out while notifications are off. A reminder that rests in Someday has none. */

@@ -6,14 +6,14 @@ import { LiveText } from '@/components/ui/LiveText';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { useT } from '@/hooks/useT';
 import { themedStyles } from '@/hooks/useTheme';
-import { askPermission, useReminderState } from '@/store/reminders';
+import { askPermission, useReminderState } from '@/store/reminders/reminders';
 
 /** Says why a reminder would not arrive, or not on time, with the way to mend it where there is one. */
 export function ReminderNote(): ReactElement | null {
   const t = useT();
   const styles = useStyles();
-  const { permission, punctual, service } = useReminderState();
-  if (permission === null || (permission === 'granted' && punctual)) return null;
+  const { permission, exactAlarmsAllowed, service } = useReminderState();
+  if (permission === null || (permission === 'granted' && exactAlarmsAllowed)) return null;
   const trouble = permission === 'granted' ? 'late' : permission;
 
   return (

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { useT } from '@/hooks/useT';
-import { useEngine, useSetting } from '@/store/app';
-import { useClock } from '@/store/clock';
+import { useRecords, useSetting } from '@/store/records/recordStore';
+import { useClock } from '@/store/time/clock';
 
 import { Petals } from './Petals';
 import { Pop } from './Pop';
@@ -17,7 +17,7 @@ function Flower({ size }: { size: number }): ReactElement {
   const t = useT();
   const target = useSetting('bloomTarget');
   const today = useClock((now) => now.day);
-  const done = useEngine(({ data }) => data.bloom[today] ?? 0);
+  const done = useRecords(({ data }) => data.bloom[today] ?? 0);
   const ref = useTarget('bloom');
   const count = `${done}/${target}`;
   return (

@@ -5,10 +5,10 @@ import { Art } from '@/components/ui/Art';
 import { Text } from '@/components/ui/Text';
 import { SPOT_ART } from '@/constants/art';
 import { RADIUS, SPACE } from '@/constants/theme';
-import { balanceOf } from '@/domain/totals';
+import { balanceOf } from '@/domain/rewards/totals';
 import { useT } from '@/hooks/useT';
 import { useColours } from '@/hooks/useTheme';
-import { useActiveCompanion, useEngine } from '@/store/app';
+import { useActiveCompanion, useRecords } from '@/store/records/recordStore';
 
 import { Pop } from './Pop';
 import { useTarget } from './targets';
@@ -27,7 +27,7 @@ type CounterProps = Props & { of: keyof typeof LOOKS };
 
 function useTotal(of: CounterProps['of']): number {
   const companionId = useActiveCompanion();
-  return useEngine(({ data: { totals } }) => (of === 'xp' ? (totals.xp[companionId] ?? 0) : balanceOf(totals)));
+  return useRecords(({ data: { totals } }) => (of === 'xp' ? (totals.xp[companionId] ?? 0) : balanceOf(totals)));
 }
 
 function Figure({ of, testID, small }: CounterProps): ReactElement {

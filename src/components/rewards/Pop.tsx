@@ -9,7 +9,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { useCheer } from '@/store/cheer';
+import { useCelebration } from '@/store/rewards/celebration';
 
 import { FLIGHT_MS } from './Flight';
 
@@ -28,9 +28,9 @@ export function Pop({ swell, style, children }: Props): ReactElement {
   const scale = useSharedValue(1);
   useEffect(
     () =>
-      useCheer.subscribe(({ cheer }) => {
-        if (!cheer) return;
-        const peak = withTiming(1 + (cheer.kind === 'step' ? swell / 2 : swell), { duration: 110 });
+      useCelebration.subscribe(({ celebration }) => {
+        if (!celebration) return;
+        const peak = withTiming(1 + (celebration.kind === 'step' ? swell / 2 : swell), { duration: 110 });
         scale.set(withDelay(FLIGHT_MS, withSequence(peak, withSpring(1, { duration: 380, dampingRatio: 0.45 }))));
       }),
     [scale, swell],

@@ -3,10 +3,10 @@ import { createRef, useEffect, useRef, useState, type ReactElement, type ReactNo
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { useCheer, type Cheer, type Origin } from '@/store/cheer';
+import { useCelebration, type Celebration, type Origin } from '@/store/rewards/celebration';
 
 import { FLIGHT_MS, type Point } from './Flight';
-import { CELEBRATION_MS, Flurry, type FlurryProps } from './Flurry';
+import { CELEBRATION_MS, RewardBurst, type BurstProps } from './RewardBurst';
 import { TargetsContext, type Targets } from './targets';
 
 /** The centre of a view, or of the square at its start when it is wide, and its corner. */
@@ -19,38 +19,38 @@ function locate(ref: Origin | undefined): Promise<{ centre: Point; corner: Point
   });
 }
 
-async function plan(cheer: Cheer, sky: Origin, targets: Targets): Promise<FlurryProps | null> {
-  const refs = [sky, cheer.origin, targets.xp, targets.coins, targets.bloom, targets.companion];
+async function plan(celebration: Celebration, sky: Origin, targets: Targets): Promise<BurstProps | null> {
+  const refs = [sky, celebration.origin, targets.xp, targets.coins, targets.bloom, targets.companion];
   const [frame, ...spots] = await Promise.all(refs.map(locate));
   const points = spots.flatMap((spot) =>
     frame && spot ? { x: spot.centre.x - frame.corner.x, y: spot.centre.y - frame.corner.y } : [],
   );
   if (points.length < spots.length) return null;
   const [origin, xp, coins, bloom, companion] = points;
-  return { cheer, places: { origin, xp, coins, bloom, companion } };
+  return { celebration, places: { origin, xp, coins, bloom, companion } };
 }
 
 function Sky({ targets }: { targets: Targets }): ReactElement {
   const sky = useRef<View>(null);
-  const [flurries, setFlurries] = useState<FlurryProps[]>([]);
+  const [bursts, setBursts] = useState<BurstProps[]>([]);
   const wanted = useIsFocused();
   const still = useReducedMotion();
 
   useEffect(() => {
     if (!wanted || still) return;
-    return useCheer.subscribe(async ({ cheer }) => {
-      const flurry = cheer && (await plan(cheer, sky, targets));
-      if (!flurry) return;
-      setFlurries((others) => [...others, flurry]);
-      const lasts = cheer.kind === 'bloom' || cheer.kind === 'stage' ? CELEBRATION_MS : FLIGHT_MS;
-      setTimeout(() => setFlurries((all) => all.filter((other) => other !== flurry)), lasts + 100);
+    return useCelebration.subscribe(async ({ celebration }) => {
+      const burst = celebration && (await plan(celebration, sky, targets));
+      if (!burst) return;
+      setBursts((others) => [...others, burst]);
+      const lasts = celebration.kind === 'bloom' || celebration.kind === 'stage' ? CELEBRATION_MS : FLIGHT_MS;
+      setTimeout(() => setBursts((all) => all.filter((other) => other !== burst)), lasts + 100);
     });
   }, [still, targets, wanted]);
 
   return (
     <View ref={sky} testID="reward-sky" aria-hidden collapsable={false} style={styles.sky}>
-      {flurries.map((flurry) => (
-        <Flurry key={flurry.cheer.turn} {...flurry} />
+      {bursts.map((burst) => (
+        <RewardBurst key={burst.celebration.turn} {...burst} />
       ))}
     </View>
   );

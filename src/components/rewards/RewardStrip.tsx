@@ -5,13 +5,13 @@ import { SPACE } from '@/constants/theme';
 
 import { Bloom } from './Bloom';
 import { CoinCounter, XpCounter } from './Counters';
-import { FedCompanion } from './FedCompanion';
+import { HeaderCompanion } from '@/components/companion/HeaderCompanion';
 
 /** Today's garden in miniature, for the headers of the other screens where things get finished. */
 export function RewardStrip(): ReactElement {
   return (
     <View style={styles.strip}>
-      <FedCompanion testID="strip-companion" size={44} />
+      <HeaderCompanion testID="strip-companion" size={44} />
       <Bloom size={34} />
       <View style={styles.counters}>
         <XpCounter testID="strip-xp" small />

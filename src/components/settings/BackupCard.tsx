@@ -3,8 +3,15 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { useT } from '@/hooks/useT';
-import { bringBack, exportBackup, restoreFromFile, type BackupJob, type Outcome, type Progress } from '@/store/backup';
-import { showNotice } from '@/store/notice';
+import {
+  bringBack,
+  exportBackup,
+  restoreFromFile,
+  type BackupJob,
+  type Outcome,
+  type Progress,
+} from '@/store/backup/backup';
+import { showToast } from '@/store/ui/toast';
 
 import { BackupOutcome, describeOutcome } from './BackupOutcome';
 import { BackupProgress } from './BackupProgress';
@@ -26,7 +33,7 @@ export function BackupCard(): ReactElement {
     setOutcome(result);
     if (!result) return;
     // Long work can outlast the screen.
-    if (!shown.current) showNotice({ text: describeOutcome(t, result) });
+    if (!shown.current) showToast({ text: describeOutcome(t, result) });
   }
 
   return (

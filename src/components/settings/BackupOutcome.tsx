@@ -6,10 +6,10 @@ import { Button } from '@/components/ui/Button';
 import { LiveText } from '@/components/ui/LiveText';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACE } from '@/constants/theme';
-import { MAX_BACKUP_MB } from '@/domain/backupFormat';
+import { MAX_BACKUP_MB } from '@/domain/backup/format';
 import { useT } from '@/hooks/useT';
 import { themedStyles } from '@/hooks/useTheme';
-import type { Outcome } from '@/store/backup';
+import type { Outcome } from '@/store/backup/backup';
 import type { Task } from '@/types/records';
 
 const TITLES_SHOWN = 3;

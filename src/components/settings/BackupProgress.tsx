@@ -5,7 +5,7 @@ import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { useT } from '@/hooks/useT';
 import { themedStyles, useColours } from '@/hooks/useTheme';
-import type { Progress } from '@/store/backup';
+import type { Progress } from '@/store/backup/backup';
 
 export function BackupProgress({ stage, fraction }: Progress): ReactElement {
   const t = useT();

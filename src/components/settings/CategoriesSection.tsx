@@ -9,9 +9,9 @@ import { NameDialog } from '@/components/ui/NameDialog';
 import { Text } from '@/components/ui/Text';
 import { TEXT_LIMITS } from '@/constants/limits';
 import { RADIUS, SPACE } from '@/constants/theme';
-import { changeCategory, isSameName } from '@/domain/categories';
+import { changeCategory, isSameName } from '@/domain/tasks/categories';
 import { useT } from '@/hooks/useT';
-import { perform, useProfile } from '@/store/app';
+import { dispatch, useProfile } from '@/store/records/recordStore';
 import type { Category } from '@/types/records';
 
 function CategoryLine({ category: { id, name, colour } }: { category: Category }): ReactElement {
@@ -19,7 +19,7 @@ function CategoryLine({ category: { id, name, colour } }: { category: Category }
   const [asking, setAsking] = useState<'rename' | 'delete' | null>(null);
   const close = (): void => setAsking(null);
   const change = (changes: Parameters<typeof changeCategory>[2]): void =>
-    void perform((context) => changeCategory(context, id, changes));
+    void dispatch((context) => changeCategory(context, id, changes));
   const categories = useProfile((profile) => profile.categories);
 
   const refuse = (next: string): string | null =>

@@ -8,7 +8,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
-import { setSetting, useSetting } from '@/store/app';
+import { setSetting, useSetting } from '@/store/records/recordStore';
 import type { Settings } from '@/types/records';
 
 interface Props<Name extends keyof Settings> extends Pick<ComponentProps<typeof Row>, 'icon' | 'tint' | 'title'> {

@@ -7,7 +7,7 @@ import { PlusBadge } from '@/components/ui/PlusBadge';
 import { Row } from '@/components/ui/Row';
 import { usePlusUntil } from '@/hooks/usePlusUntil';
 import { useT } from '@/hooks/useT';
-import { usePlus } from '@/store/app';
+import { usePlus } from '@/store/records/recordStore';
 
 export function PlusSection(): ReactElement {
   const t = useT();

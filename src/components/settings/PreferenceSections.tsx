@@ -5,7 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { useT } from '@/hooks/useT';
 import { LANGUAGE_NAMES, LANGUAGES } from '@/locales/languages';
-import { setSetting, useSetting } from '@/store/app';
+import { setSetting, useSetting } from '@/store/records/recordStore';
 import { SNOOZE_KINDS, THEME_CHOICES } from '@/types/records';
 
 import { ChoiceRow } from './ChoiceRow';

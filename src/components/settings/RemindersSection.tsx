@@ -4,11 +4,11 @@ import { Platform } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { useT } from '@/hooks/useT';
-import { askPermission, useReminderState } from '@/store/reminders';
+import { askPermission, useReminderState } from '@/store/reminders/reminders';
 
 export function RemindersSection(): ReactElement {
   const t = useT();
-  const { permission, punctual, service } = useReminderState();
+  const { permission, exactAlarmsAllowed, service } = useReminderState();
   const openSettings = service.openSettings && (() => service.openSettings?.('notifications'));
 
   function status(): string {
@@ -33,7 +33,7 @@ export function RemindersSection(): ReactElement {
           icon="alarm"
           tint="lilac"
           title={t('reminders.settings.alarms')}
-          subtitle={t(punctual ? 'reminders.settings.alarmsOn' : 'reminders.settings.alarmsOff')}
+          subtitle={t(exactAlarmsAllowed ? 'reminders.settings.alarmsOn' : 'reminders.settings.alarmsOff')}
           onPress={() => service.openSettings?.('alarms')}
         />
       )}

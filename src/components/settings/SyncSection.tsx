@@ -8,10 +8,10 @@ import { Text } from '@/components/ui/Text';
 import { ToggleRow } from '@/components/ui/ToggleRow';
 import { useT } from '@/hooks/useT';
 import type { Cloud } from '@/services/sync/types';
-import { useClock } from '@/store/clock';
-import { useFormat } from '@/store/locale';
-import { showNotice } from '@/store/notice';
-import { cloud, useShownSync, useSyncState } from '@/store/sync';
+import { useClock } from '@/store/time/clock';
+import { useFormat } from '@/store/ui/locale';
+import { showToast } from '@/store/ui/toast';
+import { cloud, useShownSync, useSyncState } from '@/store/sync/sync';
 
 const LOOKS = {
   ok: { icon: 'cloud-done-outline', tint: 'leaf' },
@@ -33,7 +33,7 @@ function DriveSwitch({ optIn, on }: { optIn: NonNullable<Cloud['optIn']>; on: bo
   const t = useT();
   const sync = useShownSync((shown) => shown.sync);
   const change = (wanted: boolean): void =>
-    void (wanted ? optIn.turnOn() : optIn.turnOff()).then(sync.run, () => showNotice({ text: t('sync.driveTrouble') }));
+    void (wanted ? optIn.turnOn() : optIn.turnOff()).then(sync.run, () => showToast({ text: t('sync.driveTrouble') }));
   return (
     <ToggleRow
       testID="sync-drive"

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { Tile, TileRow } from '@/components/ui/Tile';
-import { nextMonday } from '@/domain/postponing';
-import { dayOfBucket, type Bucket } from '@/domain/tasks';
+import { nextMonday } from '@/domain/tasks/postponing';
+import { dayOfBucket, type Bucket } from '@/domain/tasks/tasks';
 import { useT } from '@/hooks/useT';
-import { useClock } from '@/store/clock';
-import { useFormat } from '@/store/locale';
+import { useClock } from '@/store/time/clock';
+import { useFormat } from '@/store/ui/locale';
 import type { Day } from '@/types/time';
 
 interface Props {

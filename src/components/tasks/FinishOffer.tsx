@@ -5,11 +5,11 @@ import { Icon } from '@/components/ui/Icon';
 import { Press } from '@/components/ui/Press';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
-import { wholeTask } from '@/domain/finishing';
+import { wholeTask } from '@/domain/tasks/finishing';
 import { isSwiping } from '@/hooks/useSwipe';
 import { useT } from '@/hooks/useT';
 import { themedStyles } from '@/hooks/useTheme';
-import { finishItem } from '@/store/finishing';
+import { finishItem } from '@/store/tasks/finishing';
 
 /** Shown once every step is ticked. The task is never finished unasked. */
 export function FinishOffer({ taskId }: { taskId: string }): ReactElement {

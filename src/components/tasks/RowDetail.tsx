@@ -6,8 +6,8 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/theme';
 import { useT } from '@/hooks/useT';
-import { useClock } from '@/store/clock';
-import { useFormat } from '@/store/locale';
+import { useClock } from '@/store/time/clock';
+import { useFormat } from '@/store/ui/locale';
 import type { Task } from '@/types/records';
 
 interface Props {

@@ -5,21 +5,21 @@ import { Icon } from '@/components/ui/Icon';
 import { Press } from '@/components/ui/Press';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
-import { taskView, type StepView } from '@/domain/taskView';
+import { taskView, type StepView } from '@/domain/tasks/taskView';
 import { isSwiping } from '@/hooks/useSwipe';
 import { useT } from '@/hooks/useT';
 import { themedStyles } from '@/hooks/useTheme';
-import { useEngine } from '@/store/app';
-import { toggleSteps, useListView } from '@/store/listView';
+import { useRecords } from '@/store/records/recordStore';
+import { toggleSteps, useListView } from '@/store/lists/listView';
 
 import { FinishOffer } from './FinishOffer';
-import { Tick } from './Tick';
+import { Checkbox } from './Checkbox';
 
 function RowStep({ step, done }: StepView): ReactElement {
   const styles = useStyles();
   return (
     <View testID="row-step" style={styles.step}>
-      <Tick testID="row-step-check" label={step.title} done={done} itemId={step.id} ownerId={step.taskId} />
+      <Checkbox testID="row-step-check" label={step.title} done={done} itemId={step.id} ownerId={step.taskId} />
       <Text variant="detail" tone={done ? 'muted' : 'text'} style={[styles.title, done && styles.struck]}>
         {step.title}
       </Text>
@@ -37,7 +37,7 @@ interface Props {
 export function RowSteps({ taskId, nextId }: Props): ReactElement {
   const t = useT();
   const styles = useStyles();
-  const steps = useEngine(({ data }) => taskView(data.groups, taskId)?.steps) ?? [];
+  const steps = useRecords(({ data }) => taskView(data.groups, taskId)?.steps) ?? [];
   const expanded = useListView((view) => view.expanded[taskId] ?? false);
   const done = steps.filter((step) => step.done).length;
   const progress = `${done}/${steps.length}`;

@@ -8,9 +8,9 @@ import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { useT } from '@/hooks/useT';
 import { themedStyles } from '@/hooks/useTheme';
-import { engine } from '@/store/app';
+import { recordStore } from '@/store/records/recordStore';
 
-const useHint = create(() => ({ wanted: !engine.store.getState().device.swipeHintSeen }));
+const useHint = create(() => ({ wanted: !recordStore.store.getState().device.swipeHintSeen }));
 
 export const dismissSwipeHint = (): void => useHint.setState({ wanted: false });
 
@@ -20,7 +20,7 @@ export function SwipeHint(): ReactElement | null {
   const styles = useStyles();
   const wanted = useHint((hint) => hint.wanted);
   useEffect(() => {
-    if (wanted) engine.commit([], { swipeHintSeen: true });
+    if (wanted) recordStore.commit([], { swipeHintSeen: true });
   }, [wanted]);
   if (!wanted) return null;
   return (

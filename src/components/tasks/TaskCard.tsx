@@ -6,20 +6,20 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Press } from '@/components/ui/Press';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
-import { isSnoozed } from '@/domain/lists';
-import { taskView, type TaskView } from '@/domain/taskView';
+import { isSnoozed } from '@/domain/lists/lists';
+import { taskView, type TaskView } from '@/domain/tasks/taskView';
 import { isSwiping, type Side } from '@/hooks/useSwipe';
 import { useT } from '@/hooks/useT';
 import { themedStyles } from '@/hooks/useTheme';
-import { useEngine, useProfile } from '@/store/app';
-import type { Origin } from '@/store/cheer';
-import { useClock } from '@/store/clock';
-import { usePostponing } from '@/store/listView';
-import { wakeTask } from '@/store/taskActions';
+import { useRecords, useProfile } from '@/store/records/recordStore';
+import type { Origin } from '@/store/rewards/celebration';
+import { useClock } from '@/store/time/clock';
+import { usePostponing } from '@/store/lists/listView';
+import { wakeTask } from '@/store/tasks/taskActions';
 
 import { RowDetail } from './RowDetail';
 import { RowSteps } from './RowSteps';
-import { Tick } from './Tick';
+import { Checkbox } from './Checkbox';
 
 interface CardProps {
   /** The task as the list last laid it out, which shapes the row. Only its ticks follow the data at once. */
@@ -38,7 +38,7 @@ export function TaskCard({ shown, tick, act }: CardProps): ReactElement {
   const styles = useStyles();
   const { task, steps } = shown;
   const { id, title } = task;
-  const done = useEngine(({ data }) => Boolean(taskView(data.groups, id)?.finish));
+  const done = useRecords(({ data }) => Boolean(taskView(data.groups, id)?.finish));
   const filed = shown.finish !== null;
   const category = useProfile(({ categories }) => categories.find((candidate) => candidate.id === task.categoryId));
   const snoozed = useClock((now) => !filed && isSnoozed(task, now));
@@ -53,7 +53,7 @@ export function TaskCard({ shown, tick, act }: CardProps): ReactElement {
     <View testID="task-row" style={[styles.card, done && !filed && styles.justDone]}>
       {category && <View style={[styles.stripe, { backgroundColor: category.colour }]} />}
       <View style={styles.top}>
-        <Tick testID="task-check" label={title} done={done} itemId={id} ownerId={id} originRef={tick} />
+        <Checkbox testID="task-check" label={title} done={done} itemId={id} ownerId={id} originRef={tick} />
         <Press
           testID="task-open"
           accessibilityHint={t('tasks.row.openHint')}

@@ -1,15 +1,15 @@
 import { memo, useRef, useState, type ReactElement } from 'react';
 import type { View } from 'react-native';
 
-import { wholeTask } from '@/domain/finishing';
-import { taskView } from '@/domain/taskView';
+import { wholeTask } from '@/domain/tasks/finishing';
+import { taskView } from '@/domain/tasks/taskView';
 import type { Side } from '@/hooks/useSwipe';
-import { finishItem, reopenItem } from '@/store/finishing';
-import { usePostponing } from '@/store/listView';
-import { useShown } from '@/store/shown';
+import { finishItem, reopenItem } from '@/store/tasks/finishing';
+import { usePostponing } from '@/store/lists/listView';
+import { useListSnapshot } from '@/store/lists/listSnapshot';
 
-import { ClosingGap } from './ClosingGap';
-import type { Gap } from './lines';
+import { ClosingGap } from '@/components/lists/ClosingGap';
+import type { Gap } from '@/components/lists/useClosingGaps';
 import { dismissSwipeHint } from './SwipeHint';
 import { SwipeRow } from './SwipeRow';
 import { TaskCard } from './TaskCard';
@@ -19,12 +19,12 @@ import { TaskCard } from './TaskCard';
  * for a task that is being typed, and for one that has left and that Undo may bring back.
  */
 export const TaskRow = memo(function TaskRow({ id, gap }: { id: string; gap?: Gap }): ReactElement {
-  const shown = useShown(({ groups }) => (gap ? null : taskView(groups, id)));
+  const shown = useListSnapshot(({ groups }) => (gap ? null : taskView(groups, id)));
   const [closed, setClosed] = useState<Gap>();
   const tick = useRef<View>(null);
 
   function act(side: Side): void {
-    const view = taskView(useShown.getState().groups, id);
+    const view = taskView(useListSnapshot.getState().groups, id);
     if (side === 'left') usePostponing.setState({ task: view?.task ?? null });
     else if (view?.finish) reopenItem(wholeTask(id));
     else finishItem(wholeTask(id), tick);

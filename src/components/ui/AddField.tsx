@@ -2,10 +2,10 @@ import { useRef, useState, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 
 import { RADIUS, SIZE } from '@/constants/theme';
-import { isProblem, readLines } from '@/domain/text';
+import { isProblem, readLines } from '@/domain/text/text';
 import { themedStyles } from '@/hooks/useTheme';
-import { readDraft, setDraft, useDraft } from '@/store/drafts';
-import { hintFor } from '@/store/textHints';
+import { readDraft, setDraft, useDraft } from '@/store/capture/drafts';
+import { hintFor } from '@/store/ui/textHints';
 
 import { Field } from './Field';
 import { Icon } from './Icon';

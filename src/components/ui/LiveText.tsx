@@ -1,7 +1,7 @@
 import { useEffect, useRef, type ComponentProps, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 
-import { speak } from '@/services/screenReader';
+import { speak } from '@/services/platform/screenReader';
 
 import { Text } from './Text';
 

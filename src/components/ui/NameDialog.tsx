@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 
-import { isProblem, readName } from '@/domain/text';
+import { isProblem, readName } from '@/domain/text/text';
 import { useT } from '@/hooks/useT';
-import { hintFor } from '@/store/textHints';
+import { hintFor } from '@/store/ui/textHints';
 
 import { Button } from './Button';
 import { Dialog } from './Dialog';

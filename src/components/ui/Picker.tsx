@@ -2,11 +2,11 @@ import { useRef, useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import ModalPicker from 'react-native-modal-datetime-picker';
 
-import { wallAsUtc } from '@/domain/calendar';
+import { wallAsUtc } from '@/domain/time/calendar';
 import { useT } from '@/hooks/useT';
 import { useColours } from '@/hooks/useTheme';
-import { useClock } from '@/store/clock';
-import { useFormat } from '@/store/locale';
+import { useClock } from '@/store/time/clock';
+import { useFormat } from '@/store/ui/locale';
 import type { Day, Time } from '@/types/time';
 
 export interface PickerProps {

@@ -7,7 +7,7 @@ import { SIZE, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
 
 import { KeyboardAvoidingView, KeyboardAwareScrollView } from './keyboard';
-import { StorageTrouble } from './StorageTrouble';
+import { StorageBanner } from './StorageBanner';
 import { Toast } from './Toast';
 
 const ROOM_FOR_A_HINT = 72;
@@ -35,7 +35,7 @@ export function Screen({ testID, header, dock, children }: Props): ReactElement 
     >
       <KeyboardAvoidingView behavior="padding" style={styles.column}>
         {header}
-        <StorageTrouble />
+        <StorageBanner />
         <View style={styles.body}>
           {children}
           <FocusedToast />

@@ -5,46 +5,46 @@ import { RADIUS, SIZE, SPACE } from '@/constants/theme';
 import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { useT } from '@/hooks/useT';
 import { themedStyles } from '@/hooks/useTheme';
-import { speak } from '@/services/screenReader';
-import { clearNotice, useNotice, type Notice } from '@/store/notice';
+import { speak } from '@/services/platform/screenReader';
+import { clearToast, useToast, type ToastMessage } from '@/store/ui/toast';
 
 import { Press } from './Press';
 import { Text } from './Text';
 
 /** Each screen has its own toast, and a message that follows the user there has been heard. */
-let lastSpoken: Notice | undefined;
+let lastSpoken: ToastMessage | undefined;
 
 /** Floats just above whatever follows it, and takes no room. */
 export function Toast(): ReactElement {
-  return <Message notice={useAfterPaint(useNotice((state) => state.notice))} />;
+  return <Message toast={useAfterPaint(useToast((state) => state.toast))} />;
 }
 
-function Message({ notice }: { notice: Notice | null }): ReactElement {
+function Message({ toast }: { toast: ToastMessage | null }): ReactElement {
   const t = useT();
   const styles = useStyles();
-  const paid = notice?.paid;
+  const paid = toast?.paid;
   const amounts = paid && [`+${t('common.xp', { count: paid.xp })}`, `+${t('common.coins', { count: paid.coins })}`];
   const reward = amounts?.join(t('common.listSeparator'));
-  const spoken = notice && [notice.text, reward, notice.next].filter(Boolean).join('\n');
+  const spoken = toast && [toast.text, reward, toast.next].filter(Boolean).join('\n');
 
   useEffect(() => {
-    if (spoken && notice !== lastSpoken) speak(spoken);
-    lastSpoken = notice ?? lastSpoken;
-  }, [notice, spoken]);
+    if (spoken && toast !== lastSpoken) speak(spoken);
+    lastSpoken = toast ?? lastSpoken;
+  }, [toast, spoken]);
 
   function undo(): void {
-    const current = useNotice.getState().notice;
-    clearNotice();
+    const current = useToast.getState().toast;
+    clearToast();
     current?.undo?.();
     speak(t('common.undone'));
   }
 
   return (
     <View style={styles.anchor}>
-      {notice && (
-        <View testID="toast" role="region" aria-label={notice.text} style={styles.toast}>
+      {toast && (
+        <View testID="toast" role="region" aria-label={toast.text} style={styles.toast}>
           <View style={styles.words}>
-            <Text variant="label">{notice.text}</Text>
+            <Text variant="label">{toast.text}</Text>
             {amounts && (
               <Text variant="label" tone="lilac">
                 {amounts[0]}
@@ -55,7 +55,7 @@ function Message({ notice }: { notice: Notice | null }): ReactElement {
               </Text>
             )}
           </View>
-          {notice.undo && (
+          {toast.undo && (
             <Press testID="undo" onPress={undo} style={styles.undo}>
               <Text variant="strong" tone="accent">
                 {t('common.undo')}

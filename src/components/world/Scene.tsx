@@ -8,7 +8,7 @@ import { WORLD_ART } from '@/constants/art';
 import { COMPANION_SPOT_SIZE, SLOT_SIZE, type ScenePoint, type World } from '@/constants/catalogue';
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
 import { useCompanion } from '@/hooks/useCompanion';
-import { useActiveCompanion } from '@/store/app';
+import { useActiveCompanion } from '@/store/records/recordStore';
 
 /** As wide as the page, leaving room below for the tray, and never so small that a slot is hard to tap. */
 export function useSceneSide(): number {

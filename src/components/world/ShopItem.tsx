@@ -11,7 +11,7 @@ import type { Decoration } from '@/constants/catalogue';
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
 import { useT } from '@/hooks/useT';
 import { themedStyles } from '@/hooks/useTheme';
-import { buyDecoration, placeDecoration } from '@/store/world';
+import { buyDecoration, placeDecoration } from '@/store/world/world';
 
 const DOUBLE_TAP_MS = 400;
 

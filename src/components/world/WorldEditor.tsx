@@ -8,15 +8,15 @@ import { LiveText } from '@/components/ui/LiveText';
 import { DECORATION_ART } from '@/constants/art';
 import { SLOT_SIZE, type Decoration, type World } from '@/constants/catalogue';
 import { SIZE, SPACE } from '@/constants/theme';
-import { ownedIn, type Layout } from '@/domain/world';
+import { ownedIn, type Layout } from '@/domain/world/world';
 import { useT } from '@/hooks/useT';
-import { useProfile } from '@/store/app';
-import { moveDecoration } from '@/store/world';
+import { useProfile } from '@/store/records/recordStore';
+import { moveDecoration } from '@/store/world/world';
 
-import { Movable } from './Movable';
+import { Draggable } from './Draggable';
 import { around, Scene, useSceneSide } from './Scene';
 import { Tray } from './Tray';
-import { useCarrying, type Carrying } from './useCarrying';
+import { useDecorationDrag, type Carrying } from './useDecorationDrag';
 
 const LEAST_TRAY_WIDTH = 280;
 
@@ -36,7 +36,7 @@ export function WorldEditor({ world, layout }: { world: World; layout: Layout })
   const side = useSceneSide();
   const scene = useRef<View>(null);
   const [chosen, setChosen] = useState<Decoration | null>(null);
-  const carrying = useCarrying(world, scene, side, () => setChosen(null));
+  const carrying = useDecorationDrag(world, scene, side, () => setChosen(null));
   const profile = useProfile((whole) => whole);
   const putAway = ownedIn(profile, world.id).filter((decoration) => !layout.includes(decoration));
   const nameOf = ({ id }: Decoration): string => t(`catalogue.decorations.${id}`);
@@ -51,7 +51,7 @@ export function WorldEditor({ world, layout }: { world: World; layout: Layout })
       <View ref={scene} collapsable={false} style={styles.scene}>
         <Scene world={world} side={side}>
           {layout.map((decoration, slot) => (
-            <Movable
+            <Draggable
               key={slot}
               testID={`slot-${slot}`}
               aria-label={
@@ -85,7 +85,7 @@ export function WorldEditor({ world, layout }: { world: World; layout: Layout })
       </View>
       <Tray decorations={putAway} width={Math.max(side, LEAST_TRAY_WIDTH)}>
         {(decoration, size) => (
-          <Movable
+          <Draggable
             key={decoration.id}
             inTray
             testID={`tray-${decoration.id}`}

@@ -4,10 +4,10 @@ import { openPlus } from '@/components/plus/openPlus';
 import { PictureChoice } from '@/components/ui/PictureChoice';
 import { Grid } from '@/components/ui/Grid';
 import { WORLDS, type WorldId } from '@/constants/catalogue';
-import { canDecorate, layoutOf } from '@/domain/world';
+import { canDecorate, layoutOf } from '@/domain/world/world';
 import { useT } from '@/hooks/useT';
-import { useEngine, usePlus, useProfile } from '@/store/app';
-import { useWorldId, visitWorld } from '@/store/world';
+import { useRecords, usePlus, useProfile } from '@/store/records/recordStore';
+import { useWorldId, visitWorld } from '@/store/world/world';
 
 import { WorldThumb } from './WorldThumb';
 
@@ -15,7 +15,7 @@ function WorldChoice({ id }: { id: WorldId }): ReactElement {
   const t = useT();
   const selected = useWorldId() === id;
   const locked = !canDecorate(id, usePlus());
-  const hadPlus = useEngine(({ device }) => device.entitlement.productId !== null);
+  const hadPlus = useRecords(({ device }) => device.entitlement.productId !== null);
   // Plus is never synced, so on another device only the decorations tell that this world was lived in.
   const decorated = useProfile((profile) => layoutOf(profile, id).some(Boolean));
   return (

@@ -11,7 +11,7 @@ import { SideBySide } from '@/components/ui/SideBySide';
 import { Text } from '@/components/ui/Text';
 import { DECORATION_ART } from '@/constants/art';
 import { SLOT_SIZE, type World } from '@/constants/catalogue';
-import type { Layout } from '@/domain/world';
+import type { Layout } from '@/domain/world/world';
 import { useT } from '@/hooks/useT';
 
 import { around, Scene, useSceneSide } from './Scene';

@@ -34,7 +34,7 @@ export const common = {
   },
   trouble: {
     saveFailing: 'Your latest changes aren’t saved yet. This device may be full. We’ll keep trying.',
-    setAside: 'Some saved data couldn’t be read, so it was set aside. Restoring a backup can bring it back.',
+    quarantined: 'Some saved data couldn’t be read, so it was set aside. Restoring a backup can bring it back.',
     unreadableTitle: 'Your list didn’t open',
     unreadableBody: 'This device’s storage didn’t answer. Nothing was changed.',
     newerTitle: 'Your list is from a newer version',

@@ -33,7 +33,7 @@ export const common = {
   },
   trouble: {
     saveFailing: '최근 변경 내용이 아직 저장되지 않았어요. 기기 저장 공간이 부족할 수 있어요. 계속 시도할게요.',
-    setAside: '읽을 수 없는 데이터가 있어 따로 보관했어요. 백업을 복원하면 되찾을 수 있어요.',
+    quarantined: '읽을 수 없는 데이터가 있어 따로 보관했어요. 백업을 복원하면 되찾을 수 있어요.',
     unreadableTitle: '목록을 열지 못했어요',
     unreadableBody: '기기 저장소가 응답하지 않았어요. 바뀐 것은 없어요.',
     newerTitle: '더 새로운 버전의 목록이에요',

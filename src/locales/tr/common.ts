@@ -34,7 +34,7 @@ export const common = {
   },
   trouble: {
     saveFailing: 'Son değişikliklerin henüz kaydedilmedi. Cihaz dolu olabilir. Denemeye devam ediyoruz.',
-    setAside: 'Kayıtlı verilerin bir kısmı okunamadığı için kenara ayrıldı. Bir yedekle geri getirebilirsin.',
+    quarantined: 'Kayıtlı verilerin bir kısmı okunamadığı için kenara ayrıldı. Bir yedekle geri getirebilirsin.',
     unreadableTitle: 'Listen açılamadı',
     unreadableBody: 'Cihazın depolaması yanıt vermedi. Hiçbir şey değişmedi.',
     newerTitle: 'Listen daha yeni bir sürümden',

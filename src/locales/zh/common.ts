@@ -33,7 +33,7 @@ export const common = {
   },
   trouble: {
     saveFailing: '最近的改动还没保存，设备空间可能满了。我们会继续尝试。',
-    setAside: '有些数据无法读取，已另外存放。恢复备份可以找回它们。',
+    quarantined: '有些数据无法读取，已另外存放。恢复备份可以找回它们。',
     unreadableTitle: '清单没能打开',
     unreadableBody: '设备存储没有响应。一切都没有改动。',
     newerTitle: '清单来自更新的版本',

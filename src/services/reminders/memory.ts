@@ -16,7 +16,7 @@ export function createMemoryReminders(answer: Permission = 'granted'): MemoryRem
     permission: 'undetermined',
     requestPermission: async () => (memory.permission = answer),
     permissionStatus: async () => memory.permission,
-    isPunctual: async () => true,
+    canScheduleExact: async () => true,
     held: async () => [...memory.items.values()],
     async schedule(taskId, fireAt, text) {
       memory.items.set(reminderKey({ taskId, fireAt }), { taskId, fireAt, text, shown: false });

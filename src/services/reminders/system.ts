@@ -46,12 +46,14 @@ async function permissionStatus(): Promise<Permission> {
   return denied ? 'denied' : 'granted';
 }
 
-const isPunctual = async (): Promise<boolean> =>
+const canScheduleExact = async (): Promise<boolean> =>
   (await notifee.getNotificationSettings()).android.alarm !== AndroidNotificationSetting.DISABLED;
 
 async function deliverAt(timestamp: Instant, notification: NotifeeNotification): Promise<void> {
   // Android drops an exact alarm without a word when it lacks the permission.
-  const type = (await isPunctual()) ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
+  const type = (await canScheduleExact())
+    ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
+    : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
   if (timestamp <= Date.now()) return;
   await notifee.createTriggerNotification(notification, {
     type: TriggerType.TIMESTAMP,
@@ -71,7 +73,7 @@ async function held(): Promise<HeldReminder[]> {
 /** The phone's own local notifications. */
 export const systemReminders: Reminders = {
   permissionStatus,
-  isPunctual,
+  canScheduleExact,
   held,
 
   async requestPermission() {

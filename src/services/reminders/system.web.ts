@@ -1,4 +1,4 @@
-import { MINUTE } from '@/domain/calendar';
+import { MINUTE } from '@/domain/time/calendar';
 
 import { createMemoryReminders } from './memory';
 import type { Permission, ReminderEvent, ReminderListener, Reminders, ReminderText } from './types';
@@ -60,7 +60,7 @@ export const systemReminders: Reminders = {
   setFocusEnd: (end) => memory.setFocusEnd(end).then(wait),
   cancel: memory.cancel,
   held: memory.held,
-  isPunctual: memory.isPunctual,
+  canScheduleExact: memory.canScheduleExact,
   listen(next) {
     listener = next;
   },

@@ -33,7 +33,7 @@ export interface Reminders {
   cancel(taskId: string, fireAt?: Instant): Promise<void>;
   held(): Promise<HeldReminder[]>;
   /** False while the system may deliver late, as Android does without its alarm permission. */
-  isPunctual(): Promise<boolean>;
+  canScheduleExact(): Promise<boolean>;
   /** The notice at the end of the running focus session. Null takes it back. */
   setFocusEnd(end: { at: Instant; text: ReminderText } | null): Promise<void>;
   /** Called once, at the start. The system waits for the listener before it lets the app sleep. */

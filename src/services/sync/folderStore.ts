@@ -1,4 +1,4 @@
-import { newId } from '@/domain/ids';
+import { newId } from '@/domain/records/ids';
 
 import { pull } from './pulling';
 import { push } from './pushing';

@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
-import { nextTurn } from '@/db/turns';
+import { yieldToUi } from '@/utils/yielding';
 
 import { folderStore } from './folderStore';
 import type { SyncStore } from './types';
@@ -19,7 +19,7 @@ export function localStore(): SyncStore | null {
     remove: async (name) => new File(directory, name).delete(),
     async write(name, text) {
       // Writing blocks, so taps get their turn between pieces.
-      await nextTurn();
+      await yieldToUi();
       const draft = new File(directory, 'draft');
       draft.create({ intermediates: true, overwrite: true });
       draft.write(text);

@@ -1,9 +1,9 @@
-import { inTurns } from '@/db/turns';
-import { mergeGroup } from '@/domain/groups';
-import { checkRecord } from '@/domain/schema';
+import { forEachYielding } from '@/utils/yielding';
+import { mergeGroup } from '@/domain/records/groups';
+import { checkRecord } from '@/domain/records/schema';
 import type { AnyRecord } from '@/types/records';
 
-import { decodePiece, gapsIn, holds, ownPieces, piecesAmong } from './pieces';
+import { decodePiece, gapsIn, holds, ownPieces, piecesAmong } from './chunks';
 import type { Cursor, Folder, Pull } from './types';
 
 /** One bad file should not hide the rest, and a cloud that refuses should not be asked for every file. */
@@ -40,7 +40,7 @@ export async function pull(folder: Folder, since: Cursor, tooNew: Set<string>): 
     if (contents === 'newer') tooNew.add(name);
     if (contents && typeof contents === 'object') {
       for (const [other, last] of Object.entries(contents.after)) hear(other, last);
-      await inTurns(contents.records, (input) => {
+      await forEachYielding(contents.records, (input) => {
         const checked = checkRecord(input);
         if ('record' in checked) records.push(checked.record);
         else tooNew.add(name);

@@ -1,9 +1,9 @@
-import { mergeGroup } from '@/domain/groups';
-import { movesCoinsOut } from '@/domain/spending';
+import { mergeGroup } from '@/domain/records/groups';
+import { movesCoinsOut } from '@/domain/rewards/spending';
 import type { AnyRecord } from '@/types/records';
 
-import { decodePiece, encodePiece, gapsIn, holds, inBatches, ownPieces, PIECE_BYTES, piecesAmong } from './pieces';
-import type { Piece, Span } from './pieces';
+import { decodePiece, encodePiece, gapsIn, holds, inBatches, ownPieces, PIECE_BYTES, piecesAmong } from './chunks';
+import type { Piece, Span } from './chunks';
 import type { Cursor, Folder } from './types';
 
 const SMALL_PIECES_KEPT = 16;

@@ -10,7 +10,7 @@ import { TitleCard } from '@/components/detail/TitleCard';
 import { WhenCard } from '@/components/detail/WhenCard';
 import { RewardStage } from '@/components/rewards/RewardStage';
 import { RewardStrip } from '@/components/rewards/RewardStrip';
-import { Lost } from '@/components/shell/Lost';
+import { NotFound } from '@/components/shell/NotFound';
 import { Button } from '@/components/ui/Button';
 import { goBack, Header } from '@/components/ui/Header';
 import { Screen, Scroll } from '@/components/ui/Screen';
@@ -22,7 +22,7 @@ export default function TaskDetail(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const view = useTaskView(id);
   const [leaving, setLeaving] = useState(false);
-  if (view === null && !leaving) return <Lost />;
+  if (view === null && !leaving) return <NotFound />;
 
   function leave(): void {
     setLeaving(true);

@@ -1,0 +1,47 @@
+import { useEffect } from 'react';
+
+import { nextRollover } from '@/domain/lists/lists';
+import { recordStore } from '@/store/records/recordStore';
+import { readNow, advanceClock, useClock } from '@/store/time/clock';
+
+import { useOnForeground } from '@/hooks/useOnForeground';
+
+/** Planning reads every open task, so it waits until the tap that caused it has been answered. */
+const PLAN_AFTER_MS = 1000;
+const ARCHIVE_AFTER_MS = 3000;
+
+/** Moves the clock at midnight, when a snooze or Plus ends, and on return to the foreground. One timer, no polling. */
+export function useRollover(): void {
+  useOnForeground(advanceClock);
+
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout>;
+    function plan(): void {
+      const { data, device } = recordStore.store.getState();
+      const shown = useClock.getState();
+      const now = readNow();
+      const expiry = device.entitlement.expiresAt ?? 0;
+      const next = Math.min(nextRollover(data.groups, shown), expiry > shown.at ? expiry : Infinity);
+      if (next <= now.at || now.at < shown.at || now.zone !== shown.zone) advanceClock(now);
+      else timer = setTimeout(() => advanceClock(), next - now.at);
+    }
+    function planSoon(): void {
+      clearTimeout(timer);
+      timer = setTimeout(plan, PLAN_AFTER_MS);
+    }
+    const stops = [recordStore.store.subscribe(planSoon), useClock.subscribe(planSoon)];
+    planSoon();
+    return () => {
+      clearTimeout(timer);
+      stops.forEach((stop) => stop());
+    };
+  }, []);
+
+  const today = useClock(({ day }) => day);
+  useEffect(() => {
+    // A clock that went back lands on a day whose bloom may be in the past by now. Both are safe to leave for next time.
+    recordStore.loadHistory(today).catch(() => {});
+    const timer = setTimeout(() => recordStore.archive().catch(() => {}), ARCHIVE_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [today]);
+}

@@ -1,0 +1,20 @@
+import { getDocumentAsync } from 'expo-document-picker';
+
+import type { ChosenFile } from './file';
+
+/** A browser does not say when a download has been read. */
+const KEEP_DOWNLOAD_MS = 60_000;
+
+export async function offerFile(name: string, text: string): Promise<number> {
+  const file = new Blob([text], { type: 'application/json' });
+  const href = URL.createObjectURL(file);
+  Object.assign(document.createElement('a'), { href, download: name }).click();
+  setTimeout(() => URL.revokeObjectURL(href), KEEP_DOWNLOAD_MS);
+  return file.size;
+}
+
+export async function chooseFile(): Promise<ChosenFile | null> {
+  const { file, uri } = (await getDocumentAsync({ base64: false })).assets?.[0] ?? {};
+  if (!file || !uri) return null;
+  return { size: file.size, bytes: () => file.arrayBuffer(), release: () => URL.revokeObjectURL(uri) };
+}

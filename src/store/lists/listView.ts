@@ -1,0 +1,30 @@
+import { create } from 'zustand';
+
+import type { CollapsibleSection } from '@/domain/lists/rows';
+import type { Segment } from '@/domain/lists/lists';
+import type { Task } from '@/types/records';
+
+interface ListView {
+  segment: Segment;
+  categoryId: string | null;
+  openSections: Partial<Record<CollapsibleSection, boolean>>;
+  /** Tasks whose rows show all their steps. */
+  expanded: Partial<Record<string, boolean>>;
+}
+
+/** How the user left the lists. It outlives a change of tab, and is not stored. */
+export const useListView = create<ListView>(() => ({
+  segment: 'today',
+  categoryId: null,
+  openSections: {},
+  expanded: {},
+}));
+
+export const toggleSection = (fold: CollapsibleSection): void =>
+  useListView.setState(({ openSections }) => ({ openSections: { ...openSections, [fold]: !openSections[fold] } }));
+
+export const toggleSteps = (taskId: string): void =>
+  useListView.setState(({ expanded }) => ({ expanded: { ...expanded, [taskId]: !expanded[taskId] } }));
+
+/** The task whose snooze and reschedule sheet is open. */
+export const usePostponing = create<{ task: Task | null }>(() => ({ task: null }));

@@ -1,0 +1,69 @@
+import { shallow } from 'zustand/shallow';
+
+import { t } from '@/locales';
+import { createLocalBilling } from '@/services/billing/local';
+import type { Entitlement } from '@/types/device';
+
+import { recordStore } from '@/store/records/recordStore';
+import { advanceClock } from '@/store/time/clock';
+import { useFormat } from '@/store/ui/locale';
+import { showToast } from '@/store/ui/toast';
+
+const RECEIPT = 'receipt';
+
+export const billing = createLocalBilling({
+  readReceipt: () => recordStore.readValue<Entitlement>(RECEIPT),
+  writeReceipt: (receipt) => recordStore.writeValue(RECEIPT, receipt),
+  now: () => Date.now(),
+  locale: () => useFormat.getState(),
+});
+
+/** The device keeps the shop's last word, so that Plus is known in the first frame and lapses with no network. */
+function remember(entitlement: Entitlement): void {
+  if (shallow(entitlement, recordStore.store.getState().device.entitlement)) return;
+  recordStore.commit([], { entitlement });
+  advanceClock();
+}
+
+billing.on('entitlementChanged', remember);
+
+/** A shop that does not answer leaves the last word standing. */
+export const refreshEntitlement = (): Promise<void> => billing.getEntitlement().then(remember, () => {});
+
+let asking = false;
+
+/** One request at a time, so that a double tap buys once. */
+async function ask(request: () => Promise<boolean>): Promise<boolean> {
+  if (asking) return false;
+  asking = true;
+  try {
+    return await request();
+  } catch {
+    showToast({ text: t('plus.notices.failed') });
+    return false;
+  } finally {
+    asking = false;
+  }
+}
+
+export const subscribe = (productId: string): Promise<boolean> =>
+  ask(async () => {
+    if ((await billing.purchase(productId)) === 'cancelled') return false;
+    showToast({ text: t('plus.notices.welcome') });
+    return true;
+  });
+
+export const restorePlus = (): Promise<boolean> =>
+  ask(async () => {
+    const entitlement = await billing.restore();
+    remember(entitlement);
+    showToast({ text: t(entitlement.plusActive ? 'plus.notices.restored' : 'plus.notices.nothingToRestore') });
+    return entitlement.plusActive;
+  });
+
+export const endPlus = (): Promise<boolean> =>
+  ask(async () => {
+    await billing.end();
+    showToast({ text: t('plus.notices.ended') });
+    return true;
+  });
