@@ -23,6 +23,14 @@ export class App {
     await expect(this.id('coins')).toBeVisible();
   }
 
+  /** From Today. It ends in Settings, with the result shown. */
+  async restore(backup: string) {
+    await this.tap('open-settings');
+    const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), this.tap('backup-import')]);
+    await chooser.setFiles({ name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(backup) });
+    await expect(this.id('backup-result')).toBeVisible();
+  }
+
   /** Several titles are added as one pasted list, so they stand in the given order. */
   async add(titles: string | string[], bucket = 'today') {
     await this.tap(`quick-add-${bucket}`);

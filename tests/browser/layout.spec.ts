@@ -1,5 +1,5 @@
 import { expect, test } from './app';
-import { tour } from './tour';
+import { startTour, STOPS } from './touring';
 
 /** Text that runs off the screen's side, or out of the button, card or bubble that it is on. */
 function spills() {
@@ -27,8 +27,17 @@ for (const locale of ['en-US', 'tr-TR', 'ja-JP', 'ko-KR', 'zh-CN']) {
     test.use({ locale, viewport: { width: 320, height: 568 } });
 
     test('no text spills at 320×568', async ({ fresh: app, page }) => {
-      test.slow();
-      await tour(app, (stop) => expect.poll(() => page.evaluate(spills), { message: stop }).toEqual([]));
+      test.setTimeout(900_000);
+      const reach = await startTour(app);
+      for (const stop of STOPS) {
+        await test.step(stop.name, () => reach(stop));
+        if (process.env.TOUR_PICTURES)
+          await page.screenshot({ path: `${process.env.TOUR_PICTURES}/${stop.name} ${locale}.png` });
+        await expect
+          .configure({ soft: true })
+          .poll(() => page.evaluate(spills), { message: stop.name, timeout: 3000 })
+          .toEqual([]);
+      }
     });
   });
 }

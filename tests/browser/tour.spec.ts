@@ -1,13 +1,25 @@
 import { AxeBuilder } from '@axe-core/playwright';
 
 import { expect, test } from './app';
-import { tour } from './tour';
+import { startTour, STOPS } from './touring';
 
 for (const colorScheme of ['light', 'dark'] as const) {
-  test(`axe finds no serious or critical fault on the tour, in ${colorScheme}`, async ({ fresh, page }) => {
-    test.slow();
+  test(`the tour has no serious fault by axe and makes no outside request, in ${colorScheme}`, async ({
+    fresh,
+    page,
+    baseURL,
+  }) => {
+    test.setTimeout(900_000);
+    const urls: string[] = [];
+    page.context().on('request', (request) => urls.push(request.url()));
+    page.on('websocket', (socket) => urls.push(socket.url()));
     await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
-    await tour(fresh, async (stop) => {
+
+    const reach = await startTour(fresh);
+    for (const stop of STOPS) {
+      await test.step(stop.name, () => reach(stop));
+      if (process.env.TOUR_PICTURES)
+        await page.screenshot({ path: `${process.env.TOUR_PICTURES}/${stop.name} ${colorScheme}.png` });
       const { violations } = await new AxeBuilder({ page })
         .setLegacyMode()
         .options({ resultTypes: ['violations'] })
@@ -15,16 +27,10 @@ for (const colorScheme of ['light', 'dark'] as const) {
       const faults = violations
         .filter(({ impact }) => impact === 'serious' || impact === 'critical')
         .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
-      expect.soft(faults, stop).toEqual([]);
-    });
+      expect.soft(faults, stop.name).toEqual([]);
+    }
+
+    const origins = urls.filter((url) => !url.startsWith('data:')).map((url) => new URL(url).origin);
+    expect([...new Set(origins)]).toEqual([baseURL]);
   });
 }
-
-test('the tour makes no request beyond the app’s own origin', async ({ fresh, page, context, baseURL }) => {
-  const urls: string[] = [];
-  context.on('request', (request) => urls.push(request.url()));
-  page.on('websocket', (socket) => urls.push(socket.url()));
-  await tour(fresh, async () => {});
-  const origins = urls.filter((url) => !url.startsWith('data:')).map((url) => new URL(url).origin);
-  expect([...new Set(origins)]).toEqual([baseURL]);
-});

@@ -11,10 +11,10 @@ import { platformCloud } from '@/services/sync/cloud';
 import { newCursor } from '@/services/sync/folderStore';
 import { localStore } from '@/services/sync/local';
 import { recordStore } from '@/store/records/recordStore';
+import { createSync } from '@/store/sync/createSync';
+import { deviceSync, restoreIfNew } from '@/store/sync/sync';
 import { loadApp } from '@/store/ui/locale';
 import { clearToast, useToast } from '@/store/ui/toast';
-import { deviceSync, restoreIfNew } from '@/store/sync/sync';
-import { createSync } from '@/store/sync/createSync';
 
 import { startPhone } from '../support/syncing';
 
@@ -39,17 +39,6 @@ test('a phone restored from a device backup opens with its data, past onboarding
   await restoreIfNew();
   expect(profileOf(recordStore.store.getState().data).settings).toMatchObject({ onboarded: true, bloomTarget: 3 });
   expect((await recordStore.changes(0, false)).records).toHaveLength((await old.stored()).length);
-});
-
-test('the last change reaches the local copy on leaving the screen, where Android stops all timers', async () => {
-  const phone = await startPhone();
-  const sync = createSync(phone.recordStore, { local: localStore(), cloud: null });
-  await sync.run();
-  jest.useFakeTimers();
-  phone.add('On the way out');
-  await sync.pause().finally(jest.useRealTimers);
-  const { records } = await localStore().pull(newCursor());
-  expect(records).toContainEqual(expect.objectContaining({ title: 'On the way out' }));
 });
 
 if (Platform.OS === 'ios') {

@@ -1,0 +1,31 @@
+import type { Stop } from '../touring';
+
+export const stops: Stop[] = [
+  { name: 'welcome', user: 'new' },
+  { name: 'naming', user: 'new', steps: ['onboarding-next'] },
+  { name: 'bloom target', user: 'new', steps: ['onboarding-next', 'onboarding-next'] },
+  { name: 'empty today', user: 'empty' },
+  { name: 'today' },
+  { name: 'a finish', steps: ['task-check', (app) => app.settle()] },
+  { name: 'later', steps: ['task-later'] },
+  { name: 'date picker', steps: ['task-later', 'reschedule'] },
+  {
+    name: 'snoozed group',
+    user: 'empty',
+    steps: [(app) => app.add('Tea'), 'task-later', 'snooze-hour', 'fold-snoozed'],
+  },
+  { name: 'tasks', path: '/tasks' },
+  { name: 'done', path: '/tasks', steps: ['segment-done'] },
+  { name: 'detail', steps: ['task-title', (app) => app.addSteps(['Find the address', 'Write one line'])] },
+  {
+    name: 'step options',
+    steps: ['task-title', (app) => app.addSteps(['Find the address', 'Write one line']), 'step-options'],
+  },
+  { name: 'new category', steps: ['task-title', 'category-new'] },
+  { name: 'delete', steps: ['task-title', 'delete'] },
+  { name: 'settings', path: '/settings' },
+  ...['defaultSnooze', 'theme', 'language'].map((name) => ({ name, path: '/settings', steps: [`setting-${name}`] })),
+  { name: 'delete category', path: '/settings', steps: ['category-delete'] },
+  { name: 'insights', path: '/insights', steps: ['plus-subscribe', (app) => app.id('insights').waitFor()] },
+  { name: 'not found', path: '/no/such/page' },
+];

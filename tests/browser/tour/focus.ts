@@ -1,0 +1,13 @@
+import type { Stop } from '../touring';
+
+export const stops: Stop[] = [
+  { name: 'reminder', steps: ['task-title', 'reminder-toggle'] },
+  { name: 'focus', path: '/focus' },
+  { name: 'task picker', path: '/focus', steps: ['focus-task'] },
+  { name: 'focus running', path: '/focus', steps: ['focus-task', 'focus-option', 'focus-start'] },
+  {
+    name: 'focus result',
+    path: '/focus',
+    steps: ['focus-task', 'focus-option', 'focus-start', (app) => app.page.clock.fastForward('26:00')],
+  },
+];
