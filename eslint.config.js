@@ -4,7 +4,7 @@ const i18next = require('eslint-plugin-i18next');
 const globals = require('globals');
 
 /** A folder of `src/` may import from those after it, and from none before it. */
-const LAYERS = 'app debug components hooks widgets store services db domain types constants locales'.split(' ');
+const LAYERS = 'app debug components hooks widgets store services db domain utils types constants locales'.split(' ');
 
 const ONLY_IN = { '@react-native-async-storage/*': 'db', '@notifee/*': 'services' };
 const NOT_IN_DOMAIN = ['react', 'react-native', 'expo', 'expo-*', 'zustand'];

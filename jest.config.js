@@ -6,6 +6,7 @@ const UNTRANSPILED = [
   '@notifee',
   '@gorhom',
   'standard-navigation',
+  'fractional-indexing',
 ];
 
 const project = (platform) => ({

@@ -1,7 +1,7 @@
-import type { Mood } from '../src/constants/art';
 import { clip, flat, join, line, pair, zoom } from './draw';
 import { C } from './palette';
 import { circle, oval } from './paths';
+import type { Mood } from '../src/constants/art';
 
 // Everything here is drawn around the point between the eyes.
 

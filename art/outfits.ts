@@ -1,9 +1,9 @@
-import { FITS } from '../src/constants/anchors';
-import type { OutfitId } from '../src/constants/catalogue';
 import { at, flat, join, line, pair, plump, shape, shine, square, tube } from './draw';
 import { leaf, sakura } from './motifs';
 import { C, mix } from './palette';
 import { box, circle, circles, crescent, heart, oval, sparkle, star } from './paths';
+import { FITS } from '../src/constants/anchors';
+import type { OutfitId } from '../src/constants/catalogue';
 
 // Each is drawn around the point where it meets the body.
 const DRAWINGS: Record<OutfitId, string> = {

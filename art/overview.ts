@@ -1,3 +1,10 @@
+import { companion } from './companions';
+import { decoration } from './decorations';
+import { flat, square, svg } from './draw';
+import { outfit } from './outfits';
+import { box } from './paths';
+import { PICTURES, TOKENS } from './spots';
+import { scene } from './worlds';
 import { CANVAS, outfitPlace } from '../src/constants/anchors';
 import {
   COMPANION_IDS,
@@ -14,13 +21,6 @@ import {
   type World,
   WORLDS,
 } from '../src/constants/catalogue';
-import { companion } from './companions';
-import { decoration } from './decorations';
-import { flat, square, svg } from './draw';
-import { outfit } from './outfits';
-import { box } from './paths';
-import { PICTURES, TOKENS } from './spots';
-import { scene } from './worlds';
 
 export const OVERVIEW_WIDTH = 1440;
 

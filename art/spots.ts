@@ -1,9 +1,9 @@
-import type { SpotId } from '../src/constants/art';
 import { at, flat, join, line, plump, shape, shine, square, tube, zoom } from './draw';
 import { face, smallFace } from './face';
 import { CLOUD, daisy, leaf, loosePetal, PETAL, sakura, twinkle, yuzu } from './motifs';
 import { C, mix } from './palette';
 import { box, circle, crescent, heart, oval, star, times } from './paths';
+import type { SpotId } from '../src/constants/art';
 
 // The small ones use a smaller square, which makes the same outline bold enough for 18 px.
 export const TOKENS = {

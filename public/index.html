@@ -34,6 +34,11 @@
       [aria-modal] [style*='overflow: hidden'] {
         overflow: clip !important;
       }
+      /* In a browser the router only stacks the other tabs underneath, where the keyboard would still reach them. */
+      [aria-hidden='true'] main {
+        visibility: hidden;
+        content-visibility: hidden;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #221a26;

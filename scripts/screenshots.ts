@@ -2,9 +2,9 @@
 import { chromium, type Browser } from '@playwright/test';
 import sharp from 'sharp';
 
+import { chromiumOptions } from './chromium.cjs';
 import { serve } from '../bench/server';
 import { App, START } from '../tests/browser/app';
-import { chromiumOptions } from './chromium.cjs';
 
 const PHONE = { width: 390, height: 844 };
 const STRIP_HEIGHT = 470;

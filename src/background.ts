@@ -1,8 +1,7 @@
 import { systemReminders } from '@/services/reminders/system';
 import { recordStore } from '@/store/records/recordStore';
-import { readNow } from '@/store/time/clock';
-import { loadApp } from '@/store/ui/locale';
 import { answerReminder, refreshReminders } from '@/store/reminders/reminders';
+import { loadApp } from '@/store/ui/locale';
 import { refreshWidgets } from '@/widgets/refresh';
 import { surfaces } from '@/widgets/surfaces';
 
@@ -14,7 +13,6 @@ async function runInBackground(work: () => void): Promise<void> {
   // Widgets come first, since their waiting ticks decide what still needs a reminder.
   await refreshWidgets();
   await refreshReminders();
-  await recordStore.keepGlimpse(readNow());
 }
 
 systemReminders.listen((event) => runInBackground(() => answerReminder(event)));

@@ -1,48 +1,41 @@
 import { Stack, type ErrorBoundaryProps } from 'expo-router';
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { ErrorScreen } from '@/components/shell/ErrorScreen';
 import { BackgroundServices } from '@/components/shell/BackgroundServices';
-import { ScreenStack, StackScreen } from '@/components/shell/ScreenStack';
+import { ErrorScreen } from '@/components/shell/ErrorScreen';
 import { ThemeProvider } from '@/components/shell/ThemeProvider';
+import { LaterSheet } from '@/components/tasks/LaterSheet';
 import { KeyboardProvider } from '@/components/ui/keyboard';
-import { useRollover } from '@/hooks/root/useRollover';
 import { openApp, useStartUp } from '@/hooks/root/useStartUp';
 import { memoizeLookups, TranslationContext } from '@/hooks/useT';
-import { recordStore, useRecords, useSetting } from '@/store/records/recordStore';
-
-const BACKGROUND_AFTER_MS = 400;
+import { useColours } from '@/hooks/useTheme';
+import { useRecords, useSetting } from '@/store/records/recordStore';
 
 export const unstable_settings = { anchor: '(tabs)' };
 
 function Routes(): ReactElement {
   const onboarded = useSetting('onboarded');
-  const [settled, setSettled] = useState(false);
-  useRollover();
-  useEffect(() => {
-    // Reminders, widgets and sync must see every open task, and a browser tab that is never painted must get here too.
-    const timer = setTimeout(() => recordStore.open().then(setSettled), BACKGROUND_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const { ground } = useColours();
 
   return (
     <>
-      <ScreenStack>
+      <Stack screenOptions={{ headerShown: false, freezeOnBlur: true, contentStyle: { backgroundColor: ground } }}>
         <Stack.Protected guard={onboarded}>
-          <StackScreen name="(tabs)" />
-          <StackScreen name="(modals)/task/[id]" />
-          <StackScreen name="(modals)/settings" />
-          <StackScreen name="(modals)/shop" />
-          <StackScreen name="(modals)/insights" />
-          <StackScreen name="(modals)/plus" options={{ animation: 'slide_from_bottom' }} />
+          <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="(modals)/task/[id]" />
+          <Stack.Screen name="(modals)/settings" />
+          <Stack.Screen name="(modals)/shop" />
+          <Stack.Screen name="(modals)/insights" />
+          <Stack.Screen name="(modals)/plus" options={{ animation: 'slide_from_bottom' }} />
         </Stack.Protected>
         <Stack.Protected guard={!onboarded}>
-          <StackScreen name="(onboarding)/welcome" options={{ animation: 'fade' }} />
+          <Stack.Screen name="(onboarding)/welcome" options={{ animation: 'fade' }} />
         </Stack.Protected>
-      </ScreenStack>
-      {settled && <BackgroundServices />}
+      </Stack>
+      <LaterSheet />
+      <BackgroundServices />
     </>
   );
 }

@@ -1,8 +1,8 @@
 import { newId } from '@/domain/records/ids';
 
-import { FORMAT } from './layout';
 import type { CrossTab, Unsaved } from './crossTab';
 import { decode, encode } from './encoding';
+import { FORMAT } from './layout';
 
 const NAME = 'gentle-do-list';
 const LEFTOVER = `${NAME}/unsaved/${FORMAT}/`;

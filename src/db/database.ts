@@ -1,22 +1,20 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 
-import type { Glimpse } from '@/domain/glimpse';
 import type { AnyRecord, Group } from '@/types/records';
 import type { Day } from '@/types/time';
 
-import { readGlimpse, writeGlimpse, type Glimpsed } from './glimpse';
-import { KEY, PREFIX } from './layout';
+import { crossTab } from './crossTab';
+import { DamagedValue, type KeyValues } from './encoding';
+import { KEY, PREFIX, RETIRED_KEYS } from './layout';
 import { readChanges, readGroups, readHistory, readSnapshot } from './reading';
 import type { Changes, History, Snapshot } from './reading';
 import { repair } from './repair';
 import { archive, save, type Saved, type SaveOptions } from './saving';
 import { Transaction } from './transaction';
-import { crossTab } from './crossTab';
-import { DamagedValue, type KeyValues } from './encoding';
 
 export interface Database {
-  glimpse(): Promise<Glimpsed | null>;
-  keepGlimpse(glimpse: Glimpse): Promise<void>;
+  /** Removes values that earlier releases stored and that nothing reads now. */
+  removeRetiredKeys(): Promise<void>;
   snapshot(from: Day, alsoIds: Iterable<string>): Promise<Snapshot>;
   history(before: Day, reach: Day | number): Promise<History>;
   groups(ids: string[]): Promise<Group[]>;
@@ -43,8 +41,7 @@ export function createDatabase(storage: KeyValues, onQuarantine: () => void): Da
     );
 
   return {
-    glimpse: () => run(() => readGlimpse(storage)),
-    keepGlimpse: (glimpse) => run(() => writeGlimpse(storage, glimpse)),
+    removeRetiredKeys: () => storage.removeMany(RETIRED_KEYS),
     snapshot: (from, alsoIds) => run(() => readSnapshot(storage, from, alsoIds)),
     history: (before, reach) => run(() => readHistory(storage, before, reach)),
     groups: (ids) => run(() => readGroups(storage, ids)),

@@ -1,7 +1,7 @@
 import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 import { str as crc32 } from 'crc-32';
 
-export type KeyValues = Pick<AsyncStorage, 'getMany' | 'setMany' | 'getAllKeys'>;
+export type KeyValues = Pick<AsyncStorage, 'getMany' | 'setMany' | 'removeMany' | 'getAllKeys'>;
 
 export class DamagedValue extends Error {}
 export class NewerFormat extends Error {}

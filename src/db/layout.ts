@@ -20,6 +20,9 @@ export const PREFIX = {
   quarantine: 'aside/',
 } as const;
 
+/** A copy of the top of Today, titles included. */
+export const RETIRED_KEYS = [`${PREFIX.value}glimpse`];
+
 const shardOf = (groupId: string, shards: number): number => (crc32(groupId) >>> 0) % shards;
 
 export const openKey = (groupId: string): string => PREFIX.open + shardOf(groupId, OPEN_SHARDS);

@@ -4,9 +4,9 @@ import type { DeviceState } from '@/types/device';
 import type { AnyRecord, Group } from '@/types/records';
 import type { Day } from '@/types/time';
 
+import type { KeyValues } from './encoding';
 import { dayOfPage, KEY, openKey, type Page } from './layout';
 import { Transaction } from './transaction';
-import type { KeyValues } from './encoding';
 
 export interface History {
   groups: Group[];

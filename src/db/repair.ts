@@ -2,11 +2,11 @@ import { newId } from '@/domain/records/ids';
 import { tally } from '@/domain/rewards/totals';
 import { NEW_DEVICE } from '@/types/device';
 
+import { DamagedValue, decode, encode, NewerFormat, readTexts, type KeyValues } from './encoding';
 import { allArchiveIndexKeys, dayOfPage, FORMAT, highestSeq, KEY, PREFIX, archiveIndexKey } from './layout';
 import type { Directory, Head, Page, ArchiveIndex } from './layout';
 import { coverDay } from './saving';
 import { emptyHead, refuseNewer } from './transaction';
-import { DamagedValue, decode, encode, NewerFormat, readTexts, type KeyValues } from './encoding';
 
 const isPage = (key: string): boolean => key.startsWith(PREFIX.open) || key.startsWith(PREFIX.archive);
 

@@ -1,15 +1,15 @@
 import { byGroup, closingDay, mergeGroup } from '@/domain/records/groups';
-import { tally } from '@/domain/rewards/totals';
 import { isNewer } from '@/domain/records/versions';
+import { tally } from '@/domain/rewards/totals';
 import type { DeviceState } from '@/types/device';
 import type { AnyRecord } from '@/types/records';
 import type { Day } from '@/types/time';
+import { forEachYielding } from '@/utils/yielding';
 
+import type { KeyValues } from './encoding';
 import { GROUPS_PER_PAGE, highestSeq, KEY, openKey, archiveKey, archiveIndexKey } from './layout';
 import type { Head, Page, StoredGroup } from './layout';
 import { Transaction } from './transaction';
-import { forEachYielding } from '@/utils/yielding';
-import type { KeyValues } from './encoding';
 
 export interface SaveOptions {
   device?: Partial<DeviceState>;

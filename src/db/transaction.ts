@@ -1,6 +1,8 @@
 import { emptyTotals } from '@/domain/rewards/totals';
 import { NEW_DEVICE, type DeviceState } from '@/types/device';
+import { forEachYielding } from '@/utils/yielding';
 
+import { DamagedValue, decode, encode, NewerFormat, readTexts, type KeyValues } from './encoding';
 import {
   allArchiveIndexKeys,
   FORMAT,
@@ -12,8 +14,6 @@ import {
   type Page,
   type ArchiveIndex,
 } from './layout';
-import { forEachYielding } from '@/utils/yielding';
-import { DamagedValue, decode, encode, NewerFormat, readTexts, type KeyValues } from './encoding';
 
 export const emptyHead = (): Head => ({
   format: FORMAT,

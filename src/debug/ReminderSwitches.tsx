@@ -24,7 +24,7 @@ async function switchTo(source: (typeof SOURCES)[number]): Promise<void> {
 async function ringSoon(): Promise<string> {
   await askPermission();
   const { data, now } = currentContext();
-  const task = openTasks(data.groups).at(0)?.task;
+  const task = openTasks(data.groups, now).at(0)?.task;
   if (!task) return 'Add a task first';
   // A snooze's end is the one reminder that need not fall on a whole minute.
   const soon = {
@@ -60,12 +60,7 @@ export function ReminderSwitches(): ReactElement {
           />
         ))}
       </Chips>
-      <Button
-        testID="debug-reminders-ring"
-        kind="soft"
-        label="ScheduledReminder soon"
-        onPress={() => ringSoon().then(setResult)}
-      />
+      <Button testID="debug-reminders-ring" kind="soft" label="Ring soon" onPress={() => ringSoon().then(setResult)} />
       <Button
         testID="debug-reminders-count"
         kind="soft"

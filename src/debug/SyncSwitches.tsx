@@ -8,8 +8,8 @@ import { newId } from '@/domain/records/ids';
 import { folderStore } from '@/services/sync/folderStore';
 import { STAND_IN_MODES, standInFolder, type StandInMode } from '@/services/sync/standIn';
 import { recordStore } from '@/store/records/recordStore';
-import { deviceSync, useShownSync } from '@/store/sync/sync';
 import { createSync } from '@/store/sync/createSync';
+import { deviceSync, useShownSync } from '@/store/sync/sync';
 
 const folder = standInFolder();
 // Its files last only until the app closes, so each start is a cloud of its own.

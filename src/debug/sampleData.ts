@@ -1,10 +1,10 @@
 import { CATEGORY_COLOURS } from '@/constants/theme';
-import { HOUR, instantOf, MINUTE, shiftDay } from '@/domain/time/calendar';
-import { NO_DATA, type Context } from '@/domain/records/data';
-import { wholeTask } from '@/domain/tasks/finishing';
 import { finishOnboarding } from '@/domain/profile/profile';
-import { repeatFrom } from '@/domain/routines/repeats';
+import { NO_DATA, type Context } from '@/domain/records/data';
 import { grantReward, TASK_REWARD } from '@/domain/rewards/rewards';
+import { repeatFrom } from '@/domain/routines/repeats';
+import { wholeTask } from '@/domain/tasks/finishing';
+import { HOUR, instantOf, MINUTE, shiftDay } from '@/domain/time/calendar';
 import { PRIORITIES, REMINDER_OFFSETS, type AnyRecord, type Category, type Step, type Task } from '@/types/records';
 import type { Moment } from '@/types/time';
 
@@ -24,7 +24,7 @@ const TITLES = [
   'Water the plants',
   'Call the dentist',
   'Reply to Zoë',
-  'CollapsibleSection the laundry',
+  'Fold the laundry',
   'Take a short walk',
   'Pay the electricity bill',
   'Refill the prescription',

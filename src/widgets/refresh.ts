@@ -2,8 +2,8 @@ import { AppState, Platform } from 'react-native';
 
 import { remainingMs } from '@/domain/focus/focus';
 import { currentContext, recordStore } from '@/store/records/recordStore';
-import { refresher } from '@/utils/queue';
 import { askPermission, readPermission, useReminderState } from '@/store/reminders/reminders';
+import { refresher } from '@/utils/queue';
 
 import { focusSnapshotOf, type FocusSnapshot } from './snapshot';
 import { surfaces } from './surfaces';

@@ -1,9 +1,9 @@
 import { PORTRAITS } from '@/constants/portraits';
-import type { Context } from '@/domain/records/data';
-import { countdownText, endsAt, plannedMs, remainingMs } from '@/domain/focus/focus';
 import { stageOf } from '@/domain/companion/growth';
+import { countdownText, endsAt, plannedMs, remainingMs } from '@/domain/focus/focus';
 import { openList } from '@/domain/lists/lists';
 import { profileOf } from '@/domain/profile/profile';
+import type { Context } from '@/domain/records/data';
 import { taskView } from '@/domain/tasks/taskView';
 import { finishStamp } from '@/domain/widgets/widgets';
 import { t } from '@/locales';

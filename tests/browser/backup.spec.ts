@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
-import { localMoment, sampleBackup } from '../../scripts/sampleData';
 import { App, expect, START, test } from './app';
+import { localMoment, sampleBackup } from '../../scripts/sampleData';
 
 const FIXTURE = readFileSync('tests/fixtures/backup-v1.json', 'utf8');
 

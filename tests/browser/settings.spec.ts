@@ -1,5 +1,5 @@
-import { localMoment, sampleBackup } from '../../scripts/sampleData';
 import { expect, START, test } from './app';
+import { localMoment, sampleBackup } from '../../scripts/sampleData';
 
 test('settings apply at once and are kept', async ({ app, page }) => {
   for (const id of ['open-settings', 'bloom-target-8', 'setting-defaultSnooze', 'defaultSnooze-tomorrow'])

@@ -44,6 +44,7 @@ test('Task detail saves as it is edited, and an emptied title keeps the old one'
   await app.id('detail-notes').fill('x'.repeat(10_001));
   await expect(app.id('field-hint')).toContainText('10,000');
   await app.id('detail-title').fill('Make tea');
+  await app.id('detail-title').blur();
   await app.id('detail-title').fill('x'.repeat(201));
   await app.tap('priority-high');
   await app.tap('category-new');

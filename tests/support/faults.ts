@@ -1,9 +1,9 @@
 import { seededRandom } from '@/debug/sampleData';
+import { changeSetting, put } from '@/domain/profile/profile';
+import { mergeGroup } from '@/domain/records/groups';
 import { categoryNamed } from '@/domain/tasks/categories';
 import { finish, reopen, wholeTask } from '@/domain/tasks/finishing';
-import { mergeGroup } from '@/domain/records/groups';
 import { reschedule, skipOccurrence, snooze } from '@/domain/tasks/postponing';
-import { changeSetting, put } from '@/domain/profile/profile';
 import { addSteps } from '@/domain/tasks/steps';
 import { addTasks, changeTask, discardTask, setRepeat } from '@/domain/tasks/tasks';
 import { viewOfGroup } from '@/domain/tasks/taskView';
@@ -20,6 +20,7 @@ export function faultyStorage(values?: Map<string, string>) {
     onRead: async (_keys) => {},
     onWrite: (_entries, write) => write(),
     getMany: (keys) => storage.onRead(keys).then(() => sound.getMany(keys)),
+    removeMany: sound.removeMany,
     getAllKeys: () => storage.onRead([]).then(sound.getAllKeys),
     setMany: async (entries) => storage.onWrite(entries, () => sound.setMany(entries)),
   };

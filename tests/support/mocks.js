@@ -16,6 +16,10 @@ jest.mock('expo-widgets/build/ExpoWidgets', () => ({
   __esModule: true,
   default: require('./phone').expoWidgetsModule,
 }));
+jest.mock('expo-audio', () => ({
+  setAudioModeAsync: jest.fn(async () => {}),
+  createAudioPlayer: jest.fn(() => ({ play: jest.fn(), seekTo: jest.fn(async () => {}) })),
+}));
 // A widget's function is turned into text, so these are imported and never called.
 jest.mock('@expo/ui/swift-ui', () => ({}));
 jest.mock('@expo/ui/swift-ui/modifiers', () => ({}));

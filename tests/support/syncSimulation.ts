@@ -1,11 +1,11 @@
-import { HOUR } from '@/domain/time/calendar';
+import { changeSetting, finishOnboarding } from '@/domain/profile/profile';
+import { reversalsOf, revert } from '@/domain/records/undo';
 import { finish, reopen, wholeTask } from '@/domain/tasks/finishing';
 import { reschedule, skipOccurrence, snooze } from '@/domain/tasks/postponing';
-import { changeSetting, finishOnboarding } from '@/domain/profile/profile';
 import { addSteps, changeStep, moveStep } from '@/domain/tasks/steps';
 import { addTasks, changeTask, discardTask, setRepeat } from '@/domain/tasks/tasks';
 import { viewOfGroup } from '@/domain/tasks/taskView';
-import { reversalsOf, revert } from '@/domain/records/undo';
+import { HOUR } from '@/domain/time/calendar';
 
 import { spend, startPhone, syncAll } from './syncing';
 

@@ -1,7 +1,7 @@
 import { profileOf, put } from '@/domain/profile/profile';
+import { balanceOf } from '@/domain/rewards/totals';
 import { addTasks } from '@/domain/tasks/tasks';
 import { openTasks } from '@/domain/tasks/taskView';
-import { balanceOf } from '@/domain/rewards/totals';
 import { folderStore } from '@/services/sync/folderStore';
 import { standInFolder } from '@/services/sync/standIn';
 import { createSync } from '@/store/sync/createSync';
@@ -22,7 +22,7 @@ export async function startPhone({ folder = standInFolder(), local = null, ...op
     restart: () => restartEngine().then(connect),
     add: (title) => device.dispatch(addTasks, [title], device.now.day, null)[0].id,
     titles: () =>
-      openTasks(device.data.groups)
+      openTasks(device.data.groups, device.now)
         .map(({ task }) => task.title)
         .sort(),
     coins: () => balanceOf(device.data.totals),

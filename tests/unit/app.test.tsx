@@ -7,6 +7,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { openTasks } from '@/domain/tasks/taskView';
 import { recordStore } from '@/store/records/recordStore';
+import { readNow } from '@/store/time/clock';
 
 jest.mock('react-native-modal-datetime-picker', () => ({
   __esModule: true,
@@ -22,7 +23,7 @@ const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 const press = (id) => fireEvent.press(screen.getByTestId(id));
 const text = (id) => screen.getByTestId(id);
 const rows = () => screen.queryAllByTestId('task-title').map(({ props }) => props.children);
-const onlyTask = () => openTasks(recordStore.store.getState().data.groups).at(-1).task;
+const onlyTask = () => openTasks(recordStore.store.getState().data.groups, readNow()).at(-1).task;
 
 async function drag(path, velocityX = 0) {
   const moves = path.map((translationX) => ({ state: State.ACTIVE, translationX }));

@@ -3,9 +3,9 @@ import { shareAsync } from 'expo-sharing';
 
 import { sampleRecords } from '@/debug/sampleData';
 import { backupText, readBackup } from '@/domain/backup/format';
+import { finishOnboarding, profileOf } from '@/domain/profile/profile';
 import { finish, reopen, wholeTask } from '@/domain/tasks/finishing';
 import { skipOccurrence } from '@/domain/tasks/postponing';
-import { finishOnboarding, profileOf } from '@/domain/profile/profile';
 import { addTasks, changeTask, discardTask, setRepeat } from '@/domain/tasks/tasks';
 import { openTasks } from '@/domain/tasks/taskView';
 import { bringBack, exportBackup, restoreFromFile } from '@/store/backup/backup';
@@ -50,7 +50,7 @@ afterEach(() => {
 
 const ignore = () => {};
 const byId = (records) => Object.fromEntries(records.map((record) => [record.id, record]));
-const openTitles = ({ data }) => openTasks(data.groups).map(({ task }) => task.title);
+const openTitles = ({ data, now }) => openTasks(data.groups, now).map(({ task }) => task.title);
 
 async function exportFrom(device) {
   mockDevice = device;
@@ -213,7 +213,7 @@ test.each([
   for (const rule of mine) here.dispatch(rule, id);
   for (const rule of theirs) there.dispatch(rule, id);
   await restoreOn(here, await exportFrom(there));
-  expect(openTasks(here.data.groups)).toMatchObject([{ task: { dueDate } }]);
+  expect(openTasks(here.data.groups, here.now)).toMatchObject([{ task: { dueDate } }]);
 });
 
 test('sample data follows its seed, is a valid backup, and a long restore reports progress', async () => {
@@ -225,7 +225,7 @@ test('sample data follows its seed, is a valid backup, and a long restore report
 
   const stages = [];
   await restoreOn(device, backupText(records, device.at), ({ stage }) => stages.push(stage));
-  const open = openTasks(device.data.groups);
+  const open = openTasks(device.data.groups, device.now);
   expect(stages).toEqual(['reading', 'checking', 'checking', 'saving']);
   expect(open.filter(({ task }) => task.dueDate === device.now.day)).toHaveLength(30);
   expect(open.filter(({ steps }) => steps.length > 0)).toHaveLength(10);

@@ -1,7 +1,7 @@
-import { MINUTE } from '@/domain/time/calendar';
 import { countdownText, endFocus, endsAt, newFocus, paused, remainingMs, resumed } from '@/domain/focus/focus';
 import { linkableTasks, matching } from '@/domain/focus/focusTasks';
 import { addTasks } from '@/domain/tasks/tasks';
+import { MINUTE } from '@/domain/time/calendar';
 
 import { startDevice } from '../support/device';
 

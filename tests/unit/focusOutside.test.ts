@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 
-import { MINUTE } from '@/domain/time/calendar';
 import { newFocus, paused, resumed } from '@/domain/focus/focus';
+import { MINUTE } from '@/domain/time/calendar';
 
 import { newPhone, openApp, START } from '../support/launch';
 import { phone } from '../support/phone';

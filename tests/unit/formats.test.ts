@@ -1,7 +1,7 @@
 import { readBackup } from '@/domain/backup/format';
-import { finish, reopen, wholeTask } from '@/domain/tasks/finishing';
 import { finishedList } from '@/domain/lists/lists';
 import { profileOf } from '@/domain/profile/profile';
+import { finish, reopen, wholeTask } from '@/domain/tasks/finishing';
 import { openTasks } from '@/domain/tasks/taskView';
 
 import backup from '../fixtures/backup-v1.json';
@@ -21,7 +21,8 @@ const OPENERS = {
 test.each(Object.entries(OPENERS))('version 1 of the %s opens whole, and can be worked on', async (_, open) => {
   const device = await open();
   await device.recordStore.loadHistory(100);
-  const openNow = () => Object.fromEntries(openTasks(device.data.groups).map((view) => [view.task.title, view]));
+  const openNow = () =>
+    Object.fromEntries(openTasks(device.data.groups, device.now).map((view) => [view.task.title, view]));
   const finished = finishedList(device.data.groups, '');
 
   expect(await device.recordStore.everything()).toEqual(expect.arrayContaining(backup.records));
@@ -39,7 +40,7 @@ test.each(Object.entries(OPENERS))('version 1 of the %s opens whole, and can be 
     placements: [{ decorationId: 'plant-cactus', slot: 0 }],
   });
 
-  device.dispatch(finish, wholeTask(openNow()['CollapsibleSection the laundry'].task.id));
+  device.dispatch(finish, wholeTask(openNow()['Fold the laundry'].task.id));
   device.dispatch(reopen, wholeTask(finished[1].task.id));
   await device.restart();
   expect(device.data.totals).toEqual({ coins: 11, xp: { blossom: 28 }, fed: { blossom: 2 } });

@@ -1,11 +1,11 @@
-import { MINUTE } from '@/domain/time/calendar';
-import { categoryNamed, changeCategory } from '@/domain/tasks/categories';
-import { finish, reopen, wholeTask } from '@/domain/tasks/finishing';
 import { endFocus, newFocus } from '@/domain/focus/focus';
 import { weekFrom } from '@/domain/insights/week';
+import { categoryNamed, changeCategory } from '@/domain/tasks/categories';
+import { finish, reopen, wholeTask } from '@/domain/tasks/finishing';
 import { addSteps } from '@/domain/tasks/steps';
 import { addTasks } from '@/domain/tasks/tasks';
 import { taskView } from '@/domain/tasks/taskView';
+import { MINUTE } from '@/domain/time/calendar';
 
 import { startDevice } from '../support/device';
 

@@ -1,7 +1,7 @@
 import { openKey } from '@/db/layout';
 import { sampleRecords } from '@/debug/sampleData';
-import { PROFILE } from '@/domain/records/groups';
 import { profileOf } from '@/domain/profile/profile';
+import { PROFILE } from '@/domain/records/groups';
 
 import { startDevice } from '../support/device';
 import { newPhone, openApp } from '../support/launch';

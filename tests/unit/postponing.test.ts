@@ -1,9 +1,9 @@
-import { HOUR, instantOf, momentAt, nextMidnight } from '@/domain/time/calendar';
 import { nextRollover, openList } from '@/domain/lists/lists';
+import { reversalsOf, revert } from '@/domain/records/undo';
 import { reschedule, snooze, snoozeChoices, snoozeEnd, wake } from '@/domain/tasks/postponing';
 import { addTasks, changeTask, setDueTime } from '@/domain/tasks/tasks';
 import { taskView } from '@/domain/tasks/taskView';
-import { reversalsOf, revert } from '@/domain/records/undo';
+import { HOUR, instantOf, momentAt, nextMidnight } from '@/domain/time/calendar';
 
 import { startDevice } from '../support/device';
 

@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
 
-import { instantOf, momentAt, shiftDay } from '@/domain/time/calendar';
+import { planReminders } from '@/domain/reminders/reminders';
 import { finish, wholeTask } from '@/domain/tasks/finishing';
 import { reschedule, snooze } from '@/domain/tasks/postponing';
-import { planReminders } from '@/domain/reminders/reminders';
 import { addTasks, changeTask, discardTask, setReminder } from '@/domain/tasks/tasks';
+import { instantOf, momentAt, shiftDay } from '@/domain/time/calendar';
 
 import { startDevice } from '../support/device';
 

@@ -4,14 +4,14 @@ import { AppState, Linking, Platform } from 'react-native';
 
 import { ReminderField } from '@/components/reminders/ReminderField';
 import { RemindersSection } from '@/components/settings/RemindersSection';
-import { momentAt, shiftDay } from '@/domain/time/calendar';
 import { addTasks } from '@/domain/tasks/tasks';
 import { taskView } from '@/domain/tasks/taskView';
+import { momentAt, shiftDay } from '@/domain/time/calendar';
 import { useReminders } from '@/hooks/root/useReminders';
 import { dispatch, useRecords } from '@/store/records/recordStore';
+import { answerReminder, refreshReminders, useReminderState } from '@/store/reminders/reminders';
 import { readNow } from '@/store/time/clock';
 import { loadApp } from '@/store/ui/locale';
-import { answerReminder, refreshReminders, useReminderState } from '@/store/reminders/reminders';
 
 import { phone } from '../support/phone';
 

@@ -1,10 +1,10 @@
+import { reversalsOf, revert } from '@/domain/records/undo';
+import { nextDate } from '@/domain/routines/repeats';
 import { finish, reopen, wholeTask } from '@/domain/tasks/finishing';
 import { reschedule, skipOccurrence } from '@/domain/tasks/postponing';
-import { nextDate } from '@/domain/routines/repeats';
 import { addSteps, changeStep } from '@/domain/tasks/steps';
 import { addTasks, changeTask, setRepeat } from '@/domain/tasks/tasks';
 import { openTasks } from '@/domain/tasks/taskView';
-import { reversalsOf, revert } from '@/domain/records/undo';
 
 import { startDevice } from '../support/device';
 
@@ -18,7 +18,7 @@ function routine(repeat, day) {
   device.dispatch(setRepeat, id, repeat);
   return id;
 }
-const open = () => openTasks(device.data.groups);
+const open = () => openTasks(device.data.groups, device.now);
 const dates = () =>
   open()
     .map(({ task }) => task.dueDate)

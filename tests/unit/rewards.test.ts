@@ -1,12 +1,12 @@
-import { finish, reopen, wholeTask } from '@/domain/tasks/finishing';
 import { growthOf } from '@/domain/companion/growth';
-import { milestoneOf } from '@/domain/rewards/milestones';
 import { put } from '@/domain/profile/profile';
+import { milestoneOf } from '@/domain/rewards/milestones';
 import { paidBy } from '@/domain/rewards/rewards';
+import { balanceOf } from '@/domain/rewards/totals';
+import { finish, reopen, wholeTask } from '@/domain/tasks/finishing';
 import { addSteps } from '@/domain/tasks/steps';
 import { addTasks, discardTask } from '@/domain/tasks/tasks';
 import { taskView } from '@/domain/tasks/taskView';
-import { balanceOf } from '@/domain/rewards/totals';
 
 import { startDevice } from '../support/device';
 

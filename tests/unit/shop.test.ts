@@ -1,11 +1,11 @@
 import { DECORATIONS } from '@/constants/catalogue';
-import { finish, wholeTask } from '@/domain/tasks/finishing';
 import { profileOf } from '@/domain/profile/profile';
+import { finish, wholeTask } from '@/domain/tasks/finishing';
 import { addTasks } from '@/domain/tasks/tasks';
 import { decorationsOf, layoutOf } from '@/domain/world/world';
+import { endPlus, subscribe } from '@/store/plus/plus';
 import { recordStore, dispatch } from '@/store/records/recordStore';
 import { clearToast, useToast } from '@/store/ui/toast';
-import { endPlus, subscribe } from '@/store/plus/plus';
 import { buyDecoration, moveDecoration, placeDecoration } from '@/store/world/world';
 
 const room = (worldId) => layoutOf(profileOf(recordStore.store.getState().data), worldId);

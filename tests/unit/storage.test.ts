@@ -1,10 +1,10 @@
-import { yieldToUi } from '@/utils/yielding';
 import { encode } from '@/db/encoding';
 import { sampleRecords } from '@/debug/sampleData';
-import { finish, reopen, wholeTask } from '@/domain/tasks/finishing';
-import { successorId } from '@/domain/records/ids';
 import { finishedList } from '@/domain/lists/lists';
+import { successorId } from '@/domain/records/ids';
+import { finish, reopen, wholeTask } from '@/domain/tasks/finishing';
 import { addTasks } from '@/domain/tasks/tasks';
+import { yieldToUi } from '@/utils/yielding';
 
 import { memoryStorage, startDevice } from '../support/device';
 import { DAY, faultyStorage, refuse, restartOn } from '../support/faults';

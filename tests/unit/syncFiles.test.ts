@@ -1,8 +1,8 @@
 import { str as crc32 } from 'crc-32';
 
 import { sampleRecords } from '@/debug/sampleData';
-import { HOUR } from '@/domain/time/calendar';
 import { finish, wholeTask } from '@/domain/tasks/finishing';
+import { HOUR } from '@/domain/time/calendar';
 import { PIECE_BYTES } from '@/services/sync/chunks';
 import { standInFolder } from '@/services/sync/standIn';
 
@@ -83,7 +83,7 @@ describe('writing', () => {
   });
 
   test('a piece that the cloud lost is made good by its writer', async () => {
-    a.add('NotFound');
+    a.add('Lost');
     const [name] = await send(a);
     a.add('Kept');
     await a.sync.run();
@@ -91,7 +91,7 @@ describe('writing', () => {
     await a.sync.run();
     a.at += HOUR;
     await syncAll([a, a, b]);
-    expect([b.titles(), a.state().status, b.state().status]).toEqual([['Kept', 'NotFound'], 'ok', 'ok']);
+    expect([b.titles(), a.state().status, b.state().status]).toEqual([['Kept', 'Lost'], 'ok', 'ok']);
   });
 });
 

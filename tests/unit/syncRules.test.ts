@@ -1,12 +1,12 @@
-import { HOUR } from '@/domain/time/calendar';
-import { finish, reopen, wholeTask } from '@/domain/tasks/finishing';
-import { successorId } from '@/domain/records/ids';
-import { skipOccurrence } from '@/domain/tasks/postponing';
 import { finishOnboarding, profileOf } from '@/domain/profile/profile';
+import { successorId } from '@/domain/records/ids';
+import { reversalsOf, revert } from '@/domain/records/undo';
+import { finish, reopen, wholeTask } from '@/domain/tasks/finishing';
+import { skipOccurrence } from '@/domain/tasks/postponing';
 import { addSteps } from '@/domain/tasks/steps';
 import { changeTask, discardTask, setRepeat } from '@/domain/tasks/tasks';
 import { openTasks, taskView } from '@/domain/tasks/taskView';
-import { reversalsOf, revert } from '@/domain/records/undo';
+import { HOUR } from '@/domain/time/calendar';
 
 import { spend, startPhones, syncAll } from '../support/syncing';
 
@@ -16,7 +16,7 @@ beforeEach(async () => {
 });
 
 const done = (phone, id) => phone.dispatch(finish, wholeTask(id));
-const dueDates = (phone) => openTasks(phone.data.groups).map(({ task }) => task.dueDate);
+const dueDates = (phone) => openTasks(phone.data.groups, phone.now).map(({ task }) => task.dueDate);
 
 async function sharedTask(repeat = null) {
   const id = a.add('Stretch');
@@ -213,7 +213,7 @@ describe.each([
     b.dispatch(setRepeat, id, { kind: 'daily' });
     b.dispatch(addSteps, id, ['Neck']);
     await expectDue(['2027-01-07']);
-    expect(openTasks(a.data.groups)[0].steps).toMatchObject([{ step: { title: 'Neck' }, done: false }]);
+    expect(openTasks(a.data.groups, a.now)[0].steps).toMatchObject([{ step: { title: 'Neck' }, done: false }]);
     expect([a.coins(), b.coins()]).toEqual([5, 5]);
   });
 

@@ -4,12 +4,12 @@ import { deviceStorage } from '@/db/database';
 import { wholeTask } from '@/domain/tasks/finishing';
 import { addSteps } from '@/domain/tasks/steps';
 import { taskView } from '@/domain/tasks/taskView';
-import { recordStore, dispatch } from '@/store/records/recordStore';
-import { readNow } from '@/store/time/clock';
-import { finishItem, reopenItem } from '@/store/tasks/finishing';
-import { clearToast, useToast } from '@/store/ui/toast';
 import { quickAdd, useJustAdded } from '@/store/capture/quickAdd';
+import { recordStore, dispatch } from '@/store/records/recordStore';
+import { finishItem, reopenItem } from '@/store/tasks/finishing';
 import { removeTask } from '@/store/tasks/taskActions';
+import { readNow } from '@/store/time/clock';
+import { clearToast, useToast } from '@/store/ui/toast';
 
 import { startDevice } from '../support/device';
 

@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 
 import { DARK, LIGHT } from '@/constants/theme';
-import { MINUTE } from '@/domain/time/calendar';
 import { newFocus, paused } from '@/domain/focus/focus';
+import { MINUTE } from '@/domain/time/calendar';
 
 import config from '../../app.config';
 import { newPhone, openApp, setTime, START } from '../support/launch';

@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 
 import { DECORATIONS, WORLDS } from '@/constants/catalogue';
-import { finish, wholeTask } from '@/domain/tasks/finishing';
 import { profileOf } from '@/domain/profile/profile';
+import { finish, wholeTask } from '@/domain/tasks/finishing';
 import { addTasks } from '@/domain/tasks/tasks';
 import { arrange, buy, decorationsOf, layoutOf, slotNear, worldOf } from '@/domain/world/world';
 

@@ -3,33 +3,29 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Paywall } from '@/components/plus/Paywall';
 import { CoinCounter } from '@/components/rewards/Counters';
+import { Grid } from '@/components/ui/Grid';
 import { Header } from '@/components/ui/Header';
 import { Screen, Scroll } from '@/components/ui/Screen';
-import { Grid } from '@/components/ui/Grid';
 import { ShopItem } from '@/components/world/ShopItem';
 import { DECORATION_CATEGORIES } from '@/constants/catalogue';
 import { SPACE } from '@/constants/theme';
 import { canDecorate, decorationsOf, layoutOf, owns } from '@/domain/world/world';
-import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { useT } from '@/hooks/useT';
 import { usePlus, useProfile } from '@/store/records/recordStore';
 import { useWorldId } from '@/store/world/world';
 
 const THREE_ACROSS_FROM = 375;
-/** Enough to fill a phone's screen. The rest follow a frame later. */
-const DRAWN_FIRST = 10;
 
 export default function Shop(): ReactElement {
   const t = useT();
   const worldId = useWorldId();
   const profile = useProfile((whole) => whole);
   const columns = useWindowDimensions().width < THREE_ACROSS_FROM ? 2 : 3;
-  const drawn = useAfterPaint(Infinity, DRAWN_FIRST);
   const plus = usePlus();
   if (!canDecorate(worldId, plus)) return <Paywall />;
 
   const layout = layoutOf(profile, worldId);
-  const stock = decorationsOf(worldId).slice(0, drawn);
+  const stock = decorationsOf(worldId);
   const shelves = DECORATION_CATEGORIES.map((category) => ({
     category,
     decorations: stock.filter((decoration) => decoration.category === category),

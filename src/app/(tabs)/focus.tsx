@@ -14,8 +14,8 @@ import { SPACE } from '@/constants/theme';
 import { MINUTE } from '@/domain/time/calendar';
 import { useCompanion } from '@/hooks/useCompanion';
 import { useT } from '@/hooks/useT';
-import { useActiveCompanion, useRecords } from '@/store/records/recordStore';
 import { lineUpTask, startFocus, useFocusPlan } from '@/store/focus/focus';
+import { useActiveCompanion, useRecords } from '@/store/records/recordStore';
 
 /** `/focus?task=ID` lines that task up. The id is then dropped, so that coming back to the tab does not repeat it. */
 function useTaskFromLink(): void {

@@ -1,12 +1,11 @@
 import { router, useFocusEffect } from 'expo-router';
 import { type ReactElement } from 'react';
 
-import { CoinCounter, XpCounter } from '@/components/rewards/Counters';
-import { TodayHeader } from '@/components/today/TodayHeader';
-import { RewardStage } from '@/components/rewards/RewardStage';
-import { LaterSheet } from '@/components/tasks/LaterSheet';
-import { OpenTasks } from '@/components/lists/Lists';
 import { QuickAdd } from '@/components/capture/QuickAdd';
+import { OpenTasks } from '@/components/lists/Lists';
+import { CoinCounter, XpCounter } from '@/components/rewards/Counters';
+import { RewardStage } from '@/components/rewards/RewardStage';
+import { TodayHeader } from '@/components/today/TodayHeader';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
@@ -38,7 +37,6 @@ export default function Today(): ReactElement {
       <Screen header={header} dock={<QuickAdd />}>
         <OpenTasks segment="today" categoryId={null} />
       </Screen>
-      <LaterSheet />
     </RewardStage>
   );
 }

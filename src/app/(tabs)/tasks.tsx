@@ -1,17 +1,16 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { RewardStage } from '@/components/rewards/RewardStage';
-import { RewardStrip } from '@/components/rewards/RewardStrip';
-import { LaterSheet } from '@/components/tasks/LaterSheet';
 import { CategoryFilter, Segments } from '@/components/lists/ListFilters';
 import { FinishedTasks, OpenTasks } from '@/components/lists/Lists';
+import { RewardStage } from '@/components/rewards/RewardStage';
+import { RewardStrip } from '@/components/rewards/RewardStrip';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { useT } from '@/hooks/useT';
-import { useProfile } from '@/store/records/recordStore';
 import { useListView } from '@/store/lists/listView';
+import { useProfile } from '@/store/records/recordStore';
 
 export default function Tasks(): ReactElement {
   const t = useT();
@@ -43,7 +42,6 @@ export default function Tasks(): ReactElement {
           <OpenTasks key={list} segment={segment} categoryId={categoryId} />
         )}
       </Screen>
-      <LaterSheet />
     </RewardStage>
   );
 }

@@ -8,7 +8,7 @@ import { SPACE } from '@/constants/theme';
 import { BUCKETS, type Bucket } from '@/domain/tasks/tasks';
 import { useT } from '@/hooks/useT';
 import { themedStyles } from '@/hooks/useTheme';
-import { expectTask, quickAdd } from '@/store/capture/quickAdd';
+import { quickAdd } from '@/store/capture/quickAdd';
 
 /** The bar never scrolls away, so at the largest text it must still leave room for the list. */
 const DOCKED_TEXT_SCALE = 1.2;
@@ -38,7 +38,6 @@ export function QuickAdd(): ReactElement {
         placeholder={t('tasks.quickAdd.placeholder')}
         submitLabel={t('tasks.quickAdd.submit')}
         limit={TEXT_LIMITS.title}
-        onType={expectTask}
         onAdd={(titles) => quickAdd(titles, chosen)}
       />
     </View>

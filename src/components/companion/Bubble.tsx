@@ -3,7 +3,6 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACE } from '@/constants/theme';
-import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { useT } from '@/hooks/useT';
 import { themedStyles } from '@/hooks/useTheme';
 import { useRecords, useSetting } from '@/store/records/recordStore';
@@ -14,11 +13,10 @@ function useRestingMood(): 'morning' | 'afternoon' | 'evening' | 'underway' | 'f
   const target = useSetting('bloomTarget');
   const { day, time } = useClock();
   const greeting = time < '05:00' || time >= '18:00' ? 'evening' : time < '12:00' ? 'morning' : 'afternoon';
-  const mood = useRecords(({ data }) => {
+  return useRecords(({ data }) => {
     const done = data.bloom[day] ?? 0;
     return done >= target ? 'full' : done > 0 ? 'underway' : greeting;
   });
-  return useAfterPaint(mood);
 }
 
 /** What the companion has to say. It is never sad, and never mentions time away. */

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { openPlus } from '@/components/plus/openPlus';
-import { PictureChoice } from '@/components/ui/PictureChoice';
 import { Grid } from '@/components/ui/Grid';
+import { PictureChoice } from '@/components/ui/PictureChoice';
 import { COMPANION_IDS, type CompanionId } from '@/constants/catalogue';
 import { useCompanion, useXp } from '@/hooks/useCompanion';
 import { useT } from '@/hooks/useT';

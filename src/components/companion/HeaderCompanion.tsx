@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CompanionArt } from './CompanionArt';
+import { Pop } from '@/components/rewards/Pop';
+import { useTarget } from '@/components/rewards/targets';
 import { useCompanion } from '@/hooks/useCompanion';
 import { useActiveCompanion } from '@/store/records/recordStore';
 import { useCelebration } from '@/store/rewards/celebration';
 
-import { Pop } from '@/components/rewards/Pop';
-import { useTarget } from '@/components/rewards/targets';
+import { CompanionArt } from './CompanionArt';
 
 /** The active companion, glad after each finish. Both faces stay loaded, so that the change never flickers. */
 export function HeaderCompanion({ size, testID }: { size: number; testID: string }): ReactElement {

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import { openPlus } from '@/components/plus/openPlus';
 import { Button } from '@/components/ui/Button';
+import { Grid } from '@/components/ui/Grid';
 import { PictureChoice } from '@/components/ui/PictureChoice';
 import { Sheet } from '@/components/ui/Sheet';
-import { Grid } from '@/components/ui/Grid';
 import { OUTFITS, type OutfitId } from '@/constants/catalogue';
 import { changeCompanion } from '@/domain/profile/profile';
 import type { CompanionLook } from '@/hooks/useCompanion';

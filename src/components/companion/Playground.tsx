@@ -9,9 +9,9 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { Button } from '@/components/ui/Button';
+import { LiveText } from '@/components/ui/LiveText';
 import { Press } from '@/components/ui/Press';
 import { SideBySide } from '@/components/ui/SideBySide';
-import { LiveText } from '@/components/ui/LiveText';
 import { RADIUS } from '@/constants/theme';
 import type { CompanionLook } from '@/hooks/useCompanion';
 import { useIsShort } from '@/hooks/useIsShort';

@@ -1,42 +1,35 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import { Field, type FieldProps } from '@/components/ui/Field';
 import { SIZE, SPACE } from '@/constants/theme';
 import { isProblem, readName } from '@/domain/text/text';
+import { useAutosave } from '@/hooks/useAutosave';
 import { useT } from '@/hooks/useT';
-import { readDraft, setDraft, useDraft } from '@/store/capture/drafts';
 import { hintFor } from '@/store/ui/textHints';
-
-/** Text that is too long was never saved, so it alone stays when the field is left. */
-function settle(draft: string, limit: number): void {
-  const reading = readName(readDraft(draft) ?? '', limit);
-  if (!isProblem(reading) || reading.problem === 'blank') setDraft(draft, undefined);
-}
 
 interface Props extends FieldProps {
   /** The id of the task or step that it names. */
-  draft: string;
+  field: string;
   saved: string;
   limit: number;
   onSave(name: string): void;
 }
 
-/** A title that is saved as it is typed. Emptied, it goes back to what it was; too long, it stays in the field. */
-export function AutosaveField({ draft, saved, limit, onSave, style, ...props }: Props): ReactElement {
+/** A title that is saved as it is typed. Blank or too long, it keeps its old name, and long text stays in the field. */
+export function AutosaveField({ field, saved, limit, onSave, style, ...props }: Props): ReactElement {
   const t = useT();
-  const typed = useDraft(draft);
+  const { typed, edit, leave } = useAutosave(field);
   const original = useRef(saved);
   const reading = readName(typed ?? saved, limit);
   const problem = isProblem(reading) ? reading : null;
-  useEffect(() => () => settle(draft, limit), [draft, limit]);
 
   function change(text: string): void {
     if (typed === undefined) original.current = saved;
-    setDraft(draft, text);
     const name = readName(text, limit);
-    const next = !isProblem(name) ? name : name.problem === 'blank' ? original.current : saved;
-    if (next !== saved) onSave(next);
+    // A pause on the way past the limit has stored the start of the text, so that goes back too.
+    const save = (): void => onSave(isProblem(name) ? original.current : name);
+    edit(text, { fits: !isProblem(name) || name.problem === 'blank', save });
   }
 
   return (
@@ -47,7 +40,7 @@ export function AutosaveField({ draft, saved, limit, onSave, style, ...props }: 
       value={typed ?? saved}
       hint={problem && (problem.problem === 'blank' ? t('detail.keptTitle') : hintFor(problem))}
       onChangeText={change}
-      onBlur={() => settle(draft, limit)}
+      onBlur={leave}
       onReturn={Keyboard.dismiss}
       style={[styles.bare, style]}
     />

@@ -9,10 +9,10 @@ import { Text } from '@/components/ui/Text';
 import { TEXT_LIMITS } from '@/constants/limits';
 import { changeTask } from '@/domain/tasks/tasks';
 import { exceeds } from '@/domain/text/text';
+import { useAutosave } from '@/hooks/useAutosave';
 import { useT } from '@/hooks/useT';
 import { themedStyles } from '@/hooks/useTheme';
 import { dispatch } from '@/store/records/recordStore';
-import { setDraft, useDraft } from '@/store/capture/drafts';
 import { hintFor } from '@/store/ui/textHints';
 
 const limit = TEXT_LIMITS.notes;
@@ -24,15 +24,18 @@ const followLink = (url: string): void => void Linking.openURL(url).catch(() => 
 export function NotesCard({ id, notes }: { id: string; notes: string }): ReactElement {
   const t = useT();
   const styles = useStyles();
-  const draft = `notes:${id}`;
-  const tooLong = useDraft(draft);
-  const [linked] = useState(() => tooLong === undefined && /https?:\/\//.test(notes));
+  const { typed, edit, leave } = useAutosave(`notes:${id}`);
+  const [linked] = useState(() => typed === undefined && /https?:\/\//.test(notes));
   const [editing, setEditing] = useState(!linked);
 
   function change(text: string): void {
     const fits = !exceeds(text, limit);
-    setDraft(draft, fits ? undefined : text);
-    if (fits) dispatch((context) => changeTask(context, id, { notes: text }));
+    // Once saved, the field follows the store again, so that notes merged from another device are not typed over.
+    function save(): void {
+      dispatch((context) => changeTask(context, id, { notes: text }));
+      leave();
+    }
+    edit(text, { fits, save: fits ? save : undefined });
   }
 
   return (
@@ -44,9 +47,10 @@ export function NotesCard({ id, notes }: { id: string; notes: string }): ReactEl
           autoFocus={linked}
           label={t('detail.notes')}
           placeholder={t('detail.notesPlaceholder')}
-          value={tooLong ?? notes}
-          hint={tooLong && hintFor({ problem: 'tooLong', limit })}
+          value={typed ?? notes}
+          hint={typed && exceeds(typed, limit) ? hintFor({ problem: 'tooLong', limit }) : null}
           onChangeText={change}
+          onBlur={leave}
           style={styles.notes}
         />
       ) : (

@@ -37,7 +37,7 @@ export function StepRow({ step, done, index, isLast }: Props): ReactElement {
           <AutosaveField
             testID="step-title"
             label={t('detail.steps.name', { number: index + 1 })}
-            draft={id}
+            field={id}
             saved={title}
             limit={TEXT_LIMITS.step}
             onSave={(name) => dispatch((context) => changeStep(context, taskId, id, { title: name }))}

@@ -21,7 +21,7 @@ export function TitleCard({ id, title, done }: { id: string; title: string; done
         <AutosaveField
           testID="detail-title"
           label={t('detail.title')}
-          draft={id}
+          field={id}
           saved={title}
           limit={TEXT_LIMITS.title}
           onSave={(name) => dispatch((context) => changeTask(context, id, { title: name }))}

@@ -9,8 +9,8 @@ import { plannedMs, remainingMs } from '@/domain/focus/focus';
 import { openTask } from '@/domain/focus/focusTasks';
 import type { CompanionLook } from '@/hooks/useCompanion';
 import { useT } from '@/hooks/useT';
-import { useRecords } from '@/store/records/recordStore';
 import { checkFocus, stopFocus, togglePause } from '@/store/focus/focus';
+import { useRecords } from '@/store/records/recordStore';
 import type { RunningFocus } from '@/types/device';
 
 import { Countdown } from './Countdown';

@@ -10,8 +10,8 @@ import { RADIUS, SIZE, SPACE } from '@/constants/theme';
 import { FOCUS_MINUTES } from '@/domain/focus/focus';
 import { openTask } from '@/domain/focus/focusTasks';
 import { useT } from '@/hooks/useT';
-import { useRecords } from '@/store/records/recordStore';
 import { planFocus, useFocusPlan } from '@/store/focus/focus';
+import { useRecords } from '@/store/records/recordStore';
 
 import { TaskPicker } from './TaskPicker';
 

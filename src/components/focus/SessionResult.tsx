@@ -4,14 +4,14 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { wholeTask } from '@/domain/tasks/finishing';
 import { openTask } from '@/domain/focus/focusTasks';
+import { wholeTask } from '@/domain/tasks/finishing';
 import type { CompanionLook } from '@/hooks/useCompanion';
 import { useIsShort } from '@/hooks/useIsShort';
 import { useT } from '@/hooks/useT';
+import { dismissResult, type FocusResult } from '@/store/focus/focus';
 import { useRecords } from '@/store/records/recordStore';
 import { finishItem } from '@/store/tasks/finishing';
-import { dismissResult, type FocusResult } from '@/store/focus/focus';
 
 import { FocusDial } from './FocusDial';
 

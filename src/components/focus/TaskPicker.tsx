@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { Dialog } from '@/components/ui/Dialog';
 import { Field } from '@/components/ui/Field';
-import { Press } from '@/components/ui/Press';
 import { LiveText } from '@/components/ui/LiveText';
+import { Press } from '@/components/ui/Press';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
 import { linkableTasks, matching } from '@/domain/focus/focusTasks';

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACE } from '@/constants/theme';
-import { weekdayOf } from '@/domain/time/calendar';
 import type { Week } from '@/domain/insights/week';
+import { weekdayOf } from '@/domain/time/calendar';
 import { useT } from '@/hooks/useT';
 import { themedStyles } from '@/hooks/useTheme';
 import { useFormat } from '@/store/ui/locale';

@@ -9,8 +9,8 @@ import { SEGMENTS } from '@/domain/lists/lists';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useT } from '@/hooks/useT';
 import { themedStyles } from '@/hooks/useTheme';
-import { useProfile } from '@/store/records/recordStore';
 import { useListView } from '@/store/lists/listView';
+import { useProfile } from '@/store/records/recordStore';
 
 export function Segments(): ReactElement {
   const t = useT();

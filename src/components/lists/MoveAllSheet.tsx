@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 
+import { DayTiles } from '@/components/tasks/DayTiles';
 import { Sheet } from '@/components/ui/Sheet';
 import { BUCKETS } from '@/domain/tasks/tasks';
 import { useT } from '@/hooks/useT';
 import { rescheduleTasks } from '@/store/tasks/taskActions';
-
-import { DayTiles } from '@/components/tasks/DayTiles';
 
 export function MoveAllSheet({ ids, onClose }: { ids: string[]; onClose(): void }): ReactElement {
   const t = useT();

@@ -9,8 +9,8 @@ import type { SpotId } from '@/constants/art';
 import { SIZE, SPACE } from '@/constants/theme';
 import type { EmptyReason, CollapsibleSection, Section } from '@/domain/lists/rows';
 import { useT } from '@/hooks/useT';
-import { useClock } from '@/store/time/clock';
 import { toggleSection, useListView } from '@/store/lists/listView';
+import { useClock } from '@/store/time/clock';
 import { useFormat } from '@/store/ui/locale';
 import type { Priority } from '@/types/records';
 
@@ -91,26 +91,26 @@ function CollapsibleHeader({ fold, count }: { fold: CollapsibleSection; count: n
   );
 }
 
-/** Whatever stands between the tasks of a list. */
-export function SectionHeader({ marker }: { marker: Section }): ReactElement {
+/** Any row of a list that is not a task. */
+export function SectionHeader({ section }: { section: Section }): ReactElement {
   const t = useT();
-  switch (marker.kind) {
+  switch (section.kind) {
     case 'priority':
-      return <Heading title={t(`tasks.priorities.${marker.value}`)} {...PRIORITY_SIGNS[marker.value]} />;
+      return <Heading title={t(`tasks.priorities.${section.value}`)} {...PRIORITY_SIGNS[section.value]} />;
     case 'justAdded':
       return <Heading title={t('tasks.justAdded')} icon="sparkles" />;
     case 'day':
-      return <DayHeading day={marker.value} />;
+      return <DayHeading day={section.value} />;
     case 'stillAround':
-      return <StillAround ids={marker.ids} />;
+      return <StillAround ids={section.ids} />;
     case 'fold':
-      return <CollapsibleHeader fold={marker.value} count={marker.count} />;
+      return <CollapsibleHeader fold={section.value} count={section.count} />;
     case 'empty':
       return (
         <EmptyState
-          art={EMPTY_ART[marker.value]}
-          title={t(`tasks.empty.${marker.value}.title`)}
-          body={t(`tasks.empty.${marker.value}.body`)}
+          art={EMPTY_ART[section.value]}
+          title={t(`tasks.empty.${section.value}.title`)}
+          body={t(`tasks.empty.${section.value}.body`)}
         />
       );
   }

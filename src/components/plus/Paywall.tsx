@@ -5,8 +5,8 @@ import { Header } from '@/components/ui/Header';
 import { Screen, Scroll } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useT } from '@/hooks/useT';
-import { usePlus } from '@/store/records/recordStore';
 import { restorePlus } from '@/store/plus/plus';
+import { usePlus } from '@/store/records/recordStore';
 
 import { Benefits } from './Benefits';
 import { Membership } from './Membership';

@@ -8,8 +8,8 @@ import { taskView } from '@/domain/tasks/taskView';
 import { usePresentMinute } from '@/hooks/usePresentMinute';
 import { useT } from '@/hooks/useT';
 import { dispatch, useRecords } from '@/store/records/recordStore';
-import { useFormat } from '@/store/ui/locale';
 import { askPermission, useReminderState } from '@/store/reminders/reminders';
+import { useFormat } from '@/store/ui/locale';
 import { REMINDER_OFFSETS, type ReminderOffset, type Task } from '@/types/records';
 
 import { ReminderNote } from './ReminderNote';

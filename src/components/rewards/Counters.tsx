@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Art } from '@/components/ui/Art';
@@ -30,21 +30,12 @@ function useTotal(of: CounterProps['of']): number {
   return useRecords(({ data: { totals } }) => (of === 'xp' ? (totals.xp[companionId] ?? 0) : balanceOf(totals)));
 }
 
-function Figure({ of, testID, small }: CounterProps): ReactElement {
-  return (
-    <Text testID={testID} variant={small ? 'tiny' : 'label'} tone={LOOKS[of].tint} maxFontSizeMultiplier={1.3}>
-      {useTotal(of)}
-    </Text>
-  );
-}
-
-/** Only the figure is redrawn in the frame that answers a tap. The spoken label follows. */
 function Counter({ of, testID, small }: CounterProps): ReactElement {
   const t = useT();
   const { art, tint } = LOOKS[of];
   const backgroundColor = useColours()[`${tint}Soft`];
   const target = useTarget(of);
-  const count = useDeferredValue(useTotal(of));
+  const count = useTotal(of);
   return (
     <View
       ref={target}
@@ -54,7 +45,9 @@ function Counter({ of, testID, small }: CounterProps): ReactElement {
       style={[styles.pill, small && styles.small, { backgroundColor }]}
     >
       <Art source={art} size={small ? 14 : 20} />
-      <Figure of={of} testID={testID} small={small} />
+      <Text testID={testID} variant={small ? 'tiny' : 'label'} tone={tint} maxFontSizeMultiplier={1.3}>
+        {count}
+      </Text>
     </View>
   );
 }

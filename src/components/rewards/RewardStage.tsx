@@ -19,8 +19,8 @@ function locate(ref: Origin | undefined): Promise<{ centre: Point; corner: Point
   });
 }
 
-async function plan(celebration: Celebration, sky: Origin, targets: Targets): Promise<BurstProps | null> {
-  const refs = [sky, celebration.origin, targets.xp, targets.coins, targets.bloom, targets.companion];
+async function plan(celebration: Celebration, layer: Origin, targets: Targets): Promise<BurstProps | null> {
+  const refs = [layer, celebration.origin, targets.xp, targets.coins, targets.bloom, targets.companion];
   const [frame, ...spots] = await Promise.all(refs.map(locate));
   const points = spots.flatMap((spot) =>
     frame && spot ? { x: spot.centre.x - frame.corner.x, y: spot.centre.y - frame.corner.y } : [],
@@ -30,8 +30,8 @@ async function plan(celebration: Celebration, sky: Origin, targets: Targets): Pr
   return { celebration, places: { origin, xp, coins, bloom, companion } };
 }
 
-function Sky({ targets }: { targets: Targets }): ReactElement {
-  const sky = useRef<View>(null);
+function BurstLayer({ targets }: { targets: Targets }): ReactElement {
+  const layer = useRef<View>(null);
   const [bursts, setBursts] = useState<BurstProps[]>([]);
   const wanted = useIsFocused();
   const still = useReducedMotion();
@@ -39,7 +39,7 @@ function Sky({ targets }: { targets: Targets }): ReactElement {
   useEffect(() => {
     if (!wanted || still) return;
     return useCelebration.subscribe(async ({ celebration }) => {
-      const burst = celebration && (await plan(celebration, sky, targets));
+      const burst = celebration && (await plan(celebration, layer, targets));
       if (!burst) return;
       setBursts((others) => [...others, burst]);
       const lasts = celebration.kind === 'bloom' || celebration.kind === 'stage' ? CELEBRATION_MS : FLIGHT_MS;
@@ -48,7 +48,7 @@ function Sky({ targets }: { targets: Targets }): ReactElement {
   }, [still, targets, wanted]);
 
   return (
-    <View ref={sky} testID="reward-sky" aria-hidden collapsable={false} style={styles.sky}>
+    <View ref={layer} testID="reward-sky" aria-hidden collapsable={false} style={styles.layer}>
       {bursts.map((burst) => (
         <RewardBurst key={burst.celebration.turn} {...burst} />
       ))}
@@ -67,11 +67,11 @@ export function RewardStage({ children }: { children: ReactNode }): ReactElement
   return (
     <TargetsContext value={targets}>
       {children}
-      <Sky targets={targets} />
+      <BurstLayer targets={targets} />
     </TargetsContext>
   );
 }
 
 const styles = StyleSheet.create({
-  sky: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
+  layer: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
 });

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { HeaderCompanion } from '@/components/companion/HeaderCompanion';
 import { SPACE } from '@/constants/theme';
 
 import { Bloom } from './Bloom';
 import { CoinCounter, XpCounter } from './Counters';
-import { HeaderCompanion } from '@/components/companion/HeaderCompanion';
 
-/** Today's garden in miniature, for the headers of the other screens where things get finished. */
+/** Today's header in miniature, for the headers of the other screens where things get finished. */
 export function RewardStrip(): ReactElement {
   return (
     <View style={styles.strip}>

@@ -8,10 +8,10 @@ import { Text } from '@/components/ui/Text';
 import { ToggleRow } from '@/components/ui/ToggleRow';
 import { useT } from '@/hooks/useT';
 import type { Cloud } from '@/services/sync/types';
+import { cloud, useShownSync, useSyncState } from '@/store/sync/sync';
 import { useClock } from '@/store/time/clock';
 import { useFormat } from '@/store/ui/locale';
 import { showToast } from '@/store/ui/toast';
-import { cloud, useShownSync, useSyncState } from '@/store/sync/sync';
 
 const LOOKS = {
   ok: { icon: 'cloud-done-outline', tint: 'leaf' },

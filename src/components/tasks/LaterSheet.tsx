@@ -1,20 +1,18 @@
 import { useState, type ReactElement } from 'react';
 
-import { Dismissed } from '@/components/ui/Overlay';
 import { Picker } from '@/components/ui/Picker';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { Tile, TileRow } from '@/components/ui/Tile';
-import { momentAt } from '@/domain/time/calendar';
 import { snoozeChoices } from '@/domain/tasks/postponing';
-import { useAfterPaint } from '@/hooks/useAfterPaint';
+import { momentAt } from '@/domain/time/calendar';
 import { useT } from '@/hooks/useT';
-import { useSetting } from '@/store/records/recordStore';
-import { readNow } from '@/store/time/clock';
 import { usePostponing } from '@/store/lists/listView';
-import { useFormat } from '@/store/ui/locale';
+import { useSetting } from '@/store/records/recordStore';
 import { rescheduleTasks, skipTask, snoozeTask } from '@/store/tasks/taskActions';
+import { readNow } from '@/store/time/clock';
+import { useFormat } from '@/store/ui/locale';
 import type { Task } from '@/types/records';
 import type { Day } from '@/types/time';
 
@@ -93,16 +91,8 @@ function Choices({ task }: { task: Task }): ReactElement {
   );
 }
 
-/** Snooze and Reschedule, for whichever row asked. Taking a sheet down is slow, so that waits for the list's answer. */
+/** Snooze and Reschedule, for whichever row asked. */
 export function LaterSheet(): ReactElement | null {
-  const asked = usePostponing(({ task }) => task);
-  const lingering = useAfterPaint(asked);
-  const task = asked ?? lingering;
-  return (
-    task && (
-      <Dismissed value={asked === null}>
-        <Choices key={task.id} task={task} />
-      </Dismissed>
-    )
-  );
+  const task = usePostponing((state) => state.task);
+  return task && <Choices key={task.id} task={task} />;
 }

@@ -9,11 +9,11 @@ import { taskView, type StepView } from '@/domain/tasks/taskView';
 import { isSwiping } from '@/hooks/useSwipe';
 import { useT } from '@/hooks/useT';
 import { themedStyles } from '@/hooks/useTheme';
-import { useRecords } from '@/store/records/recordStore';
 import { toggleSteps, useListView } from '@/store/lists/listView';
+import { useRecords } from '@/store/records/recordStore';
 
-import { FinishOffer } from './FinishOffer';
 import { Checkbox } from './Checkbox';
+import { FinishOffer } from './FinishOffer';
 
 function RowStep({ step, done }: StepView): ReactElement {
   const styles = useStyles();

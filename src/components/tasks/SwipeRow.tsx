@@ -1,4 +1,4 @@
-import { createContext, memo, use, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
@@ -56,13 +56,11 @@ function Underlay({ action, offset, armed = false }: UnderlayProps): ReactElemen
 interface Props {
   finished: boolean;
   onSwipe(side: Side): void;
+  children: ReactNode;
 }
 
-/** Redrawing a gesture and an animated view is slow, so what a row holds reaches it past them. */
-const Held = createContext<ReactNode>(null);
-const HeldContent = (): ReactNode => use(Held);
-
-const Slider = memo(function Slider({ finished, onSwipe }: Props): ReactElement {
+/** Right finishes, or reopens. Left opens the Later sheet. */
+export function SwipeRow({ finished, onSwipe, children }: Props): ReactElement {
   const { gesture, offset, sliding } = useSwipe(onSwipe, !finished);
   const slide = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
   const actions = finished ? (['reopen'] as const) : (['finish', 'later'] as const);
@@ -74,20 +72,9 @@ const Slider = memo(function Slider({ finished, onSwipe }: Props): ReactElement 
             <Underlay key={action} action={action} offset={offset} />,
             <Underlay key={`${action} armed`} action={action} offset={offset} armed />,
           ])}
-        <Animated.View style={slide}>
-          <HeldContent />
-        </Animated.View>
+        <Animated.View style={slide}>{children}</Animated.View>
       </View>
     </GestureDetector>
-  );
-});
-
-/** Right finishes, or reopens. Left asks about later. It has no height of its own: its content brings the space below. */
-export function SwipeRow({ children, ...props }: Props & { children: ReactNode }): ReactElement {
-  return (
-    <Held value={children}>
-      <Slider {...props} />
-    </Held>
   );
 }
 

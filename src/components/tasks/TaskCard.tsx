@@ -11,20 +11,20 @@ import { taskView, type TaskView } from '@/domain/tasks/taskView';
 import { isSwiping, type Side } from '@/hooks/useSwipe';
 import { useT } from '@/hooks/useT';
 import { themedStyles } from '@/hooks/useTheme';
+import { usePostponing } from '@/store/lists/listView';
 import { useRecords, useProfile } from '@/store/records/recordStore';
 import type { Origin } from '@/store/rewards/celebration';
-import { useClock } from '@/store/time/clock';
-import { usePostponing } from '@/store/lists/listView';
 import { wakeTask } from '@/store/tasks/taskActions';
+import { useClock } from '@/store/time/clock';
 
+import { Checkbox } from './Checkbox';
 import { RowDetail } from './RowDetail';
 import { RowSteps } from './RowSteps';
-import { Checkbox } from './Checkbox';
 
 interface CardProps {
-  /** The task as the list last laid it out, which shapes the row. Only its ticks follow the data at once. */
-  shown: TaskView;
-  tick: Origin;
+  /** The task in the list's snapshot, which decides the row's shape. Only its checkboxes follow the live data. */
+  held: TaskView;
+  checkbox: Origin;
   act(side: Side): void;
 }
 
@@ -33,27 +33,27 @@ function keepFromSheet(event: GestureResponderEvent): void {
   if (event.cancelable && usePostponing.getState().task) event.preventDefault();
 }
 
-export function TaskCard({ shown, tick, act }: CardProps): ReactElement {
+export function TaskCard({ held, checkbox, act }: CardProps): ReactElement {
   const t = useT();
   const styles = useStyles();
-  const { task, steps } = shown;
+  const { task, steps } = held;
   const { id, title } = task;
   const done = useRecords(({ data }) => Boolean(taskView(data.groups, id)?.finish));
-  const filed = shown.finish !== null;
+  const listedAsDone = held.finish !== null;
   const category = useProfile(({ categories }) => categories.find((candidate) => candidate.id === task.categoryId));
-  const snoozed = useClock((now) => !filed && isSnoozed(task, now));
+  const snoozed = useClock((now) => !listedAsDone && isSnoozed(task, now));
 
-  const askLater = (): void => void (isSwiping() || filed || act('left'));
+  const askLater = (): void => void (isSwiping() || listedAsDone || act('left'));
   const actions = [
-    { name: 'right', label: t(filed ? 'tasks.row.reopen' : 'tasks.row.finish') },
-    ...(filed ? [] : [{ name: 'left', label: t('tasks.row.later') }]),
+    { name: 'right', label: t(listedAsDone ? 'tasks.row.reopen' : 'tasks.row.finish') },
+    ...(listedAsDone ? [] : [{ name: 'left', label: t('tasks.row.later') }]),
   ];
 
   return (
-    <View testID="task-row" style={[styles.card, done && !filed && styles.justDone]}>
+    <View testID="task-row" style={[styles.card, done && !listedAsDone && styles.justDone]}>
       {category && <View style={[styles.stripe, { backgroundColor: category.colour }]} />}
       <View style={styles.top}>
-        <Checkbox testID="task-check" label={title} done={done} itemId={id} ownerId={id} originRef={tick} />
+        <Checkbox testID="task-check" label={title} done={done} itemId={id} ownerId={id} originRef={checkbox} />
         <Press
           testID="task-open"
           accessibilityHint={t('tasks.row.openHint')}
@@ -83,7 +83,7 @@ export function TaskCard({ shown, tick, act }: CardProps): ReactElement {
             </Text>
           </Press>
         )}
-        {!filed && !snoozed && (
+        {!listedAsDone && !snoozed && (
           <IconButton
             testID="task-later"
             icon="ellipsis-horizontal"
@@ -94,7 +94,7 @@ export function TaskCard({ shown, tick, act }: CardProps): ReactElement {
           />
         )}
       </View>
-      {!filed && !snoozed && steps.length > 0 && (
+      {!listedAsDone && !snoozed && steps.length > 0 && (
         <RowSteps taskId={id} nextId={steps.find((step) => !step.done)?.step.id} />
       )}
     </View>

@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { Bubble } from '@/components/companion/Bubble';
+import { HeaderCompanion } from '@/components/companion/HeaderCompanion';
+import { Bloom } from '@/components/rewards/Bloom';
 import { useKeyboardOpen } from '@/components/ui/keyboard';
 import { Meter } from '@/components/ui/Meter';
 import { Text } from '@/components/ui/Text';
@@ -13,10 +16,6 @@ import { useIsShort } from '@/hooks/useIsShort';
 import { useT } from '@/hooks/useT';
 import { themedStyles, useColours } from '@/hooks/useTheme';
 import { useActiveCompanion } from '@/store/records/recordStore';
-
-import { Bloom } from '@/components/rewards/Bloom';
-import { Bubble } from '@/components/companion/Bubble';
-import { HeaderCompanion } from '@/components/companion/HeaderCompanion';
 
 function XpMeter({ id }: { id: CompanionId }): ReactElement {
   return <Meter share={growthOf(useXp(id)).progress} colour={useColours().lilac} style={useStyles().meter} />;
@@ -43,7 +42,7 @@ export function TodayHeader(): ReactElement {
   const short = useIsShort();
   const compact = useKeyboardOpen() || short || narrow;
   return (
-    <View style={[styles.garden, compact && styles.compact]}>
+    <View style={[styles.header, compact && styles.compact]}>
       <HeaderCompanion testID="companion" size={compact ? 68 : 104} />
       <View style={styles.middle}>
         <View style={styles.speech}>
@@ -57,7 +56,7 @@ export function TodayHeader(): ReactElement {
 }
 
 const useStyles = themedStyles((colours) => ({
-  garden: {
+  header: {
     minHeight: 120,
     flexDirection: 'row',
     alignItems: 'center',

@@ -19,21 +19,11 @@ interface Props {
   placeholder: string;
   submitLabel: string;
   limit: number;
-  onType?(): void;
   onAdd(titles: string[]): void;
 }
 
 /** Takes one title after another, or a pasted list, and keeps the keyboard up for the next. */
-export function AddField({
-  testID,
-  draft,
-  label,
-  placeholder,
-  submitLabel,
-  limit,
-  onType,
-  onAdd,
-}: Props): ReactElement {
+export function AddField({ testID, draft, label, placeholder, submitLabel, limit, onAdd }: Props): ReactElement {
   const styles = useStyles();
   const input = useRef<TextInput>(null);
   const text = useDraft(draft) ?? '';
@@ -62,7 +52,6 @@ export function AddField({
       onChangeText={(typed) => {
         setDraft(draft, typed);
         setHint(null);
-        onType?.();
       }}
       onReturn={submit}
       style={styles.input}

@@ -1,12 +1,9 @@
-import { createContext, use, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Modal, Platform, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { useT } from '@/hooks/useT';
 import { useColours } from '@/hooks/useTheme';
-
-/** Hides the overlays inside at once, for an owner that takes them down a frame later. */
-export const Dismissed = createContext(false);
 
 export interface OverlayProps {
   title: string;
@@ -16,15 +13,7 @@ export interface OverlayProps {
   children: ReactNode;
 }
 
-function Frame({ onClose, children }: Pick<OverlayProps, 'onClose' | 'children'>): ReactElement {
-  return (
-    <GestureHandlerRootView style={[styles.root, use(Dismissed) && styles.gone]} onAccessibilityEscape={onClose}>
-      {children}
-    </GestureHandlerRootView>
-  );
-}
-
-/** What sheets and dialogs stand on. The modal keeps focus inside, and closes on Escape and on Android's Back. */
+/** The modal behind every sheet and dialog. It keeps focus inside, and closes on Escape and on Android's Back. */
 export function Overlay({ title, next, onClose, children }: OverlayProps): ReactElement {
   const t = useT();
   const { scrim } = useColours();
@@ -39,7 +28,7 @@ export function Overlay({ title, next, onClose, children }: OverlayProps): React
       aria-label={title}
       onRequestClose={onClose}
     >
-      <Frame onClose={onClose}>
+      <GestureHandlerRootView onAccessibilityEscape={onClose}>
         <Pressable
           testID="scrim"
           role="button"
@@ -49,14 +38,12 @@ export function Overlay({ title, next, onClose, children }: OverlayProps): React
         />
         {children}
         {next}
-      </Frame>
+      </GestureHandlerRootView>
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
-  root: { flex: 1 },
-  gone: { display: 'none' },
   // A browser focuses it first, and would draw a ring around the whole screen.
   scrim: { outlineStyle: 'solid', outlineWidth: 0 },
 });

@@ -7,11 +7,19 @@ export interface PressProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
   /** Replaces the usual dimming. */
   pressedStyle?: StyleProp<ViewStyle>;
+  /** Every tap counts, however quick, as on a stepper or the companion. */
+  repeatable?: boolean;
   ref?: Ref<View>;
 }
 
 /** Anything that can be tapped. It shows that it is pressed. */
-export function Press({ style, pressedStyle = styles.dimmed, role = 'button', ...props }: PressProps): ReactElement {
+export function Press({
+  style,
+  pressedStyle = styles.dimmed,
+  role = 'button',
+  repeatable,
+  ...props
+}: PressProps): ReactElement {
   return (
     <Pressable
       role={role}

@@ -2,7 +2,6 @@ import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
-import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { useT } from '@/hooks/useT';
 import { themedStyles } from '@/hooks/useTheme';
 import { speak } from '@/services/platform/screenReader';
@@ -16,10 +15,7 @@ let lastSpoken: ToastMessage | undefined;
 
 /** Floats just above whatever follows it, and takes no room. */
 export function Toast(): ReactElement {
-  return <Message toast={useAfterPaint(useToast((state) => state.toast))} />;
-}
-
-function Message({ toast }: { toast: ToastMessage | null }): ReactElement {
+  const toast = useToast((state) => state.toast);
   const t = useT();
   const styles = useStyles();
   const paid = toast?.paid;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { openPlus } from '@/components/plus/openPlus';
-import { PictureChoice } from '@/components/ui/PictureChoice';
 import { Grid } from '@/components/ui/Grid';
+import { PictureChoice } from '@/components/ui/PictureChoice';
 import { WORLDS, type WorldId } from '@/constants/catalogue';
 import { canDecorate, layoutOf } from '@/domain/world/world';
 import { useT } from '@/hooks/useT';

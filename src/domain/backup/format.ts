@@ -1,8 +1,7 @@
-import type { AnyRecord } from '@/types/records';
-import type { Instant } from '@/types/time';
-
 import { groupIdOf } from '@/domain/records/groups';
 import { checkRecord } from '@/domain/records/schema';
+import type { AnyRecord } from '@/types/records';
+import type { Instant } from '@/types/time';
 
 const APP = 'gentle-do-list';
 const BACKUP_FORMAT = 1;

@@ -1,10 +1,9 @@
-import type { AnyRecord, Setting, Task } from '@/types/records';
-import type { Instant } from '@/types/time';
-
 import type { Groups } from '@/domain/records/data';
 import { PROFILE } from '@/domain/records/groups';
 import { rewardId, successorId } from '@/domain/records/ids';
 import { edited, isNewer, isUserMade, setUpStamp } from '@/domain/records/versions';
+import type { AnyRecord, Setting, Task } from '@/types/records';
+import type { Instant } from '@/types/time';
 
 export const isLiveTask = (record: AnyRecord): record is Task => record.type === 'task' && !record.deleted;
 

@@ -1,12 +1,11 @@
+import type { Context } from '@/domain/records/data';
+import { newId } from '@/domain/records/ids';
+import { userStamp } from '@/domain/records/versions';
+import { grantReward, type Amount } from '@/domain/rewards/rewards';
+import { MINUTE, momentAt } from '@/domain/time/calendar';
 import type { RunningFocus } from '@/types/device';
 import type { AnyRecord, FocusSession, Reward } from '@/types/records';
 import type { Instant } from '@/types/time';
-
-import { MINUTE, momentAt } from '@/domain/time/calendar';
-import type { Context } from '@/domain/records/data';
-import { newId } from '@/domain/records/ids';
-import { grantReward, type Amount } from '@/domain/rewards/rewards';
-import { userStamp } from '@/domain/records/versions';
 
 export const FOCUS_MINUTES = [10, 15, 25, 45, 60] as const;
 export const DEFAULT_FOCUS_MINUTES = 25;

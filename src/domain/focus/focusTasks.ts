@@ -1,9 +1,8 @@
+import { openList, SEGMENTS } from '@/domain/lists/lists';
+import type { Groups } from '@/domain/records/data';
+import { taskView } from '@/domain/tasks/taskView';
 import type { Task } from '@/types/records';
 import type { Moment } from '@/types/time';
-
-import type { Groups } from '@/domain/records/data';
-import { openList, SEGMENTS } from '@/domain/lists/lists';
-import { taskView } from '@/domain/tasks/taskView';
 
 export function openTask(groups: Groups, id: string | null): Task | null {
   const view = id === null ? null : taskView(groups, id);

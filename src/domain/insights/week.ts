@@ -1,9 +1,8 @@
+import { profileOf } from '@/domain/profile/profile';
+import type { Data } from '@/domain/records/data';
+import { shiftDay } from '@/domain/time/calendar';
 import type { Category } from '@/types/records';
 import type { Day } from '@/types/time';
-
-import { shiftDay } from '@/domain/time/calendar';
-import type { Data } from '@/domain/records/data';
-import { profileOf } from '@/domain/profile/profile';
 
 const TOP_CATEGORIES = 3;
 

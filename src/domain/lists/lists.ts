@@ -1,9 +1,8 @@
-import { PRIORITIES, type Task } from '@/types/records';
-import type { Day, Instant, Moment } from '@/types/time';
-
-import { instantOf, nextMidnight, shiftDay } from '@/domain/time/calendar';
 import type { Groups } from '@/domain/records/data';
 import { openTasks, viewOfGroup, type TaskView } from '@/domain/tasks/taskView';
+import { instantOf, nextMidnight, shiftDay } from '@/domain/time/calendar';
+import { PRIORITIES, type Task } from '@/types/records';
+import type { Day, Instant, Moment } from '@/types/time';
 
 export const SEGMENTS = ['today', 'tomorrow', 'upcoming', 'someday', 'done'] as const;
 export type Segment = (typeof SEGMENTS)[number];
@@ -42,7 +41,7 @@ export function openList(
   const tomorrow = shiftDay(now.day, 1);
   const dayStart = instantOf(now.day, '00:00', now.zone);
   const list: OpenList = { due: [], stillAround: [], snoozed: [] };
-  for (const { task } of openTasks(groups)) {
+  for (const { task } of openTasks(groups, now)) {
     if (segmentOf(task, now.day, tomorrow) !== segment || (categoryId && task.categoryId !== categoryId)) continue;
     const fromEarlier = task.dueDate !== null && task.dueDate < now.day && (task.snoozedUntil ?? 0) < dayStart;
     (isSnoozed(task, now) ? list.snoozed : fromEarlier ? list.stillAround : list.due).push(task);
@@ -70,7 +69,7 @@ export function finishedList(groups: Groups, since: Day, categoryId: string | nu
 /** When the lists next change by themselves. */
 export function nextRollover(groups: Groups, now: Moment): Instant {
   let next = nextMidnight(now);
-  for (const { task } of openTasks(groups)) {
+  for (const { task } of openTasks(groups, now)) {
     if (isSnoozed(task, now)) next = Math.min(next, task.snoozedUntil ?? next);
   }
   return next;

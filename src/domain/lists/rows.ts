@@ -14,26 +14,27 @@ export type Section =
   | { kind: 'fold'; value: CollapsibleSection; count: number }
   | { kind: 'empty'; value: EmptyReason };
 
-/** A line of a list: a task's id, or something that stands between tasks. */
+/** A row of a list: a task's id, or a section's header. */
 export type ListRow = string | Section;
 
-export const keyOfRow = (item: ListRow): string => (typeof item === 'string' ? item : `${item.kind}:${item.value}`);
+export const keyOfRow = (row: string | { kind: string; value: string }): string =>
+  typeof row === 'string' ? row : `${row.kind}:${row.value}`;
 
 const JUST_ADDED: Section = { kind: 'justAdded', value: '' };
 
 const idsOf = (tasks: Task[]): string[] => tasks.map(({ id }) => id);
 
 /** Sorted tasks, with a heading before each run that shares a value. */
-function underHeadings<T>(rows: T[], idOf: (row: T) => string, headingOf: (row: T) => Section): ListRow[] {
-  const items: ListRow[] = [];
+function underHeadings<T>(tasks: T[], idOf: (task: T) => string, headingOf: (task: T) => Section): ListRow[] {
+  const rows: ListRow[] = [];
   let last: string | undefined;
-  for (const row of rows) {
-    const heading = headingOf(row);
-    if (heading.value !== last) items.push(heading);
+  for (const task of tasks) {
+    const heading = headingOf(task);
+    if (heading.value !== last) rows.push(heading);
     last = heading.value;
-    items.push(idOf(row));
+    rows.push(idOf(task));
   }
-  return items;
+  return rows;
 }
 
 function dueRows(due: Task[], segment: OpenSegment, justAdded: string[]): ListRow[] {
@@ -57,8 +58,6 @@ interface Layout {
   filtered: boolean;
   finishedToday: FinishedTask[];
   justAdded: string[];
-  /** A task that is yet to be added. It gets a line where it is likely to stand. */
-  next: string | null;
   openSections: Partial<Record<CollapsibleSection, boolean>>;
 }
 
@@ -75,7 +74,6 @@ export function openRows(list: OpenList, layout: Layout): ListRow[] {
     earlier.length > 0 ? [{ kind: 'stillAround', value: '', ids: earlier }, ...earlier] : [],
   );
   if (open.length === 0) open.push({ kind: 'empty', value: emptyReasonOf(list, layout) });
-  if (layout.next) open.splice(open[0] === JUST_ADDED ? 1 : 0, 0, layout.next);
   const finished = layout.finishedToday.map(({ task }) => task.id);
   return open.concat(folded('snoozed', idsOf(list.snoozed)), folded('finished', finished));
 }

@@ -1,4 +1,8 @@
 import type { CompanionId } from '@/constants/catalogue';
+import { currentVersion, type Context, type Data } from '@/domain/records/data';
+import { perGroup, PROFILE } from '@/domain/records/groups';
+import { setUpStamp, userStamp } from '@/domain/records/versions';
+import { byOrder } from '@/domain/tasks/taskView';
 import type { Entitlement } from '@/types/device';
 import type {
   BloomTarget,
@@ -13,11 +17,6 @@ import type {
   WriteOff,
 } from '@/types/records';
 import type { Instant } from '@/types/time';
-
-import { currentVersion, type Context, type Data } from '@/domain/records/data';
-import { perGroup, PROFILE } from '@/domain/records/groups';
-import { byOrder } from '@/domain/tasks/taskView';
-import { setUpStamp, userStamp } from '@/domain/records/versions';
 
 export interface Profile {
   settings: Settings;

@@ -1,9 +1,9 @@
 import type { CompanionId } from '@/constants/catalogue';
+import { copyTotals, emptyTotals, tally, type Totals } from '@/domain/rewards/totals';
 import type { AnyRecord, Group } from '@/types/records';
 import type { Day, Moment } from '@/types/time';
 
 import { byGroup, groupIdOf, mergeGroup } from './groups';
-import { copyTotals, emptyTotals, tally, type Totals } from '@/domain/rewards/totals';
 
 export type Groups = ReadonlyMap<string, Group>;
 

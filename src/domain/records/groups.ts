@@ -1,7 +1,7 @@
+import { utcDayOf } from '@/domain/time/calendar';
 import type { AnyRecord, Group } from '@/types/records';
 import type { Day } from '@/types/time';
 
-import { utcDayOf } from '@/domain/time/calendar';
 import { isNewer, isUserMade } from './versions';
 
 /** The group of everything that is neither a task nor a focus session. */

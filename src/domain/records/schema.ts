@@ -2,14 +2,14 @@ import * as v from 'valibot';
 
 import { COMPANION_IDS } from '@/constants/catalogue';
 import { MAX_REPEAT_INTERVAL, TEXT_LIMITS } from '@/constants/limits';
+import { exceeds, isProblem, readName } from '@/domain/text/text';
+import { monthDayOf, monthLengthOf } from '@/domain/time/calendar';
 import { LANGUAGES } from '@/locales/languages';
 import { BLOOM_TARGETS, PRIORITIES, REMINDER_OFFSETS, SNOOZE_KINDS, THEME_CHOICES } from '@/types/records';
 import type { AnyRecord } from '@/types/records';
 
-import { monthDayOf, monthLengthOf } from '@/domain/time/calendar';
 import { PROFILE } from './groups';
 import { rewardId } from './ids';
-import { exceeds, isProblem, readName } from '@/domain/text/text';
 
 const END_OF_YEAR_9999 = 253_402_300_799_999;
 

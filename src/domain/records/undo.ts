@@ -1,7 +1,7 @@
+import { withdrawSuccessor } from '@/domain/routines/successors';
 import type { AnyRecord } from '@/types/records';
 
 import { currentVersion, type Context, type Data } from './data';
-import { withdrawSuccessor } from '@/domain/routines/successors';
 import { edited, isUserMade } from './versions';
 
 /** A record, and the values that an action replaced in it. */

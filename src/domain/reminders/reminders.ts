@@ -1,12 +1,11 @@
+import { profileOf } from '@/domain/profile/profile';
+import type { Context, Groups } from '@/domain/records/data';
+import { nextDate } from '@/domain/routines/repeats';
+import { snooze, snoozeChoices } from '@/domain/tasks/postponing';
+import { openTasks, taskView } from '@/domain/tasks/taskView';
+import { HOUR, instantOf, MINUTE, momentAt } from '@/domain/time/calendar';
 import type { Task } from '@/types/records';
 import type { Instant, Moment } from '@/types/time';
-
-import { HOUR, instantOf, MINUTE, momentAt } from '@/domain/time/calendar';
-import type { Context, Groups } from '@/domain/records/data';
-import { snooze, snoozeChoices } from '@/domain/tasks/postponing';
-import { profileOf } from '@/domain/profile/profile';
-import { nextDate } from '@/domain/routines/repeats';
-import { openTasks, taskView } from '@/domain/tasks/taskView';
 
 /** Android holds 50 pending notifications and iOS 64, and the end of a focus session needs one. */
 export const MAX_REMINDERS = 48;
@@ -41,7 +40,7 @@ export function planReminders(groups: Groups, now: Moment, limit: number = MAX_R
     const reminder = later.next().value;
     if (reminder) queue.push({ reminder, later });
   }
-  for (const { task } of openTasks(groups)) if (task.reminderOffsetMin !== null) enqueue(remindersOf(task, now));
+  for (const { task } of openTasks(groups, now)) if (task.reminderOffsetMin !== null) enqueue(remindersOf(task, now));
 
   const plan: ScheduledReminder[] = [];
   while (plan.length < limit && queue.length > 0) {

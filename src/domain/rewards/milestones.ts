@@ -1,9 +1,8 @@
 import type { Stage } from '@/constants/catalogue';
-import type { Reward } from '@/types/records';
-
-import type { Data } from '@/domain/records/data';
 import { stageOf } from '@/domain/companion/growth';
 import { profileOf } from '@/domain/profile/profile';
+import type { Data } from '@/domain/records/data';
+import type { Reward } from '@/types/records';
 
 export type Milestone = { kind: 'stage'; stage: Stage } | { kind: 'bloom' };
 

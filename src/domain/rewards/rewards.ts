@@ -1,10 +1,10 @@
-import type { AnyRecord, Reward } from '@/types/records';
-
+import { profileOf, put } from '@/domain/profile/profile';
 import type { Context, Data } from '@/domain/records/data';
 import { rewardId } from '@/domain/records/ids';
-import { profileOf, put } from '@/domain/profile/profile';
-import { balanceOf } from './totals';
 import { edited, userStamp } from '@/domain/records/versions';
+import type { AnyRecord, Reward } from '@/types/records';
+
+import { balanceOf } from './totals';
 
 export interface Amount {
   xp: number;

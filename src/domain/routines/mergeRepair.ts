@@ -1,11 +1,11 @@
-import type { AnyRecord, Group, Task } from '@/types/records';
-
 import type { Groups } from '@/domain/records/data';
 import { mergeGroup } from '@/domain/records/groups';
 import { rewardId, successorId } from '@/domain/records/ids';
-import { makeSuccessor, withdrawSuccessor } from './successors';
-import { taskView, viewOfGroup } from '@/domain/tasks/taskView';
 import { isNewer, isUserMade } from '@/domain/records/versions';
+import { taskView, viewOfGroup } from '@/domain/tasks/taskView';
+import type { AnyRecord, Group, Task } from '@/types/records';
+
+import { makeSuccessor, withdrawSuccessor } from './successors';
 
 /*
  * An occurrence, its reward and its next copy are separate records, so a merge can take them from devices that

@@ -1,6 +1,3 @@
-import type { Repeat } from '@/types/records';
-import type { Day } from '@/types/time';
-
 import {
   daysBetween,
   MONDAY,
@@ -10,6 +7,8 @@ import {
   weekdayOf,
   weekStartOf,
 } from '@/domain/time/calendar';
+import type { Repeat } from '@/types/records';
+import type { Day } from '@/types/time';
 
 export const REPEAT_KINDS = ['daily', 'weekly', 'weekdays', 'monthlyDay', 'everyNDays', 'custom'] as const;
 

@@ -1,11 +1,11 @@
+import type { Groups } from '@/domain/records/data';
+import { successorId } from '@/domain/records/ids';
+import { appStamp, isUserMade } from '@/domain/records/versions';
+import type { TaskView } from '@/domain/tasks/taskView';
 import type { AnyRecord, Group, Task, Versioned } from '@/types/records';
 import type { Day } from '@/types/time';
 
-import type { Groups } from '@/domain/records/data';
-import { successorId } from '@/domain/records/ids';
 import { nextDate } from './repeats';
-import type { TaskView } from '@/domain/tasks/taskView';
-import { appStamp, isUserMade } from '@/domain/records/versions';
 
 const isTouched = (group: Group): boolean =>
   group.some((record) => (record.type === 'reward' ? !record.deleted : isUserMade(record)));

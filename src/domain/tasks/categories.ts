@@ -1,10 +1,9 @@
 import { CATEGORY_COLOURS } from '@/constants/theme';
-import type { Category } from '@/types/records';
-
+import { profileOf } from '@/domain/profile/profile';
 import type { Context } from '@/domain/records/data';
 import { newId } from '@/domain/records/ids';
-import { profileOf } from '@/domain/profile/profile';
 import { edited, userStamp } from '@/domain/records/versions';
+import type { Category } from '@/types/records';
 
 const inTurkishLowerCase = (name: string): string => name.replace(/İ/g, 'i').replace(/I/g, 'ı').toLowerCase();
 

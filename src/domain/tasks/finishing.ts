@@ -1,10 +1,10 @@
-import type { AnyRecord } from '@/types/records';
-
 import type { Context } from '@/domain/records/data';
+import { reliedOn } from '@/domain/records/versions';
 import { grantReward, revokeReward, STEP_REWARD, TASK_REWARD, type ItemRef } from '@/domain/rewards/rewards';
 import { makeSuccessor, withdrawSuccessor } from '@/domain/routines/successors';
+import type { AnyRecord } from '@/types/records';
+
 import { taskView } from './taskView';
-import { reliedOn } from '@/domain/records/versions';
 
 export const wholeTask = (taskId: string): ItemRef => ({ itemId: taskId, ownerId: taskId });
 

@@ -1,9 +1,9 @@
+import type { Context } from '@/domain/records/data';
+import { makeSuccessor } from '@/domain/routines/successors';
+import { HOUR, instantOf, MONDAY, shiftDay, weekStartOf } from '@/domain/time/calendar';
 import { SNOOZE_KINDS, type AnyRecord, type SnoozeKind, type Task } from '@/types/records';
 import type { Day, Instant, Moment, Time } from '@/types/time';
 
-import { HOUR, instantOf, MONDAY, shiftDay, weekStartOf } from '@/domain/time/calendar';
-import type { Context } from '@/domain/records/data';
-import { makeSuccessor } from '@/domain/routines/successors';
 import { changeTask, discardTask } from './tasks';
 import { taskView } from './taskView';
 

@@ -1,9 +1,9 @@
-import type { Step } from '@/types/records';
-
 import type { Context } from '@/domain/records/data';
 import { newId } from '@/domain/records/ids';
-import { taskView } from './taskView';
 import { edited, userStamp } from '@/domain/records/versions';
+import type { Step } from '@/types/records';
+
+import { taskView } from './taskView';
 
 const stepsOf = ({ data }: Context, taskId: string): Step[] =>
   taskView(data.groups, taskId)?.steps.map(({ step }) => step) ?? [];

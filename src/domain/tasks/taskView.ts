@@ -1,8 +1,8 @@
-import type { Reward, Step, Task } from '@/types/records';
-
 import type { Groups } from '@/domain/records/data';
 import { perGroup } from '@/domain/records/groups';
 import { rewardId } from '@/domain/records/ids';
+import type { Reward, Step, Task } from '@/types/records';
+import type { Moment } from '@/types/time';
 
 export interface StepView {
   step: Step;
@@ -42,7 +42,7 @@ export function taskView(groups: Groups, id: string): TaskView | null {
   return group ? viewOfGroup(group) : null;
 }
 
-export function openTasks(groups: Groups): TaskView[] {
+export function openTasks(groups: Groups, _now: Moment): TaskView[] {
   const open: TaskView[] = [];
   for (const group of groups.values()) {
     const view = viewOfGroup(group);

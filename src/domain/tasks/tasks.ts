@@ -1,11 +1,11 @@
+import type { Context } from '@/domain/records/data';
+import { newId } from '@/domain/records/ids';
+import { edited, userStamp } from '@/domain/records/versions';
+import { shiftDay } from '@/domain/time/calendar';
 import type { AnyRecord, ReminderOffset, Repeat, Task } from '@/types/records';
 import type { Day, Time } from '@/types/time';
 
-import { shiftDay } from '@/domain/time/calendar';
-import type { Context } from '@/domain/records/data';
-import { newId } from '@/domain/records/ids';
 import { taskView } from './taskView';
-import { edited, userStamp } from '@/domain/records/versions';
 
 export const BUCKETS = ['today', 'tomorrow', 'someday'] as const;
 export type Bucket = (typeof BUCKETS)[number];

@@ -1,11 +1,10 @@
+import { nextRollover } from '@/domain/lists/lists';
+import type { Context, Groups } from '@/domain/records/data';
+import { rewardId } from '@/domain/records/ids';
+import { finish, wholeTask } from '@/domain/tasks/finishing';
+import { momentAt, nextMidnight } from '@/domain/time/calendar';
 import type { AnyRecord } from '@/types/records';
 import type { Instant, Moment } from '@/types/time';
-
-import { momentAt, nextMidnight } from '@/domain/time/calendar';
-import type { Context, Groups } from '@/domain/records/data';
-import { finish, wholeTask } from '@/domain/tasks/finishing';
-import { rewardId } from '@/domain/records/ids';
-import { nextRollover } from '@/domain/lists/lists';
 
 /** A tap on a widget's tick box. It may reach the app much later, or more than once. */
 export interface WidgetTick {

@@ -1,9 +1,8 @@
 import { DECORATIONS, WORLDS, type Decoration, type ScenePoint, type World, type WorldId } from '@/constants/catalogue';
-import type { AnyRecord } from '@/types/records';
-
-import type { Context } from '@/domain/records/data';
 import { profileOf, put, type Profile } from '@/domain/profile/profile';
+import type { Context } from '@/domain/records/data';
 import { balanceOf } from '@/domain/rewards/totals';
+import type { AnyRecord } from '@/types/records';
 
 /** What stands in each slot of a world. */
 export type Layout = (Decoration | null)[];

@@ -1,9 +1,8 @@
 import { useEffect } from 'react';
 
+import { useOnForeground } from '@/hooks/useOnForeground';
 import { refreshEntitlement } from '@/store/plus/plus';
 import { restoreLastWorld } from '@/store/world/world';
-
-import { useOnForeground } from '@/hooks/useOnForeground';
 
 /** Asks the shop about Plus at the start and on each return. The first answer decides which world opens. */
 export function useBilling(): void {

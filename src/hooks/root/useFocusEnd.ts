@@ -1,10 +1,9 @@
 import { useEffect } from 'react';
 
 import { remainingMs } from '@/domain/focus/focus';
-import { recordStore, useRecords } from '@/store/records/recordStore';
-import { checkFocus, restoreFocusPlan } from '@/store/focus/focus';
-
 import { useOnForeground } from '@/hooks/useOnForeground';
+import { checkFocus, restoreFocusPlan } from '@/store/focus/focus';
+import { recordStore, useRecords } from '@/store/records/recordStore';
 
 /** Ends the running session on time, whichever screen is in view. One timer, no polling. */
 export function useFocusEnd(): void {

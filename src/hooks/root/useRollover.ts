@@ -1,10 +1,9 @@
 import { useEffect } from 'react';
 
 import { nextRollover } from '@/domain/lists/lists';
+import { useOnForeground } from '@/hooks/useOnForeground';
 import { recordStore } from '@/store/records/recordStore';
 import { readNow, advanceClock, useClock } from '@/store/time/clock';
-
-import { useOnForeground } from '@/hooks/useOnForeground';
 
 /** Planning reads every open task, so it waits until the tap that caused it has been answered. */
 const PLAN_AFTER_MS = 1000;

@@ -2,15 +2,12 @@ import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 
-import { loadFonts } from '@/services/platform/fonts';
-import { afterPaint } from '@/utils/afterPaint';
-import { useSetting } from '@/store/records/recordStore';
-import { advanceClock } from '@/store/time/clock';
-import { glimpsed } from '@/store/glimpsed';
-import { followLocale, useFormat, loadApp } from '@/store/ui/locale';
-import { restoreIfNew } from '@/store/sync/sync';
-
 import { useOnForeground } from '@/hooks/useOnForeground';
+import { loadFonts } from '@/services/platform/fonts';
+import { useSetting } from '@/store/records/recordStore';
+import { restoreIfNew } from '@/store/sync/sync';
+import { advanceClock } from '@/store/time/clock';
+import { followLocale, useFormat, loadApp } from '@/store/ui/locale';
 
 /** Opens all the data. After a failure the next call tries again. */
 export const openApp = (): Promise<void> => loadApp().then(restoreIfNew);
@@ -18,7 +15,7 @@ export const openApp = (): Promise<void> => loadApp().then(restoreIfNew);
 void preventAutoHideAsync();
 
 // Both begin as soon as this file is loaded, ahead of the first render.
-const started = Promise.allSettled([loadFonts(), glimpsed.then((enough) => (enough ? followLocale() : openApp()))]);
+const started = Promise.allSettled([loadFonts(), openApp()]);
 
 /** False while the splash is up. From then on it keeps the language in step. */
 export function useStartUp(): boolean {
@@ -34,9 +31,7 @@ export function useStartUp(): boolean {
     });
   }, []);
   useEffect(() => {
-    if (!ready) return;
-    hide();
-    return afterPaint(() => glimpsed.then((partial) => partial && void openApp()));
+    if (ready) hide();
   }, [ready]);
   useEffect(() => void (ready && followLocale()), [choice, ready]);
   useOnForeground(followLocale);

@@ -2,11 +2,11 @@ import { addMonths } from 'date-fns/addMonths';
 
 import { hasPlus } from '@/domain/profile/profile';
 import type { Language } from '@/locales/languages';
+import type { Locale } from '@/services/platform/system';
 import { NEW_DEVICE, type Entitlement } from '@/types/device';
 import type { Instant } from '@/types/time';
 
 import type { Billing, Period } from './types';
-import type { Locale } from '@/services/platform/system';
 
 const PLANS: { id: string; period: Period; months: number }[] = [
   { id: 'plus.monthly', period: 'monthly', months: 1 },

@@ -1,7 +1,7 @@
-import { forEachYielding } from '@/utils/yielding';
 import { mergeGroup } from '@/domain/records/groups';
 import { checkRecord } from '@/domain/records/schema';
 import type { AnyRecord } from '@/types/records';
+import { forEachYielding } from '@/utils/yielding';
 
 import { decodePiece, gapsIn, holds, ownPieces, piecesAmong } from './chunks';
 import type { Cursor, Folder, Pull } from './types';

@@ -1,12 +1,11 @@
-import { yieldToUi } from '@/utils/yielding';
 import { backupText, MAX_BACKUP_BYTES, readBackup, RefusedBackup, type BackupFault } from '@/domain/backup/format';
 import { deletedSince, isLiveTask, undeleted } from '@/domain/backup/restore';
 import { chooseFile, offerFile, type ChosenFile } from '@/services/backup/file';
-import type { Task } from '@/types/records';
-
 import { recordStore } from '@/store/records/recordStore';
-import { readNow } from '@/store/time/clock';
 import { routineMends } from '@/store/routines/mergeRepair';
+import { readNow } from '@/store/time/clock';
+import type { Task } from '@/types/records';
+import { yieldToUi } from '@/utils/yielding';
 
 export interface Progress {
   stage: 'gathering' | 'reading' | 'checking' | 'saving';

@@ -6,12 +6,11 @@ import { milestoneOf } from '@/domain/rewards/milestones';
 import { paidBy, type Amount } from '@/domain/rewards/rewards';
 import { t } from '@/locales';
 import { haptic } from '@/services/platform/haptics';
-import type { RunningFocus } from '@/types/device';
-
+import { persistedValue } from '@/store/records/persistedValue';
 import { recordStore, dispatch } from '@/store/records/recordStore';
 import { grewInto } from '@/store/tasks/finishing';
 import { showToast } from '@/store/ui/toast';
-import { persistedValue } from '@/store/records/persistedValue';
+import type { RunningFocus } from '@/types/device';
 
 export interface FocusResult {
   minutes: number;

@@ -1,14 +1,13 @@
 import { create } from 'zustand';
 
 import type { Groups } from '@/domain/records/data';
-
 import { recordStore } from '@/store/records/recordStore';
 
 const HOLD_MS = 600;
 
 const liveGroups = (): Groups => recordStore.store.getState().data.groups;
 
-/** What the lists are laid out from. It trails the data after a tick, so that nothing moves under a quick thumb. */
+/** The data that lists are laid out from. It is held for a moment after a finish, so that no row moves under a thumb. */
 export const useListSnapshot = create<{ groups: Groups }>(() => ({ groups: liveGroups() }));
 
 let hold: ReturnType<typeof setTimeout> | undefined;

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
-import type { CollapsibleSection } from '@/domain/lists/rows';
 import type { Segment } from '@/domain/lists/lists';
+import type { CollapsibleSection } from '@/domain/lists/rows';
 import type { Task } from '@/types/records';
 
 interface ListView {

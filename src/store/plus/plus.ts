@@ -2,12 +2,11 @@ import { shallow } from 'zustand/shallow';
 
 import { t } from '@/locales';
 import { createLocalBilling } from '@/services/billing/local';
-import type { Entitlement } from '@/types/device';
-
 import { recordStore } from '@/store/records/recordStore';
 import { advanceClock } from '@/store/time/clock';
 import { useFormat } from '@/store/ui/locale';
 import { showToast } from '@/store/ui/toast';
+import type { Entitlement } from '@/types/device';
 
 const RECEIPT = 'receipt';
 

@@ -1,16 +1,14 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { createDatabase, type Database } from '@/db/database';
-import { Outbox } from '@/db/outbox';
 import { crossTab } from '@/db/crossTab';
+import { createDatabase, type Database } from '@/db/database';
 import { NewerFormat, type KeyValues } from '@/db/encoding';
+import { Outbox } from '@/db/outbox';
 import { NO_DATA, withRecords, withStoredGroups, type Data } from '@/domain/records/data';
-import { dataOfGlimpse, glimpseOf, servesOn } from '@/domain/glimpse';
 import { closingDay, groupIdOf, mergeGroup } from '@/domain/records/groups';
 import { NEW_DEVICE, type DeviceState } from '@/types/device';
 import type { AnyRecord } from '@/types/records';
-import type { Day, Moment } from '@/types/time';
-
+import type { Day } from '@/types/time';
 import { createQueue } from '@/utils/queue';
 
 export interface RecordState {
@@ -30,11 +28,7 @@ export interface RecordStore extends Pick<Database, 'changes' | 'readValue' | 'w
   store: StoreApi<RecordState>;
   /** Loads the data once, however often it is called. After a failure the next call tries again. */
   open(): Promise<boolean>;
-  /** Loads only the top of Today, if that is stored and still true, so that a screen can be drawn ahead of `open`. */
-  glimpse(): Promise<boolean>;
-  /** Stores the top of Today for the next start. It is only a copy, so a failure costs nothing but time. */
-  keepGlimpse(now: Moment): Promise<void>;
-  /** The one door for changes made here: memory at once, then one atomic write. */
+  /** Every local change goes through this: into memory at once, then into one atomic write. */
   commit(records: AnyRecord[], device?: Partial<DeviceState>): void;
   /** Resolves once all that was committed is stored, or to false when the storage refused it. */
   flush(): Promise<boolean>;
@@ -54,7 +48,8 @@ const FIRST_RETRY_MS = 500;
 const LAST_RETRY_MS = 30_000;
 const STALLED_MS = 10_000;
 
-export function createRecordStore(storage: KeyValues, today: () => Day): RecordStore {
+/** `beforeClose` is the last chance to commit, when a browser tab closes. */
+export function createRecordStore(storage: KeyValues, today: () => Day, beforeClose?: () => void): RecordStore {
   const store = createStore<RecordState>(() => ({
     status: 'loading',
     data: NO_DATA,
@@ -102,7 +97,7 @@ export function createRecordStore(storage: KeyValues, today: () => Day): RecordS
     stale ||= saved.knewMore;
   }
 
-  /** Brings the storage and memory level, and keeps trying until they are. */
+  /** Writes the outbox, reloads if the storage may be ahead of memory, and retries with backoff on failure. */
   const flush = (): Promise<boolean> =>
     enqueue(async () => {
       clearTimeout(retry);
@@ -138,7 +133,10 @@ export function createRecordStore(storage: KeyValues, today: () => Day): RecordS
   }
 
   crossTab.onOtherWrite(() => opening && reloadSoon());
-  crossTab.leaveOnClose(() => outbox.contents());
+  crossTab.leaveOnClose(() => {
+    beforeClose?.();
+    return outbox.contents();
+  });
   store.subscribe(({ quarantined }, before) => {
     // Should this write fail, the message only shows once more.
     if (before.quarantined && !quarantined) enqueue(db.dismissQuarantine).catch(() => {});
@@ -154,6 +152,8 @@ export function createRecordStore(storage: KeyValues, today: () => Day): RecordS
           for (const leftover of crossTab.collectLeftovers()) outbox.add(leftover);
           await reload();
           if (!outbox.isEmpty()) void flush();
+          // A failure is harmless: the next start tries again.
+          enqueue(db.removeRetiredKeys).catch(() => {});
           return true;
         } catch (error) {
           opening = undefined;
@@ -161,21 +161,6 @@ export function createRecordStore(storage: KeyValues, today: () => Day): RecordS
           return false;
         }
       })),
-
-    glimpse: () =>
-      enqueue(async () => {
-        const stored = getState().status === 'loading' ? await db.glimpse() : null;
-        if (!stored || !servesOn(stored.glimpse, today())) return false;
-        stale = true;
-        setState({ status: 'ready', data: dataOfGlimpse(stored.glimpse), device: stored.device, historyFrom: today() });
-        return true;
-      }).catch(() => false),
-
-    keepGlimpse: (now) =>
-      enqueue(async () => {
-        const { status, data } = getState();
-        if (status === 'ready' && !stale && outbox.isEmpty()) await db.keepGlimpse(glimpseOf(data, now));
-      }).catch(() => {}),
 
     commit(records, device) {
       const state = getState();

@@ -2,15 +2,16 @@ import { useStore } from 'zustand';
 
 import type { CompanionId } from '@/constants/catalogue';
 import { deviceStorage } from '@/db/database';
-import type { Context } from '@/domain/records/data';
 import { activeCompanion, changeSetting, hasPlus, profileOf, type Profile } from '@/domain/profile/profile';
+import type { Context } from '@/domain/records/data';
+import { readNow, advanceClock, useClock } from '@/store/time/clock';
 import type { DeviceState } from '@/types/device';
 import type { AnyRecord, Settings } from '@/types/records';
 
-import { readNow, advanceClock, useClock } from '@/store/time/clock';
 import { createRecordStore, type RecordState } from './createRecordStore';
+import { flushEdits } from './pendingEdits';
 
-export const recordStore = createRecordStore(deviceStorage(), () => readNow().day);
+export const recordStore = createRecordStore(deviceStorage(), () => readNow().day, flushEdits);
 
 export const useRecords = <T>(select: (state: RecordState) => T): T => useStore(recordStore.store, select);
 export const useProfile = <T>(select: (profile: Profile) => T): T => useRecords(({ data }) => select(profileOf(data)));
@@ -36,6 +37,7 @@ export function currentContext(now = readNow()): Context {
 
 /** Runs a rule on the present state and commits what it returns. */
 export function dispatch<T extends AnyRecord[]>(rule: (context: Context) => T, device?: Partial<DeviceState>): T {
+  flushEdits();
   const context = currentContext();
   // The clock can be changed under an open app, and the screens must show the day that is credited.
   if (context.now.day !== useClock.getState().day) advanceClock(context.now);

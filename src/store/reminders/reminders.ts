@@ -1,7 +1,6 @@
 import { Platform } from 'react-native';
 import { create } from 'zustand';
 
-import { finish, wholeTask } from '@/domain/tasks/finishing';
 import {
   MAX_REMINDERS,
   planReminders,
@@ -9,6 +8,7 @@ import {
   stillStands,
   type ScheduledReminder,
 } from '@/domain/reminders/reminders';
+import { finish, wholeTask } from '@/domain/tasks/finishing';
 import { t } from '@/locales';
 import { systemReminders } from '@/services/reminders/system';
 import {
@@ -18,7 +18,6 @@ import {
   type Reminders,
   type ReminderText,
 } from '@/services/reminders/types';
-
 import { currentContext, recordStore, dispatch } from '@/store/records/recordStore';
 import { useFormat } from '@/store/ui/locale';
 import { showToast } from '@/store/ui/toast';

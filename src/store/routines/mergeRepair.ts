@@ -1,11 +1,10 @@
-import { forEachYielding } from '@/utils/yielding';
 import type { Groups } from '@/domain/records/data';
 import { byGroup } from '@/domain/records/groups';
 import { successorId } from '@/domain/records/ids';
 import { earlierIdAmong, isUnsettled, keptCopy, settledCopy, withdrawnCopies } from '@/domain/routines/mergeRepair';
-import type { AnyRecord, Group } from '@/types/records';
-
 import type { RecordStore } from '@/store/records/createRecordStore';
+import type { AnyRecord, Group } from '@/types/records';
+import { forEachYielding } from '@/utils/yielding';
 
 /** What has to be stored with records from another device or a backup, for each routine to stand exactly once. */
 export async function routineMends(recordStore: RecordStore, records: Group): Promise<AnyRecord[]> {

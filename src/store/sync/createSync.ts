@@ -1,9 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { SyncStatus, SyncStore } from '@/services/sync/types';
+import type { RecordStore } from '@/store/records/createRecordStore';
 import type { Instant } from '@/types/time';
 
-import type { RecordStore } from '@/store/records/createRecordStore';
 import { createReplicator, type Outcome } from './replicator';
 import { createSyncScheduler, type Result } from './syncScheduler';
 

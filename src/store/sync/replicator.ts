@@ -1,15 +1,14 @@
-import { HOUR } from '@/domain/time/calendar';
 import { mergeGroup } from '@/domain/records/groups';
-import { movesCoinsOut } from '@/domain/rewards/spending';
 import { isNewer } from '@/domain/records/versions';
+import { movesCoinsOut } from '@/domain/rewards/spending';
+import { HOUR } from '@/domain/time/calendar';
 import { newCursor } from '@/services/sync/folderStore';
 import type { Cursor, SyncStore } from '@/services/sync/types';
+import type { RecordStore } from '@/store/records/createRecordStore';
+import { routineMends } from '@/store/routines/mergeRepair';
 import type { AnyRecord } from '@/types/records';
 import type { Instant } from '@/types/time';
-
-import type { RecordStore } from '@/store/records/createRecordStore';
 import { createQueue } from '@/utils/queue';
-import { routineMends } from '@/store/routines/mergeRepair';
 
 /** `waiting` and `newer` are rounds that left a piece for later. `otherAccount` neither read nor wrote anything. */
 export type Outcome = 'level' | 'waiting' | 'newer' | 'otherAccount';

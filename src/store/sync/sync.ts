@@ -1,13 +1,13 @@
 import { create, useStore } from 'zustand';
 
-import { profileOf } from '@/domain/profile/profile';
 import { regainOnboarded } from '@/domain/backup/restore';
+import { profileOf } from '@/domain/profile/profile';
 import { platformCloud } from '@/services/sync/cloud';
 import { localStore } from '@/services/sync/local';
 import type { Cloud } from '@/services/sync/types';
-
 import { recordStore, dispatch } from '@/store/records/recordStore';
 import { followLocale } from '@/store/ui/locale';
+
 import { createSync, type Sync, type SyncState } from './createSync';
 
 export const cloud: Cloud | null = platformCloud();

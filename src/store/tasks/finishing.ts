@@ -1,16 +1,15 @@
 import type { Stage } from '@/constants/catalogue';
-import { finish, reopen } from '@/domain/tasks/finishing';
 import { milestoneOf, type Milestone } from '@/domain/rewards/milestones';
 import { paidBy, type Amount, type ItemRef } from '@/domain/rewards/rewards';
+import { finish, reopen } from '@/domain/tasks/finishing';
 import { taskView } from '@/domain/tasks/taskView';
 import { t } from '@/locales';
 import { haptic } from '@/services/platform/haptics';
-
-import { afterPaint } from '@/utils/afterPaint';
+import { holdLists, releaseLists } from '@/store/lists/listSnapshot';
 import { recordStore, dispatch } from '@/store/records/recordStore';
 import { endCelebration, startCelebration, type Origin } from '@/store/rewards/celebration';
 import { clearToast, showToast, useToast, type ToastMessage } from '@/store/ui/toast';
-import { holdLists, releaseLists } from '@/store/lists/listSnapshot';
+import { afterPaint } from '@/utils/afterPaint';
 
 interface Finish {
   item: ItemRef;
@@ -53,7 +52,7 @@ function announce(finishes: Finish[]): void {
     undo() {
       dispatch((context) => reopen(context, finishes[finishes.length - 1].item));
       releaseLists();
-      afterPaint(endCelebration);
+      endCelebration();
       if (finishes.length > 1) announce(finishes.slice(0, -1));
     },
   };
@@ -87,7 +86,7 @@ export function reopenItem(item: ItemRef): void {
   const [reward] = dispatch((context) => reopen(context, item));
   if (reward?.type !== 'reward') return;
   haptic('light');
-  afterPaint(endCelebration);
+  endCelebration();
   if (reward.source === 'task') showToast({ text: t('rewards.reopened') });
   else clearToast();
 }

@@ -1,26 +1,13 @@
-import type { Context } from '@/domain/records/data';
-import { reschedule, skipOccurrence, snooze, snoozeEnd, wake } from '@/domain/tasks/postponing';
 import { nextDate } from '@/domain/routines/repeats';
+import { reschedule, skipOccurrence, snooze, snoozeEnd, wake } from '@/domain/tasks/postponing';
 import { changeStep } from '@/domain/tasks/steps';
 import { discardTask } from '@/domain/tasks/tasks';
-import { reversalsOf, revert } from '@/domain/records/undo';
 import { t } from '@/locales';
-import type { AnyRecord, SnoozeKind, Step, Task } from '@/types/records';
-import type { Day } from '@/types/time';
-
-import { recordStore, dispatch } from '@/store/records/recordStore';
 import { readNow, advanceClock, useClock } from '@/store/time/clock';
 import { useFormat } from '@/store/ui/locale';
-import { showToast } from '@/store/ui/toast';
-import { releaseLists } from '@/store/lists/listSnapshot';
-
-function undoably(text: string, rule: (context: Context) => AnyRecord[]): void {
-  const before = recordStore.store.getState().data;
-  const reversals = reversalsOf(before, dispatch(rule));
-  releaseLists();
-  if (reversals.length === 0) return;
-  showToast({ text, undo: () => dispatch((context) => revert(context, reversals)) });
-}
+import { undoably } from '@/store/ui/undoably';
+import type { SnoozeKind, Step, Task } from '@/types/records';
+import type { Day } from '@/types/time';
 
 const nameOfDay = (day: Day | null): string =>
   day ? useFormat.getState().day(day, useClock.getState().day) : t('common.someday');
@@ -49,7 +36,7 @@ export function skipTask({ id, repeat, dueDate }: Task): void {
 }
 
 export const removeTask = (id: string): void =>
-  undoably(t('tasks.said.deleted'), (context) => discardTask(context, id));
+  void undoably(t('tasks.said.deleted'), (context) => discardTask(context, id));
 
 export const removeStep = ({ taskId, id }: Step): void =>
-  undoably(t('tasks.said.stepDeleted'), (context) => changeStep(context, taskId, id, { deleted: true }));
+  void undoably(t('tasks.said.stepDeleted'), (context) => changeStep(context, taskId, id, { deleted: true }));

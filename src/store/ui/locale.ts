@@ -4,7 +4,6 @@ import { profileOf } from '@/domain/profile/profile';
 import { switchLanguage } from '@/locales';
 import { createFormat, type Format } from '@/services/platform/format';
 import { systemLocale } from '@/services/platform/system';
-
 import { recordStore } from '@/store/records/recordStore';
 
 export const useFormat = create<Format>(() => createFormat({ language: 'en', tag: 'en', hour12: undefined }));

@@ -5,11 +5,14 @@ import { needsMoreTime } from '@/services/platform/keyboardFocus';
 
 export interface ToastMessage {
   text: string;
+  /** The title of the task or step that it is about. */
+  subject?: string;
   /** Shown under the text, and spoken with it. */
   paid?: Amount;
   /** Only spoken, after the rest. */
   next?: string;
   undo?: () => void;
+  action?: { label: string; run(): void };
 }
 
 const SHOWN_MS = 6000;

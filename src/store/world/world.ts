@@ -5,10 +5,9 @@ import { profileOf } from '@/domain/profile/profile';
 import { arrange, buy, canDecorate, coinsShort, layoutOf, owns } from '@/domain/world/world';
 import { t } from '@/locales';
 import { haptic } from '@/services/platform/haptics';
-
+import { persistedValue } from '@/store/records/persistedValue';
 import { currentContext, dispatch, readPlus } from '@/store/records/recordStore';
 import { showToast } from '@/store/ui/toast';
-import { persistedValue } from '@/store/records/persistedValue';
 
 /** The world in view, which is also the one that the Shop sells for. */
 export const useWorldId = create<WorldId>(() => 'bedroom');
