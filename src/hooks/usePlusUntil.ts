@@ -1,4 +1,4 @@
-import { momentAt } from '@/domain/time/calendar';
+import { momentOf } from '@/domain/time/calendar';
 import { useRecords } from '@/store/records/recordStore';
 import { useClock } from '@/store/time/clock';
 import { useFormat } from '@/store/ui/locale';
@@ -13,5 +13,5 @@ export function usePlusUntil(): string {
   const expiresAt = useRecords(({ device }) => device.entitlement.expiresAt);
   return expiresAt === null
     ? t('plus.active')
-    : t('plus.until', { date: format.date(momentAt(expiresAt, now.zone).day, now.day) });
+    : t('plus.until', { date: format.date(momentOf(expiresAt, now).date, now.day) });
 }

@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
 
-import { MINUTE, momentAt } from '@/domain/time/calendar';
+import { MINUTE, momentOf } from '@/domain/time/calendar';
 import { useClock } from '@/store/time/clock';
 import type { Instant, Moment } from '@/types/time';
 
@@ -21,6 +21,5 @@ function everyMinute(notify: () => void): () => void {
 
 /** For words that depend on the time of day. `useClock` stands still until a list would change. */
 export function usePresentMinute(): Moment {
-  const zone = useClock((shown) => shown.zone);
-  return momentAt(useSyncExternalStore(everyMinute, minuteStart), zone);
+  return momentOf(useSyncExternalStore(everyMinute, minuteStart), useClock());
 }

@@ -34,7 +34,7 @@ export function repeatFrom(kind: Repeat['kind'], day: Day): Repeat {
 const untilMultiple = (position: number, period: number): number => (period - (position % period)) % period;
 
 /** 0 when the rule runs on `day`, and otherwise a number of days that can be passed over. */
-function daysToPass(repeat: Repeat, day: Day, due: Day): number {
+function daysToPass(repeat: Repeat, day: Day, start: Day): number {
   switch (repeat.kind) {
     case 'daily':
       return 0;
@@ -43,7 +43,7 @@ function daysToPass(repeat: Repeat, day: Day, due: Day): number {
     case 'weekdays':
       return weekdayOf(day) % 6 === 0 ? 1 : 0;
     case 'everyNDays':
-      return untilMultiple(daysBetween(due, day), repeat.interval);
+      return untilMultiple(daysBetween(start, day), repeat.interval);
     case 'monthlyDay': {
       const length = monthLengthOf(day);
       const ahead = Math.min(repeat.monthDay, length) - monthDayOf(day);
@@ -59,9 +59,22 @@ function daysToPass(repeat: Repeat, day: Day, due: Day): number {
   }
 }
 
-/** The rule's first date after `due` that is not before `today`. Reminders ask for 48 in a row, so it goes in leaps. */
-export function nextDate(repeat: Repeat, due: Day, today: Day): Day {
-  let day = due < today ? today : shiftDay(due, 1);
-  for (let days; (days = daysToPass(repeat, day, due)) > 0;) day = shiftDay(day, days);
+/** The rule's first date on or after `from`. Every few days counts from `start`. Reminders ask for 48, so it leaps. */
+export function firstDateFrom(repeat: Repeat, from: Day, start: Day = from): Day {
+  let day = from;
+  for (let days; (days = daysToPass(repeat, day, start)) > 0;) day = shiftDay(day, days);
   return day;
 }
+
+export const nextDate = (repeat: Repeat, due: Day, today: Day): Day =>
+  firstDateFrom(repeat, due < today ? today : shiftDay(due, 1), due);
+
+/** The most days that can lie between two of the rule's dates. */
+export function longestGap(repeat: Repeat): number {
+  if (repeat.kind === 'everyNDays') return repeat.interval;
+  if (repeat.kind === 'custom') return 7 * repeat.interval;
+  return repeat.kind === 'monthlyDay' ? 31 : 7;
+}
+
+export const isSameRule = (one: Repeat | null, other: Repeat | null): boolean =>
+  JSON.stringify(one) === JSON.stringify(other);

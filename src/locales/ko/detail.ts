@@ -18,7 +18,7 @@ export const detail = {
   time: '시간',
   anyTime: '아무 때나',
   clearTime: '시간 지우기',
-  resting: '날짜가 다시 생길 때까지 알림과 반복은 쉬어요.',
+  resting: '날짜가 다시 생길 때까지 알림은 쉬어요.',
   priority: '우선순위',
   priorities: { none: '없음', low: '낮음', medium: '보통', high: '높음' },
   category: '카테고리',
@@ -32,7 +32,8 @@ export const detail = {
     title: '이 할 일을 삭제할까요?',
     body: '받은 보상은 그대로 남아요.',
     repeatingTitle: '반복되는 할 일이에요',
-    repeatingBody: '이번만 건너뛰거나, 삭제해서 반복을 멈출 수 있어요.',
+    repeatingBody:
+      '이번만 건너뛰거나, 삭제해서 반복을 멈출 수 있어요. 지난 기록은 30일 뒤 완전히 지워질 때까지 남아요.',
     stop: '반복 멈추고 삭제',
     keep: '그대로 두기',
   },

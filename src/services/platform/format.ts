@@ -1,5 +1,7 @@
-import { momentAt, shiftDay, wallAsUtc } from '@/domain/time/calendar';
+import { listDayOf } from '@/domain/tasks/dates';
+import { daysBetween, momentOf, shiftDay, wallAsUtc } from '@/domain/time/calendar';
 import { t } from '@/locales';
+import type { Repeat } from '@/types/records';
 import type { Day, Instant, Moment, Time } from '@/types/time';
 
 import { firstWeekday } from './firstWeekday';
@@ -14,6 +16,10 @@ export interface Format extends Locale {
   longDate(day: Day): string;
   /** The time alone when it is today, and otherwise with its day. */
   instant(at: Instant, now: Moment): string;
+  /** A calendar date and a time. It is called Today or Tomorrow after the list that it stands in. */
+  dateAndTime(date: Day, time: Time, now: Moment): string;
+  /** "Every Friday". */
+  repeat(repeat: Repeat): string;
   weekday(weekday: number, width: 'short' | 'long'): string;
   /** The seven weekdays in the locale's order, where 0 is Sunday. */
   week(): number[];
@@ -25,6 +31,24 @@ const A_SUNDAY: Day = '2023-01-01';
 function clockOptions({ hour12 }: Locale): Intl.DateTimeFormatOptions {
   if (hour12 === undefined) return { timeStyle: 'short' };
   return { hour: hour12 ? 'numeric' : '2-digit', minute: '2-digit', hourCycle: hour12 ? 'h12' : 'h23' };
+}
+
+function describeRepeat(repeat: Repeat, format: Format): string {
+  switch (repeat.kind) {
+    case 'weekly':
+      return t('detail.repeat.onDays', { days: format.weekday(repeat.weekday, 'long') });
+    case 'monthlyDay':
+      return t('detail.repeat.onMonthDay', { day: repeat.monthDay });
+    case 'everyNDays':
+      return t('detail.repeat.everyDays', { count: repeat.interval });
+    case 'custom': {
+      const chosen = format.week().filter((weekday) => repeat.weekdays.includes(weekday));
+      const days = chosen.map((weekday) => format.weekday(weekday, 'short')).join(t('common.listSeparator'));
+      return t('detail.repeat.everyWeeks', { count: repeat.interval, days });
+    }
+    default:
+      return t(`detail.repeat.kinds.${repeat.kind}`);
+  }
 }
 
 export function createFormat(locale: Locale): Format {
@@ -55,10 +79,15 @@ export function createFormat(locale: Locale): Format {
       return day === shiftDay(today, -1) ? t('common.yesterday') : format.date(day, today);
     },
     instant(at, now) {
-      const moment = momentAt(at, now.zone);
-      const time = format.time(moment.time);
-      return moment.day === now.day ? time : t('common.dayAndTime', { day: format.day(moment.day, now.day), time });
+      const { day, date, time } = momentOf(at, now);
+      return day === now.day ? format.time(time) : format.dateAndTime(date, time, now);
     },
+    dateAndTime(date, time, now) {
+      const day = listDayOf({ dueDate: date, dueTime: time }, now) ?? date;
+      const name = Math.abs(daysBetween(now.day, day)) > 1 ? format.date(date, now.day) : format.day(day, now.day);
+      return t('common.dayAndTime', { day: name, time: format.time(time) });
+    },
+    repeat: (repeat) => describeRepeat(repeat, format),
   };
   return format;
 }
