@@ -14,10 +14,19 @@ const UNUSED_PERMISSIONS = [
   'FOREGROUND_SERVICE',
   'FOREGROUND_SERVICE_DATA_SYNC',
   'READ_EXTERNAL_STORAGE',
+  'RECORD_AUDIO',
   'SYSTEM_ALERT_WINDOW',
   'USE_FULL_SCREEN_INTENT',
   'WRITE_EXTERNAL_STORAGE',
 ];
+
+/** The app only plays short sounds while it is in front. */
+const PLAYBACK_ONLY = {
+  microphonePermission: false,
+  recordAudioAndroid: false,
+  enableBackgroundPlayback: false,
+  enableBackgroundRecording: false,
+};
 
 const IOS_WIDGETS = {
   bundleIdentifier: `${APP_ID}.widgets`,
@@ -103,6 +112,10 @@ const config: ExpoConfig = {
         dark: { backgroundColor: GROUND.dark },
       },
     ],
+    ['expo-audio', PLAYBACK_ONLY],
+    // Built with Xcode 27, an app without the scene life cycle is stopped at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    './plugins/withBackgroundStart',
     './plugins/withCloud',
     './plugins/withPrivatePictures',
     // A plugin listed earlier runs later, and these two amend what the widget libraries write.
