@@ -1,3 +1,4 @@
+import type { FocusPlan, RunningFocus } from './focus';
 import type { Instant } from './time';
 
 export interface Entitlement {
@@ -6,26 +7,18 @@ export interface Entitlement {
   productId: string | null;
 }
 
-export interface RunningFocus {
-  id: string;
-  taskId: string | null;
-  plannedMin: number;
-  startedAt: Instant;
-  /** Focused time before the current stretch. */
-  earlierMs: number;
-  /** When the current stretch began, or null while paused. */
-  resumedAt: Instant | null;
-}
-
 /** What belongs to this device alone. It is never synced or backed up. */
 export interface DeviceState {
   entitlement: Entitlement;
   focus: RunningFocus | null;
+  /** Null until Focus is first used. */
+  focusPlan: FocusPlan | null;
   swipeHintSeen: boolean;
 }
 
 export const NEW_DEVICE: DeviceState = {
   entitlement: { plusActive: false, expiresAt: null, productId: null },
   focus: null,
+  focusPlan: null,
   swipeHintSeen: false,
 };

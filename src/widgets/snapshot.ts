@@ -8,7 +8,7 @@ import { taskView } from '@/domain/tasks/taskView';
 import { finishStamp } from '@/domain/widgets/widgets';
 import { t } from '@/locales';
 import { useFormat } from '@/store/ui/locale';
-import type { RunningFocus } from '@/types/device';
+import type { RunningFocus } from '@/types/focus';
 import type { Instant } from '@/types/time';
 
 const ROWS = 4;

@@ -6,24 +6,20 @@ import { Breathing } from '@/components/companion/Breathing';
 import { CompanionArt } from '@/components/companion/CompanionArt';
 import type { Mood } from '@/constants/art';
 import type { CompanionLook } from '@/hooks/useCompanion';
-import { useIsShort } from '@/hooks/useIsShort';
 import { useColours } from '@/hooks/useTheme';
 
-const STROKE = 10;
-
-/** The companion in a ring that fills from 0 to 1. */
-export function FocusDial({
-  look,
-  mood,
-  progress,
-}: {
+interface Props {
   look: CompanionLook;
   mood: Mood;
   progress: number;
-}): ReactElement {
+  size: number;
+}
+
+/** The companion in a ring that fills from 0 to 1. */
+export function FocusDial({ look, mood, progress, size }: Props): ReactElement {
   const colours = useColours();
-  const size = useIsShort() ? 140 : 250;
-  const ring = { cx: size / 2, cy: size / 2, r: (size - STROKE) / 2, strokeWidth: STROKE };
+  const strokeWidth = Math.min(10, size / 15);
+  const ring = { cx: size / 2, cy: size / 2, r: (size - strokeWidth) / 2, strokeWidth };
   const length = 2 * Math.PI * ring.r;
   return (
     <View accessible role="img" aria-label={look.label} style={[styles.dial, { width: size, height: size }]}>

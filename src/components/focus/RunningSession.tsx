@@ -1,66 +1,82 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useIsFocused } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { PermissionNote } from '@/components/reminders/PermissionNote';
+import { AddField } from '@/components/ui/AddField';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { Row } from '@/components/ui/Row';
-import { SideBySide } from '@/components/ui/SideBySide';
 import { Text } from '@/components/ui/Text';
-import { plannedMs, remainingMs } from '@/domain/focus/focus';
-import { openTask } from '@/domain/focus/focusTasks';
+import { TEXT_LIMITS } from '@/constants/limits';
+import { RADIUS, SIZE, SPACE } from '@/constants/theme';
+import { canExtend, plannedMs } from '@/domain/focus/focus';
 import type { CompanionLook } from '@/hooks/useCompanion';
 import { useT } from '@/hooks/useT';
-import { checkFocus, stopFocus, togglePause } from '@/store/focus/focus';
-import { useRecords } from '@/store/records/recordStore';
-import type { RunningFocus } from '@/types/device';
+import { extendFocus } from '@/store/focus/focus';
+import { parkThoughts } from '@/store/focus/notes';
+import { useRemainingMs } from '@/store/focus/timer';
+import { useDeliveryProblem } from '@/store/reminders/reminders';
+import type { RunningFocus } from '@/types/focus';
 
 import { Countdown } from './Countdown';
-import { FocusDial } from './FocusDial';
+import { KeepScreenOn } from './KeepScreenOn';
+import { SessionTask } from './SessionTask';
+import { TimerFace } from './TimerFace';
 
-const SECOND = 1000;
-
-/** Redraws just as the second on show changes. */
-function useRemaining(focus: RunningFocus): number {
-  const [at, setAt] = useState(Date.now);
-  useEffect(() => {
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    function tick(): void {
-      const now = Date.now();
-      setAt(now);
-      if (focus.resumedAt !== null) timer = setTimeout(tick, remainingMs(focus, now) % SECOND || SECOND);
-      checkFocus();
-    }
-    tick();
-    return () => clearTimeout(timer);
-  }, [focus]);
-  return remainingMs(focus, at);
+interface Props {
+  focus: RunningFocus;
+  look: CompanionLook;
 }
 
-export function RunningSession({ focus, look }: { focus: RunningFocus; look: CompanionLook }): ReactElement {
+/** The only part that is drawn again every second. */
+function Timer({ focus, look }: Props): ReactElement {
   const t = useT();
-  const remaining = useRemaining(focus);
-  const title = useRecords(({ data }) => openTask(data.groups, focus.taskId)?.title);
+  const remaining = useRemainingMs(focus);
   const isPaused = focus.resumedAt === null;
   return (
-    <>
-      <FocusDial look={look} mood={isPaused ? 'calm' : 'resting'} progress={1 - remaining / plannedMs(focus)} />
+    <TimerFace look={look} mood={isPaused ? 'calm' : 'resting'} progress={1 - remaining / plannedMs(focus)}>
       <Countdown ms={remaining} caption={t(isPaused ? 'focus.paused' : 'focus.running', { name: look.name })} />
-      <SideBySide>
-        <Button
-          testID="focus-pause"
-          icon={isPaused ? 'play' : 'pause'}
-          label={t(isPaused ? 'focus.resume' : 'focus.pause')}
-          onPress={togglePause}
-        />
-        <Button testID="focus-stop" kind="soft" icon="stop" label={t('focus.stop')} onPress={stopFocus} />
-      </SideBySide>
-      {title && (
-        <Card>
-          <Row testID="focus-task" icon="link" tint="lilac" title={title} subtitle={t('focus.task.linked')} />
-        </Card>
+      <Button
+        testID="focus-more"
+        kind="soft"
+        repeatable
+        label={t('focus.more')}
+        disabled={!canExtend(focus)}
+        onPress={extendFocus}
+        style={styles.more}
+      />
+    </TimerFace>
+  );
+}
+
+export function RunningSession({ focus, look }: Props): ReactElement {
+  const t = useT();
+  const inView = useIsFocused();
+  const late = useDeliveryProblem() === 'late';
+  return (
+    <>
+      {inView && focus.resumedAt !== null && <KeepScreenOn />}
+      <Timer focus={focus} look={look} />
+      {focus.taskId && <SessionTask taskId={focus.taskId} />}
+      <AddField
+        testID="focus-park"
+        draft="focusThought"
+        label={t('focus.park.label')}
+        placeholder={t('focus.park.placeholder')}
+        submitLabel={t('focus.park.submit')}
+        limit={TEXT_LIMITS.title}
+        onAdd={parkThoughts}
+      />
+      {late ? (
+        <PermissionNote testID="focus-late" problem="late" text={t('focus.late')} />
+      ) : (
+        <Text variant="detail" tone="muted" centred>
+          {t('focus.stopAnyTime')}
+        </Text>
       )}
-      <Text variant="detail" tone="muted" centred>
-        {t('focus.stopAnyTime')}
-      </Text>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  more: { alignSelf: 'center', minHeight: SIZE.target, marginTop: SPACE.s, borderRadius: RADIUS.round },
+});

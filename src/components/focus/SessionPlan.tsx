@@ -8,10 +8,9 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
 import { FOCUS_MINUTES } from '@/domain/focus/focus';
-import { openTask } from '@/domain/focus/focusTasks';
+import { useLinkedTask } from '@/hooks/useLinkedTask';
 import { useT } from '@/hooks/useT';
-import { planFocus, useFocusPlan } from '@/store/focus/focus';
-import { useRecords } from '@/store/records/recordStore';
+import { planFocus, useFocusPlan } from '@/store/focus/plan';
 
 import { TaskPicker } from './TaskPicker';
 
@@ -19,7 +18,7 @@ import { TaskPicker } from './TaskPicker';
 export function SessionPlan(): ReactElement {
   const t = useT();
   const { minutes, taskId } = useFocusPlan();
-  const title = useRecords(({ data }) => openTask(data.groups, taskId)?.title);
+  const title = useLinkedTask(taskId)?.task.title;
   const [picking, setPicking] = useState(false);
   return (
     <Card title={t('focus.length')}>

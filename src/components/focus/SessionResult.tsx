@@ -1,60 +1,101 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { AddField } from '@/components/ui/AddField';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { SideBySide } from '@/components/ui/SideBySide';
 import { Text } from '@/components/ui/Text';
-import { openTask } from '@/domain/focus/focusTasks';
+import { TEXT_LIMITS } from '@/constants/limits';
 import { wholeTask } from '@/domain/tasks/finishing';
 import type { CompanionLook } from '@/hooks/useCompanion';
-import { useIsShort } from '@/hooks/useIsShort';
+import { useLinkedTask } from '@/hooks/useLinkedTask';
 import { useT } from '@/hooks/useT';
-import { dismissResult, type FocusResult } from '@/store/focus/focus';
-import { useRecords } from '@/store/records/recordStore';
-import { finishItem } from '@/store/tasks/finishing';
+import { resultHeadline } from '@/store/focus/focus';
+import { keepNextSteps } from '@/store/focus/notes';
+import { dismissResult } from '@/store/focus/plan';
+import { finishItem, grewInto } from '@/store/tasks/finishing';
+import type { FocusResult } from '@/types/focus';
+import type { Task } from '@/types/records';
 
-import { FocusDial } from './FocusDial';
+import { TimerFace } from './TimerFace';
 
-export function SessionResult({ result, look }: { result: FocusResult; look: CompanionLook }): ReactElement {
+function TaskQuestions({ task, completed }: { task: Task; completed: boolean }): ReactElement {
   const t = useT();
-  const short = useIsShort();
-  const task = useRecords(({ data }) => openTask(data.groups, result.taskId));
-  const earned = {
-    xp: t('common.xp', { count: result.paid.xp }),
-    coins: t('common.coins', { count: result.paid.coins }),
-  };
+  const origin = useRef<View>(null);
+  const { id, title } = task;
 
-  function tickOff(taskId: string): void {
-    finishItem(wholeTask(taskId));
+  function finishTask(): void {
+    finishItem(wholeTask(id), origin);
     dismissResult();
   }
 
   return (
-    <>
-      {!(short && task) && <FocusDial look={look} mood="glad" progress={1} />}
-      <View testID="focus-result">
-        <Text variant="heading" centred>
-          {t('focus.completed', { count: result.minutes })}
-        </Text>
-        <Text tone="muted" centred>
-          {t('focus.earned', earned)}
-        </Text>
-      </View>
-      {task && (
-        <Card>
+    <Card>
+      {completed && (
+        <>
           <Text variant="strong" centred>
-            {t('focus.prompt', { title: task.title })}
+            {t('focus.prompt', { title })}
           </Text>
-          <Button
-            testID="focus-finish-task"
-            kind="leaf"
-            icon="checkmark"
-            label={t('focus.finishTask')}
-            onPress={() => tickOff(task.id)}
-          />
-          <Button testID="focus-not-yet" kind="quiet" label={t('focus.notYet')} onPress={dismissResult} />
-        </Card>
+          <SideBySide>
+            <Button
+              ref={origin}
+              testID="focus-finish-task"
+              kind="leaf"
+              label={t('focus.finishTask')}
+              onPress={finishTask}
+            />
+            <Button testID="focus-not-yet" kind="quiet" label={t('focus.notYet')} onPress={dismissResult} />
+          </SideBySide>
+        </>
       )}
+      <View>
+        <Text variant={completed ? 'label' : 'strong'} tone={completed ? 'muted' : 'text'}>
+          {t('focus.leftOff.question')}
+        </Text>
+        {!completed && (
+          <Text variant="detail" tone="muted">
+            {t('focus.leftOff.about', { title })}
+          </Text>
+        )}
+      </View>
+      <AddField
+        testID="focus-left-off"
+        draft={`leftOff:${id}`}
+        label={t('focus.leftOff.question')}
+        placeholder={t('focus.leftOff.placeholder')}
+        submitLabel={t('focus.leftOff.submit')}
+        limit={TEXT_LIMITS.step}
+        onAdd={(titles) => keepNextSteps(id, titles)}
+      />
+    </Card>
+  );
+}
+
+export function SessionResult({ result, look }: { result: FocusResult; look: CompanionLook }): ReactElement {
+  const t = useT();
+  const task = useLinkedTask(result.taskId)?.task;
+  const { xp, coins } = result.paid;
+  return (
+    <>
+      <TimerFace look={look} mood="glad" progress={result.completed ? 1 : 0}>
+        <View testID="focus-result">
+          <Text variant="heading" centred>
+            {resultHeadline(result)}
+          </Text>
+          {xp > 0 && (
+            <Text tone="muted" centred>
+              {t('focus.earned', { xp: t('common.xp', { count: xp }), coins: t('common.coins', { count: coins }) })}
+            </Text>
+          )}
+          {result.grewInto && (
+            <Text variant="strong" tone="lilac" centred>
+              {grewInto(result.grewInto)}
+            </Text>
+          )}
+        </View>
+      </TimerFace>
+      {task && <TaskQuestions task={task} completed={result.completed} />}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { Chip, Chips } from '@/components/ui/Chip';
 import { ToggleRow } from '@/components/ui/ToggleRow';
@@ -8,11 +8,11 @@ import { taskView } from '@/domain/tasks/taskView';
 import { usePresentMinute } from '@/hooks/usePresentMinute';
 import { useT } from '@/hooks/useT';
 import { dispatch, useRecords } from '@/store/records/recordStore';
-import { askPermission, useReminderState } from '@/store/reminders/reminders';
+import { askPermission, useDeliveryProblem, useReminderState } from '@/store/reminders/reminders';
 import { useFormat } from '@/store/ui/locale';
 import { REMINDER_OFFSETS, type ReminderOffset, type Task } from '@/types/records';
 
-import { ReminderNote } from './ReminderNote';
+import { PermissionNote } from './PermissionNote';
 
 export function ReminderField({ task }: { task: Task }): ReactElement {
   const t = useT();
@@ -20,6 +20,8 @@ export function ReminderField({ task }: { task: Task }): ReactElement {
   const now = usePresentMinute();
   const finished = useRecords(({ data }) => Boolean(taskView(data.groups, task.id)?.finish));
   const granted = useReminderState(({ permission }) => permission === 'granted');
+  const problem = useDeliveryProblem();
+  const [toggled, setToggled] = useState(false);
   const on = task.reminderOffsetMin !== null;
 
   function status(): string | undefined {
@@ -35,6 +37,7 @@ export function ReminderField({ task }: { task: Task }): ReactElement {
     void dispatch((context) => setReminder(context, task.id, offset));
 
   function toggle(wanted: boolean): void {
+    setToggled(true);
     choose(wanted ? 0 : null);
     if (wanted) void askPermission();
   }
@@ -50,6 +53,14 @@ export function ReminderField({ task }: { task: Task }): ReactElement {
         on={on}
         onChange={toggle}
       />
+      {on && problem && (
+        <PermissionNote
+          testID="reminder-note"
+          problem={problem}
+          text={t(`reminders.notes.${problem}`)}
+          reveal={toggled}
+        />
+      )}
       {on && (
         <Chips label={t('reminders.when')}>
           {REMINDER_OFFSETS.map((offset) => (
@@ -63,7 +74,6 @@ export function ReminderField({ task }: { task: Task }): ReactElement {
           ))}
         </Chips>
       )}
-      {on && <ReminderNote />}
     </>
   );
 }

@@ -1,12 +1,12 @@
 import { openList, SEGMENTS } from '@/domain/lists/lists';
 import type { Groups } from '@/domain/records/data';
-import { taskView } from '@/domain/tasks/taskView';
+import { taskView, type TaskView } from '@/domain/tasks/taskView';
 import type { Task } from '@/types/records';
 import type { Moment } from '@/types/time';
 
-export function openTask(groups: Groups, id: string | null): Task | null {
+export function linkedTask(groups: Groups, id: string | null, _now: Moment): TaskView | null {
   const view = id === null ? null : taskView(groups, id);
-  return view && !view.finish ? view.task : null;
+  return view && !view.finish ? view : null;
 }
 
 /** Every open task, in the order of the lists: today's first. */

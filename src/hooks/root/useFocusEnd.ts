@@ -1,25 +1,31 @@
 import { useEffect } from 'react';
+import { AppState } from 'react-native';
 
 import { remainingMs } from '@/domain/focus/focus';
-import { useOnForeground } from '@/hooks/useOnForeground';
-import { checkFocus, restoreFocusPlan } from '@/store/focus/focus';
-import { recordStore, useRecords } from '@/store/records/recordStore';
+import { checkFocus } from '@/store/focus/focus';
+import { upgradeFocusPlan } from '@/store/focus/plan';
+import { useRecords } from '@/store/records/recordStore';
 
-/** Ends the running session on time, whichever screen is in view. One timer, no polling. */
+const SECOND = 1000;
+
+/** The one timer behind every count-down. It fires as the second on show changes, and ends the session on any screen. */
 export function useFocusEnd(): void {
-  const focus = useRecords(({ device }) => device.focus);
-  useOnForeground(checkFocus);
-  useEffect(() => void restoreFocusPlan(), []);
+  const resumedAt = useRecords(({ device }) => device.focus?.resumedAt ?? null);
+  useEffect(() => void upgradeFocusPlan(), []);
 
   useEffect(() => {
+    if (resumedAt === null) return;
     let timer: ReturnType<typeof setTimeout> | undefined;
-    // A timer can be early by the wall clock, so it is set again until the session has really ended.
-    function watch(): void {
-      checkFocus();
-      const current = recordStore.store.getState().device.focus;
-      if (current && current.resumedAt !== null) timer = setTimeout(watch, remainingMs(current, Date.now()));
+    function check(): void {
+      clearTimeout(timer);
+      const focus = checkFocus();
+      if (focus) timer = setTimeout(check, remainingMs(focus, Date.now()) % SECOND || SECOND);
     }
-    watch();
-    return () => clearTimeout(timer);
-  }, [focus]);
+    const appState = AppState.addEventListener('change', check);
+    check();
+    return () => {
+      clearTimeout(timer);
+      appState.remove();
+    };
+  }, [resumedAt]);
 }

@@ -22,6 +22,28 @@ export const focus = {
   prompt: 'Is “{{title}}” finished?',
   finishTask: 'Yes, tick it off',
   notYet: 'Not yet',
+  more: '+5 minutes',
+  stepOf: 'Step {{number, number}} of {{total, number}}',
+  late: 'With the screen off, the end may be announced a little late. Allow alarms and reminders to hear it on time.',
+  elsewhere: {
+    paused: 'Paused',
+    open: 'Open Focus',
+    see: 'Take a look',
+  },
+  park: {
+    label: 'Park a thought as a task',
+    placeholder: 'Park a stray thought…',
+    submit: 'Park it',
+    parked_one: '“{{title}}” will wait on Today.',
+    parked_other: '“{{title}}” and the rest will wait on Today.',
+  },
+  leftOff: {
+    question: 'Where did you leave off?',
+    about: 'If you like, leave a next step for “{{title}}”.',
+    placeholder: 'Next, I’ll…',
+    submit: 'Keep as the next step',
+    kept: 'Kept as your next step.',
+  },
   task: {
     link: 'Link a task',
     optional: 'Only if you’d like to',

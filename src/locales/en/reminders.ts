@@ -7,6 +7,9 @@ export const reminders = {
   finished: 'Nothing left to remind you of',
   when: 'When to remind you',
   offsets: { min0: 'At the time', min10: '10 min before', min30: '30 min before', min60: '1 hour before' },
+  nudge: 'Nudge me again',
+  nudgeAbout: 'At the time, then 10 and 20 minutes after, until it’s done or put off',
+  silent: 'Some of your tasks have reminders. They’ll stay quiet until notifications are on.',
   mark: 'Has a reminder',
   markQuiet: 'Has a reminder, but notifications are off',
   notes: {
@@ -19,7 +22,9 @@ export const reminders = {
   openSettings: 'Open settings',
   body: {
     now: 'Here for you, whenever you’re ready.',
-    soon: 'Coming up at {{time}}. No rush.',
+    inMinutes: 'Coming up at {{time}}, in {{minutes, number}} minutes.',
+    inAnHour: 'Coming up at {{time}}, in 1 hour.',
+    nudge: 'Another little nudge, as you asked.',
     again: 'Back from its snooze, whenever you’re ready.',
   },
   inApp: '{{title}}: {{body}}',

@@ -3,6 +3,7 @@ export const widgets = {
   bloomLabel: 'Today’s bloom: {{done, number}} of {{target, number}}',
   next: 'Next up',
   more: '+{{count, number}} more',
+  add: 'Add a task',
   finish: 'Finish {{title}}',
   finished: 'Finished: {{title}}',
   empty: 'Nothing planned — add one tiny thing?',

@@ -19,6 +19,27 @@ export const focus = {
   prompt: '「{{title}}」は終わりましたか？',
   finishTask: 'はい、完了にする',
   notYet: 'まだ',
+  more: '+5分',
+  stepOf: 'ステップ {{number, number}}/{{total, number}}',
+  late: '画面がオフのとき、終了のお知らせが少し遅れることがあります。アラームとリマインダーを許可すると、時間どおりに届きます。',
+  elsewhere: {
+    paused: '一時停止中',
+    open: '集中を開く',
+    see: '見てみる',
+  },
+  park: {
+    label: '浮かんだことをタスクにしておく',
+    placeholder: '浮かんだことをメモ…',
+    submit: 'メモしておく',
+    parked_other: '「{{title}}」は「今日」で待っています。',
+  },
+  leftOff: {
+    question: 'どこまで進みましたか？',
+    about: 'よければ、「{{title}}」の次のステップを残しておきましょう。',
+    placeholder: '次にやることは…',
+    submit: '次のステップにする',
+    kept: '次のステップとして残しました。',
+  },
   task: {
     link: 'タスクを選ぶ',
     optional: '選ばなくても大丈夫',

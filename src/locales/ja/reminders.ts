@@ -7,6 +7,9 @@ export const reminders = {
   finished: 'お知らせすることはもうありません',
   when: 'お知らせのタイミング',
   offsets: { min0: 'その時刻に', min10: '10分前', min30: '30分前', min60: '1時間前' },
+  nudge: 'もう一度お知らせ',
+  nudgeAbout: '終えるか後回しにするまで、その時刻と10分後、20分後に',
+  silent: 'リマインダー付きのタスクがあります。通知をオンにするまでは届きません。',
   mark: 'リマインダーあり',
   markQuiet: 'リマインダーあり、通知はオフ',
   notes: {
@@ -19,7 +22,9 @@ export const reminders = {
   openSettings: '設定を開く',
   body: {
     now: '準備ができたら、いつでもどうぞ。',
-    soon: '{{time}}の予定です。あわてなくて大丈夫。',
+    inMinutes: 'あと{{minutes, number}}分、{{time}}の予定です。',
+    inAnHour: 'あと1時間、{{time}}の予定です。',
+    nudge: 'もう一度、そっとお知らせします。',
     again: 'スヌーズから戻りました。準備ができたらどうぞ。',
   },
   inApp: '{{title}}：{{body}}',

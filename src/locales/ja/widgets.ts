@@ -3,6 +3,7 @@ export const widgets = {
   bloomLabel: '今日のお花：{{target, number}}枚中{{done, number}}枚',
   next: '次はこれ',
   more: 'ほか{{count, number}}件',
+  add: 'タスクを追加',
   finish: '「{{title}}」を完了にする',
   finished: '完了：{{title}}',
   empty: '予定はありません。小さなことをひとつ、どう？',

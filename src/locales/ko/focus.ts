@@ -19,6 +19,27 @@ export const focus = {
   prompt: '“{{title}}”, 다 끝났나요?',
   finishTask: '네, 완료할게요',
   notYet: '아직이에요',
+  more: '+5분',
+  stepOf: '{{total, number}}단계 중 {{number, number}}단계',
+  late: '화면이 꺼져 있으면 종료 알림이 조금 늦을 수 있어요. 알람 및 리마인더를 허용하면 제시간에 알려 드려요.',
+  elsewhere: {
+    paused: '잠시 멈춤',
+    open: '집중 열기',
+    see: '보러 가기',
+  },
+  park: {
+    label: '떠오른 생각을 할 일로 적어 두기',
+    placeholder: '떠오른 생각은 여기에…',
+    submit: '적어 두기',
+    parked_other: '“{{title}}”, 오늘 목록에서 기다릴게요.',
+  },
+  leftOff: {
+    question: '어디까지 했나요?',
+    about: '원하면 “{{title}}”의 다음 단계를 남겨 두세요.',
+    placeholder: '다음에 할 일은…',
+    submit: '다음 단계로 남기기',
+    kept: '다음 단계로 남겨 뒀어요.',
+  },
   task: {
     link: '할 일 연결',
     optional: '원할 때만요',

@@ -7,6 +7,9 @@ export const reminders = {
   finished: '더 알려 드릴 것이 없어요',
   when: '알림 받을 때',
   offsets: { min0: '제시간에', min10: '10분 전', min30: '30분 전', min60: '1시간 전' },
+  nudge: '한 번 더 알려 주기',
+  nudgeAbout: '끝내거나 미룰 때까지 정해 둔 시간, 10분 뒤, 20분 뒤에',
+  silent: '알림을 설정한 할 일이 있어요. 알림을 켜기 전까지는 울리지 않아요.',
   mark: '알림 있음',
   markQuiet: '알림이 있지만 알림 권한이 꺼져 있음',
   notes: {
@@ -19,7 +22,9 @@ export const reminders = {
   openSettings: '설정 열기',
   body: {
     now: '준비되면 언제든, 여기 있을게요.',
-    soon: '{{time}} 예정이에요. 서두르지 않아도 돼요.',
+    inMinutes: '{{minutes, number}}분 뒤, {{time}} 예정이에요.',
+    inAnHour: '1시간 뒤, {{time}} 예정이에요.',
+    nudge: '부탁한 대로 한 번 더 살짝 알려 드려요.',
     again: '미뤄 둔 일이 돌아왔어요. 준비되면 해요.',
   },
   inApp: '{{title}}: {{body}}',

@@ -3,6 +3,7 @@ export const widgets = {
   bloomLabel: '오늘의 꽃: {{target, number}}장 중 {{done, number}}장',
   next: '다음 할 일',
   more: '+{{count, number}}개 더',
+  add: '할 일 추가',
   finish: '{{title}} 완료하기',
   finished: '완료: {{title}}',
   empty: '계획이 없어요. 작은 일 하나 어때요?',

@@ -22,6 +22,28 @@ export const focus = {
   prompt: '“{{title}}” bitti mi?',
   finishTask: 'Evet, işaretle',
   notYet: 'Henüz değil',
+  more: '+5 dakika',
+  stepOf: 'Adım {{number, number}}/{{total, number}}',
+  late: 'Ekran kapalıyken bitiş bildirimi biraz gecikebilir. Tam zamanında duymak için alarmlara ve hatırlatıcılara izin ver.',
+  elsewhere: {
+    paused: 'Duraklatıldı',
+    open: 'Odak’ı aç',
+    see: 'Göz at',
+  },
+  park: {
+    label: 'Aklına geleni görev olarak kenara koy',
+    placeholder: 'Aklına geleni buraya bırak…',
+    submit: 'Kenara koy',
+    parked_one: '“{{title}}” Bugün’de seni bekliyor.',
+    parked_other: '“{{title}}” ve diğerleri Bugün’de seni bekliyor.',
+  },
+  leftOff: {
+    question: 'Nerede kaldın?',
+    about: 'İstersen “{{title}}” için bir sonraki adımı yaz.',
+    placeholder: 'Sıradaki adım…',
+    submit: 'Sonraki adım olarak kaydet',
+    kept: 'Sonraki adımın olarak kaydedildi.',
+  },
   task: {
     link: 'Bir görev bağla',
     optional: 'Yalnızca istersen',

@@ -7,6 +7,9 @@ export const reminders = {
   finished: 'Hatırlatacak bir şey kalmadı',
   when: 'Ne zaman hatırlatalım',
   offsets: { min0: 'Tam vaktinde', min10: '10 dk önce', min30: '30 dk önce', min60: '1 saat önce' },
+  nudge: 'Beni yeniden dürt',
+  nudgeAbout: 'Bitene ya da ertelenene kadar tam saatinde, 10 ve 20 dakika sonra',
+  silent: 'Bazı görevlerinde hatırlatıcı var. Bildirimler açılana kadar sessiz kalacaklar.',
   mark: 'Hatırlatıcısı var',
   markQuiet: 'Hatırlatıcısı var ama bildirimler kapalı',
   notes: {
@@ -19,7 +22,9 @@ export const reminders = {
   openSettings: 'Ayarları aç',
   body: {
     now: 'Hazır olduğunda burada.',
-    soon: 'Yaklaşıyor, saati {{time}}. Acelesi yok.',
+    inMinutes: '{{minutes, number}} dakika kaldı. Saati: {{time}}.',
+    inAnHour: '1 saat kaldı. Saati: {{time}}.',
+    nudge: 'İstediğin gibi, küçük bir hatırlatma daha.',
     again: 'Ertelemeden döndü. Sen ne zaman hazırsan.',
   },
   inApp: '{{title}}: {{body}}',

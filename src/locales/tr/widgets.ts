@@ -3,6 +3,7 @@ export const widgets = {
   bloomLabel: 'Bugünün çiçeği: {{done, number}}/{{target, number}}',
   next: 'Sıradaki',
   more: '+{{count, number}} daha',
+  add: 'Görev ekle',
   finish: 'Bitir: {{title}}',
   finished: 'Bitti: {{title}}',
   empty: 'Plan yok — minicik bir iş ekleyelim mi?',

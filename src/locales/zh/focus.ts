@@ -19,6 +19,27 @@ export const focus = {
   prompt: '“{{title}}”完成了吗？',
   finishTask: '是的，勾掉它',
   notYet: '还没有',
+  more: '+5 分钟',
+  stepOf: '第 {{number, number}} 步，共 {{total, number}} 步',
+  late: '屏幕关闭时，结束通知可能会晚一点到。允许闹钟和提醒，就能准时收到。',
+  elsewhere: {
+    paused: '已暂停',
+    open: '打开专注',
+    see: '去看看',
+  },
+  park: {
+    label: '把冒出的念头存为任务',
+    placeholder: '有别的念头？先放这里…',
+    submit: '先存着',
+    parked_other: '“{{title}}”会在“今天”里等你。',
+  },
+  leftOff: {
+    question: '做到哪儿了？',
+    about: '愿意的话，给“{{title}}”留个下一步。',
+    placeholder: '接下来我要…',
+    submit: '存为下一步',
+    kept: '已存为你的下一步。',
+  },
   task: {
     link: '关联任务',
     optional: '不选也可以',

@@ -7,6 +7,9 @@ export const reminders = {
   finished: '没有需要提醒的了',
   when: '什么时候提醒',
   offsets: { min0: '准时', min10: '提前 10 分钟', min30: '提前 30 分钟', min60: '提前 1 小时' },
+  nudge: '再轻轻提醒我',
+  nudgeAbout: '到点时及 10 分钟、20 分钟后各一次，完成或推迟后就停',
+  silent: '有些任务设了提醒。开启通知之前，它们不会响。',
   mark: '有提醒',
   markQuiet: '有提醒，但通知已关闭',
   notes: {
@@ -19,7 +22,9 @@ export const reminders = {
   openSettings: '打开设置',
   body: {
     now: '准备好了再开始，我在这儿。',
-    soon: '安排在 {{time}}，不着急。',
+    inMinutes: '还有 {{minutes, number}} 分钟，{{time}} 开始。',
+    inAnHour: '还有 1 小时，{{time}} 开始。',
+    nudge: '照你说的，再轻轻提醒一下。',
     again: '暂缓的事回来了，准备好了再做。',
   },
   inApp: '{{title}}：{{body}}',

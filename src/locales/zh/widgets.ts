@@ -3,6 +3,7 @@ export const widgets = {
   bloomLabel: '今日小花：{{done, number}}/{{target, number}}',
   next: '接下来',
   more: '还有 {{count, number}} 个',
+  add: '添加任务',
   finish: '完成“{{title}}”',
   finished: '已完成：{{title}}',
   empty: '还没有安排，加一件小事？',

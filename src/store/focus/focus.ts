@@ -1,111 +1,93 @@
-import { create } from 'zustand';
-
-import { DEFAULT_FOCUS_MINUTES, endFocus, newFocus, paused, remainingMs, resumed } from '@/domain/focus/focus';
-import { openTask } from '@/domain/focus/focusTasks';
+import { endFocus, extended, newFocus, paused, remainingMs, resumed } from '@/domain/focus/focus';
 import { milestoneOf } from '@/domain/rewards/milestones';
-import { paidBy, type Amount } from '@/domain/rewards/rewards';
+import { paidBy } from '@/domain/rewards/rewards';
 import { t } from '@/locales';
 import { haptic } from '@/services/platform/haptics';
-import { persistedValue } from '@/store/records/persistedValue';
-import { recordStore, dispatch } from '@/store/records/recordStore';
+import { dispatch, recordStore } from '@/store/records/recordStore';
 import { grewInto } from '@/store/tasks/finishing';
 import { showToast } from '@/store/ui/toast';
-import type { RunningFocus } from '@/types/device';
+import type { FocusResult, RunningFocus } from '@/types/focus';
+import type { Instant } from '@/types/time';
 
-export interface FocusResult {
-  minutes: number;
-  paid: Amount;
-  taskId: string | null;
-}
-
-interface FocusPlan {
-  minutes: number;
-  taskId: string | null;
-  /** The last completed session, until the user moves on from it. */
-  result: FocusResult | null;
-}
-
-const waitingResult = persistedValue<FocusResult | null>('focusResult');
-const lastLength = persistedValue<number>('focusMinutes');
-
-/** What the next session will be. */
-export const useFocusPlan = create<FocusPlan>(() => ({ minutes: DEFAULT_FOCUS_MINUTES, taskId: null, result: null }));
-
-const running = (): RunningFocus | null => recordStore.store.getState().device.focus;
-const setRunning = (focus: RunningFocus): void => recordStore.commit([], { focus });
-const isOpen = (taskId: string | null): boolean => openTask(recordStore.store.getState().data.groups, taskId) !== null;
+import { openIdFor, planFocus, readFocusPlan } from './plan';
+import { advanceTimer, runningFocus, setRunningFocus } from './timer';
 
 /** The session that this run of the app has seen unfinished. Any other ended while it was closed, and gets no pop-up. */
 let witnessedId: string | undefined;
 
-function setResult(result: FocusResult | null): void {
-  if (result === useFocusPlan.getState().result) return;
-  useFocusPlan.setState({ result });
-  waitingResult.save(result);
-}
-
-export const dismissResult = (): void => setResult(null);
-
-/** Brings back the last run's choice of length, and a question about a task that it left unanswered. */
-export async function restoreFocusPlan(): Promise<void> {
-  const [minutes, result] = await Promise.all([lastLength.load(), waitingResult.load()]);
-  if (minutes) useFocusPlan.setState({ minutes });
-  if (result && isOpen(result.taskId) && !running())
-    useFocusPlan.setState(({ taskId }) => ({ result, taskId: taskId ?? result.taskId }));
-}
-
-export function planFocus(changes: Partial<Pick<FocusPlan, 'minutes' | 'taskId'>>): void {
-  dismissResult();
-  useFocusPlan.setState(changes);
-  if (changes.minutes) lastLength.save(changes.minutes);
-}
-
-/** From Task detail. A session under way is never replaced. */
+/** Makes a task the next session's. A session under way is never replaced. */
 export function lineUpTask(taskId: string): void {
-  const focus = running();
+  const focus = runningFocus();
   planFocus({ taskId });
   if (focus && focus.taskId !== taskId) showToast({ text: t('focus.alreadyRunning') });
 }
 
-export function startFocus(): void {
-  if (running()) return;
-  const { minutes, taskId } = useFocusPlan.getState();
-  const focus = newFocus(minutes, isOpen(taskId) ? taskId : null, Date.now());
+/** Starts the planned session. A length given here is for this session only. */
+export function startFocus(minutes: number = readFocusPlan().minutes): void {
+  if (runningFocus()) return;
+  const taskId = openIdFor(readFocusPlan().taskId);
+  const focus = newFocus(minutes, taskId, Date.now());
   witnessedId = focus.id;
-  dismissResult();
-  setRunning(focus);
+  planFocus({ taskId });
+  setRunningFocus(focus, focus.startedAt);
   haptic('light');
 }
 
-export function stopFocus(): void {
-  const focus = running();
-  if (!focus) return;
+/** Starts a session on a task at once, or lines the task up behind the one under way. It does not navigate. */
+export function focusOn(taskId: string, minutes?: number): void {
+  lineUpTask(taskId);
+  const focus = runningFocus();
+  if (!focus) startFocus(minutes);
+  else if (focus.taskId === taskId && focus.resumedAt === null) togglePause();
+}
+
+export const resultHeadline = ({ minutes, completed }: FocusResult): string =>
+  minutes === 0 ? t('focus.stoppedAtOnce') : t(completed ? 'focus.completed' : 'focus.stopped', { count: minutes });
+
+function endSession(focus: RunningFocus): void {
   const [session, reward] = dispatch((context) => endFocus(context, focus), { focus: null });
-  // A restart empties the plan, and the next session should still be about the same task.
-  useFocusPlan.setState(({ taskId }) => ({ taskId: taskId ?? focus.taskId }));
-  if (!session || !reward) return showToast({ text: t('focus.stoppedAtOnce') });
-  const paid = paidBy(reward);
-  if (session.state === 'completed') setResult({ minutes: session.actualMin, paid, taskId: session.taskId });
-  if (session.state === 'completed' && witnessedId !== focus.id) return;
-  haptic('success');
-  const milestone = milestoneOf(recordStore.store.getState().data, reward);
-  const text =
-    milestone?.kind === 'stage' ? grewInto(milestone.stage) : t(`focus.${session.state}`, { count: session.actualMin });
-  showToast({ text, paid: paid.xp > 0 ? paid : undefined });
+  const milestone = reward && milestoneOf(recordStore.store.getState().data, reward);
+  const result: FocusResult = {
+    minutes: session?.actualMin ?? 0,
+    completed: session?.state === 'completed',
+    paid: reward ? paidBy(reward) : { xp: 0, coins: 0 },
+    taskId: focus.taskId,
+    grewInto: milestone?.kind === 'stage' ? milestone.stage : null,
+    seen: false,
+  };
+  // The toast says all there is to say about a stop, unless there is a task to ask about.
+  const stays = result.completed || openIdFor(focus.taskId) !== null;
+  planFocus({ taskId: readFocusPlan().taskId ?? focus.taskId, result: stays ? result : null });
+
+  if (result.completed && witnessedId !== focus.id) return;
+  if (session) haptic('success');
+  showToast({
+    text: result.grewInto ? grewInto(result.grewInto) : resultHeadline(result),
+    paid: result.paid.xp > 0 ? result.paid : undefined,
+  });
 }
 
-/** Ends a session whose time is up, and carries one on from now when the clock was set back behind it. */
-export function checkFocus(): void {
-  const focus = running();
-  if (!focus) return;
+/** Brings the session up to the present and ends it if its time is up. Returns it while it goes on. */
+export function checkFocus(at: Instant = Date.now()): RunningFocus | null {
+  const focus = advanceTimer(at);
+  if (!focus) return null;
+  if (remainingMs(focus, at) === 0) endSession(focus);
+  else witnessedId = focus.id;
+  return runningFocus();
+}
+
+export function stopFocus(): void {
+  const focus = checkFocus();
+  if (focus) endSession(focus);
+}
+
+function changeSession(change: (focus: RunningFocus, at: Instant) => RunningFocus): void {
   const at = Date.now();
-  if (remainingMs(focus, at) === 0) return stopFocus();
-  witnessedId = focus.id;
-  if (focus.resumedAt !== null && focus.resumedAt > at) setRunning(resumed(focus, at));
+  const focus = checkFocus(at);
+  if (focus) setRunningFocus(change(focus, at), at);
 }
 
-export function togglePause(): void {
-  checkFocus();
-  const focus = running();
-  if (focus) setRunning((focus.resumedAt === null ? resumed : paused)(focus, Date.now()));
-}
+export const togglePause = (): void =>
+  changeSession((focus, at) => (focus.resumedAt === null ? resumed : paused)(focus, at));
+
+export const extendFocus = (): void => changeSession(extended);

@@ -39,6 +39,15 @@ export const useReminderState = create<ReminderState>(() => ({
   opening: null,
 }));
 
+export type DeliveryProblem = Exclude<Permission, 'granted'> | 'late';
+
+/** Why a notification would not arrive, or not on time. */
+export const useDeliveryProblem = (): DeliveryProblem | null =>
+  useReminderState(({ permission, exactAlarmsAllowed }) => {
+    if (permission !== 'granted') return permission;
+    return exactAlarmsAllowed ? null : 'late';
+  });
+
 const ASKED = 'remindersAsked';
 
 export async function readPermission(): Promise<Permission> {
@@ -62,7 +71,8 @@ function wordsFor({ task, fireAt }: ScheduledReminder): ReminderText {
   const { title, dueTime, reminderOffsetMin, snoozedUntil } = task;
   if (fireAt === snoozedUntil) return { title, body: t('reminders.body.again') };
   if (!reminderOffsetMin || !dueTime) return { title, body: t('reminders.body.now') };
-  return { title, body: t('reminders.body.soon', { time: useFormat.getState().time(dueTime) }) };
+  const left = { time: useFormat.getState().time(dueTime), minutes: reminderOffsetMin };
+  return { title, body: t(reminderOffsetMin === 60 ? 'reminders.body.inAnHour' : 'reminders.body.inMinutes', left) };
 }
 
 /** What this run of the app has scheduled, and how. A force-stopped Android app loses its alarms but still lists them. */

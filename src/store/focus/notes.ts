@@ -1,0 +1,18 @@
+import { addSteps } from '@/domain/tasks/steps';
+import { addTasks } from '@/domain/tasks/tasks';
+import { t } from '@/locales';
+import { undoably } from '@/store/ui/undoably';
+
+import { dismissResult } from './plan';
+
+/** Keeps what came to mind during a session, so that the session can go on. */
+export function parkThoughts(titles: string[]): void {
+  const text = t('focus.park.parked', { title: titles[0], count: titles.length });
+  undoably(text, (context) => addTasks(context, titles, context.now.day, null));
+}
+
+/** The answer to "Where did you leave off?". */
+export function keepNextSteps(taskId: string, titles: string[]): void {
+  undoably(t('focus.leftOff.kept'), (context) => addSteps(context, taskId, titles));
+  dismissResult();
+}
