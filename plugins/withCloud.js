@@ -4,7 +4,7 @@ const { join } = require('node:path');
 const { AndroidConfig, withAndroidManifest, withDangerousMod, withInfoPlist } = require('expo/config-plugins');
 const withCloudStorage = require('react-native-cloud-storage/app.plugin').default;
 
-/** Naming one folder leaves out all else, and so the database with its entitlement and its name as a sync writer. */
+/** Only this folder is backed up. The database is not, so a restored phone gets no entitlement and a new writer name. */
 const INCLUDE = '<include domain="file" path="sync" />';
 
 const RULES = {
@@ -46,7 +46,7 @@ function withPrivateICloud(config) {
     }
     return mod;
   });
-  return withCloudStorage(config);
+  return withCloudStorage(config, { enableKeyValueStorage: true });
 }
 
 /** Google knows an Android app by its package and signature, so sign-in needs no id and no plugin, only this switch. */

@@ -12,6 +12,7 @@ const introspect = (DRIVE_SYNC) =>
 test('the iCloud container is private, Android’s backup has rules, and Drive is off by default', () => {
   const { ios, extra, _internal } = introspect('');
   expect(ios.entitlements['com.apple.developer.ubiquity-container-identifiers']).toEqual(['iCloud.org.example.gentle']);
+  expect(ios.entitlements['com.apple.developer.ubiquity-kvstore-identifier']).toMatch(/CFBundleIdentifier/);
   expect(ios.infoPlist.NSUbiquitousContainers).toEqual({
     'iCloud.org.example.gentle': expect.objectContaining({ NSUbiquitousContainerIsDocumentScopePublic: false }),
   });

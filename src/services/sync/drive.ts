@@ -8,7 +8,7 @@ export interface Tokens {
   forget(token: string): Promise<unknown>;
 }
 
-/** The library's own 3 s is too short for a full piece on a poor connection. */
+/** The library's own 3 s is too short for a full chunk on a poor connection. */
 const TIMEOUT_MS = 60_000;
 
 /** The library wraps some of Drive's errors, and passes others on as they are. */

@@ -18,7 +18,7 @@ export function localStore(): SyncStore | null {
     read: (name) => new File(directory, name).text(),
     remove: async (name) => new File(directory, name).delete(),
     async write(name, text) {
-      // Writing blocks, so taps get their turn between pieces.
+      // Writing blocks, so taps get their turn between chunks.
       await yieldToUi();
       const draft = new File(directory, 'draft');
       draft.create({ intermediates: true, overwrite: true });
