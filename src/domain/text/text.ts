@@ -12,7 +12,7 @@ const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 const BULLET = /^(?:[-*+–—](?:\s|$)|[•◦▪▫‣⁃·・●○■]|\(?\d{1,3}[.)](?:\s|$)|[\d０-９]{1,3}[、．）](?![\d０-９]))/;
 const BOX = /^(?:\[[ xX]?\]|[☐☑☒□✓✔]\uFE0F?)/;
 
-function trim(text: string): string {
+export function trimmed(text: string): string {
   let start = 0;
   let end = text.length;
   while (start < end && INVISIBLE.test(text[start])) start++;
@@ -24,19 +24,23 @@ function trim(text: string): string {
 export const exceeds = (text: string, limit: number): boolean =>
   text.length > limit && (text.length > 2 * limit || [...text].length > limit);
 
+export const linesOf = (text: string): string[] => text.split(LINE_BREAK);
+
+export const oneLine = (text: string): string => linesOf(text).map(trimmed).filter(Boolean).join(' ');
+
 /** One title or name. Line breaks inside it become spaces. */
 export function readName(text: string, limit: number): string | TextProblem {
-  const name = text.split(LINE_BREAK).map(trim).filter(Boolean).join(' ');
+  const name = oneLine(text);
   if (!name) return { problem: 'blank' };
   return exceeds(name, limit) ? { problem: 'tooLong', limit } : name;
 }
 
-const withoutMarkers = (line: string): string => trim(trim(trim(line).replace(BULLET, '')).replace(BOX, ''));
+const withoutMarkers = (line: string): string => trimmed(trimmed(trimmed(line).replace(BULLET, '')).replace(BOX, ''));
 
 /** A typed title, or a pasted list of them. One typed line is taken as it is, even when it starts like a list item. */
 export function readLines(text: string, limit: number): string[] | TextProblem {
   const lines = text.split(LINE_BREAK);
-  const cleaned = lines.map(lines.length > 1 ? withoutMarkers : trim);
+  const cleaned = lines.map(lines.length > 1 ? withoutMarkers : trimmed);
   const titles = cleaned.filter(Boolean);
   if (titles.length === 0) return { problem: 'blank' };
   if (titles.length > MAX_PASTED_LINES) return { problem: 'tooManyLines', limit: MAX_PASTED_LINES };
