@@ -29,7 +29,8 @@ interface Props {
 
 const RING = 56;
 const RING_RADIUS = 24;
-const PORTRAIT_FITS_FROM = 150;
+/** The heights of the list widget from which these fit under its ring and its +. */
+const FITS_FROM = { more: 120, portrait: 165 };
 
 const type = (fontSize: number, colour: string): TextWidgetStyle => ({
   fontSize,
@@ -51,13 +52,16 @@ const opens = (uri: string): { clickAction: string; clickActionData: { uri: stri
 
 const restful = ({ done, words }: Snapshot): string => (done > 0 ? words.allDone : words.empty);
 
-/** Only numbers and colours go into the SVG, never a user's text. */
+/** Only numbers and colours go into an SVG, never a user's text. */
+const centredSvg = (side: number, shapes: string): string =>
+  `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${-side / 2} ${-side / 2} ${side} ${side}">${shapes}</svg>`;
+
 function Ring({ snapshot: { done, target }, colours }: Props): ReactElement {
   const length = 2 * Math.PI * RING_RADIUS;
   const circle = `<circle r="${RING_RADIUS}" fill="none" stroke-width="6"`;
   const dash = `stroke-dasharray="${length * Math.min(1, done / target)} ${length}" stroke-linecap="round"`;
   const arc = done > 0 ? `${circle} stroke="${colours.accent}" ${dash} transform="rotate(-90)"/>` : '';
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${-RING / 2} ${-RING / 2} ${RING} ${RING}">${circle} stroke="${colours.line}"/>${arc}</svg>`;
+  const svg = centredSvg(RING, `${circle} stroke="${colours.line}"/>${arc}`);
   const box = { width: RING, height: RING };
   return (
     <OverlapWidget style={box}>
@@ -66,6 +70,19 @@ function Ring({ snapshot: { done, target }, colours }: Props): ReactElement {
         <TextWidget text={`${done}/${target}`} allowFontScaling={false} maxLines={1} style={type(14, colours.text)} />
       </FlexWidget>
     </OverlapWidget>
+  );
+}
+
+/** It is a list of one row for the reason given at `TasksWidget`. */
+function AddButton({ snapshot: { addLink, words }, colours }: Props): ReactElement {
+  const box = { width: SIZE.target, height: SIZE.target };
+  const plus = `<path d="M-6 0H6M0-6V6" stroke="${colours.onFill}" stroke-width="2.5" stroke-linecap="round"/>`;
+  return (
+    <ListWidget style={box}>
+      <FlexWidget {...opens(addLink)} accessibilityLabel={words.add} style={box}>
+        <SvgWidget svg={centredSvg(SIZE.target, `<circle r="15" fill="${colours.accent}"/>${plus}`)} style={box} />
+      </FlexWidget>
+    </ListWidget>
   );
 }
 
@@ -83,9 +100,12 @@ function BloomWidget({ snapshot, colours }: Props): ReactElement {
         <Ring snapshot={snapshot} colours={colours} />
         <ImageWidget image={portrait} imageWidth={SIZE.target} imageHeight={SIZE.target} />
       </FlexWidget>
-      <FlexWidget style={{ width: 'match_parent' }}>
-        {next && <TextWidget text={words.next} maxLines={1} style={type(12, colours.muted)} />}
-        <TextWidget text={text} maxLines={next ? 2 : 3} truncate="END" style={type(14, colours.text)} />
+      <FlexWidget style={{ width: 'match_parent', flexDirection: 'row', alignItems: 'flex-end' }}>
+        <FlexWidget style={{ width: 0, flex: 1 }}>
+          {next && <TextWidget text={words.next} maxLines={1} style={type(12, colours.muted)} />}
+          <TextWidget text={text} maxLines={next ? 2 : 3} truncate="END" style={type(14, colours.text)} />
+        </FlexWidget>
+        <AddButton snapshot={snapshot} colours={colours} />
       </FlexWidget>
     </FlexWidget>
   );
@@ -129,10 +149,15 @@ function TasksWidget({ snapshot, colours, height }: Props & { height: number }):
       accessibilityLabel={[words.bloomLabels[0], tasks.length > 0 ? words.more : restful(snapshot)].join('\n')}
       style={{ ...page(colours), paddingHorizontal: SPACE.m, flexDirection: 'row', alignItems: 'center' }}
     >
-      <FlexWidget style={{ alignItems: 'center', flexGap: SPACE.xs }}>
+      <FlexWidget style={{ alignItems: 'center' }}>
         <Ring snapshot={snapshot} colours={colours} />
-        {height >= PORTRAIT_FITS_FROM && <ImageWidget image={portrait} imageWidth={RING} imageHeight={RING} />}
-        {words.more !== '' && <TextWidget text={words.more} maxLines={1} style={type(12, colours.muted)} />}
+        {height >= FITS_FROM.portrait && (
+          <ImageWidget image={portrait} imageWidth={SIZE.target} imageHeight={SIZE.target} />
+        )}
+        <AddButton snapshot={snapshot} colours={colours} />
+        {height >= FITS_FROM.more && words.more !== '' && (
+          <TextWidget text={words.more} maxLines={1} style={type(12, colours.muted)} />
+        )}
       </FlexWidget>
       <FlexWidget style={{ width: 0, flex: 1, marginLeft: SPACE.xs }}>
         {tasks.length > 0 ? (

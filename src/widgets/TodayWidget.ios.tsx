@@ -107,6 +107,15 @@ export function TodayWidget(
     );
   }
 
+  // Until the app has published again after an upgrade, the timeline is the first release's and has no such link.
+  const add = !snapshot.addLink ? null : (
+    <Link destination={snapshot.addLink} modifiers={[accessibilityLabel(words.add)]}>
+      <ZStack modifiers={[frame({ width: 44, height: 44 }), contentShape(shapes.rectangle())]}>
+        <Image systemName="plus.circle.fill" size={28} color={colours.accent} />
+      </ZStack>
+    </Link>
+  );
+
   if (family === 'systemSmall') {
     const next = snapshot.tasks.find((task) => !isTicked(task));
     return (
@@ -117,10 +126,18 @@ export function TodayWidget(
           {portrait(52)}
         </HStack>
         <Spacer minLength={0} />
-        {next ? <Text modifiers={type('caption', colours.muted, 1)}>{words.next}</Text> : null}
-        <Text modifiers={type('subheadline', ink, next ? 2 : 3).concat(minimumScaleFactor(0.8), privacySensitive())}>
-          {next ? next.title : words.more || restful}
-        </Text>
+        <HStack alignment="bottom" spacing={0}>
+          <VStack alignment="leading" spacing={2}>
+            {next ? <Text modifiers={type('caption', colours.muted, 1)}>{words.next}</Text> : null}
+            <Text
+              modifiers={type('subheadline', ink, next ? 2 : 3).concat(minimumScaleFactor(0.8), privacySensitive())}
+            >
+              {next ? next.title : words.more || restful}
+            </Text>
+          </VStack>
+          <Spacer minLength={0} />
+          {add}
+        </HStack>
       </VStack>
     );
   }
@@ -183,14 +200,18 @@ export function TodayWidget(
         </VStack>
         <Spacer minLength={0} />
         {portrait(64)}
+        {add}
       </HStack>
       {list}
     </VStack>
   ) : (
     <HStack spacing={8} modifiers={page}>
-      <VStack spacing={4}>
+      <VStack spacing={2}>
         {ring}
-        {portrait(more ? 34 : 48)}
+        <HStack spacing={0}>
+          {portrait(34)}
+          {add}
+        </HStack>
         {more}
       </VStack>
       {list}

@@ -34,7 +34,10 @@ export interface Snapshot {
   tasks: WidgetTask[];
   portrait: number;
   link: string;
+  /** Opens quick add with the keyboard up. */
+  addLink: string;
   words: {
+    add: string;
     today: string;
     bloom: string;
     next: string;
@@ -61,6 +64,7 @@ export function snapshotOf(context: Context): Snapshot {
     target,
     portrait: portraitOf(context),
     link: linkTo(''),
+    addLink: linkTo('?add=1'),
     tasks: open.slice(0, ROWS).map(({ id, title, dueDate, dueTime }) => ({
       id,
       title,
@@ -71,6 +75,7 @@ export function snapshotOf(context: Context): Snapshot {
       finishedLabel: t('widgets.finished', { title }),
     })),
     words: {
+      add: t('widgets.add'),
       today: t('common.today'),
       bloom: t('widgets.bloom'),
       next: t('widgets.next'),
