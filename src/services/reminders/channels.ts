@@ -9,6 +9,8 @@ import type { ReminderText } from './types';
 export type Channel = 'reminders' | 'focusTimer' | 'focusEnd';
 
 export const BUTTONS = ['done', 'snooze'] as const;
+/** notifee opens the app for the action of this name alone. */
+export const TAP = 'default';
 
 let namedIn: string | undefined;
 
@@ -48,7 +50,7 @@ export async function compose(
       channelId,
       smallIcon: 'ic_notification',
       color: LIGHT.accent,
-      pressAction: { id: 'default' },
+      pressAction: { id: TAP },
       ...android,
     },
   };

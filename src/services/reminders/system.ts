@@ -3,7 +3,7 @@ import { Linking, Platform } from 'react-native';
 import { t } from '@/locales';
 import type { Instant } from '@/types/time';
 
-import { BUTTONS, compose } from './channels';
+import { BUTTONS, compose, TAP } from './channels';
 import { COUNTDOWN_ID } from './countdown';
 import {
   AlarmType,
@@ -16,27 +16,34 @@ import {
   type NotifeeEvent,
   type NotifeeNotification,
 } from './notifee';
-import { reminderKey, type HeldReminder, type Permission, type ReminderEvent, type Reminders } from './types';
+import {
+  reminderKey,
+  type HeldReminder,
+  type Permission,
+  type Reminder,
+  type ReminderEvent,
+  type Reminders,
+} from './types';
 
 const FOCUS_END_ID = 'focusEnd';
 
 /** An open app tells of the session's end by itself. */
 const UNSEEN_WHILE_OPEN = { alert: false, badge: false, banner: false, list: false, sound: false };
 
-function parseKey(id: string | undefined, shown: boolean): HeldReminder[] {
+function parseKey(id: string | undefined): Reminder | undefined {
   const [, fireAt, taskId] = id?.match(/^(\d+)@(.+)$/) ?? [];
-  return taskId ? [{ taskId, fireAt: Number(fireAt), shown }] : [];
+  return taskId ? { taskId, fireAt: Number(fireAt) } : undefined;
 }
 
 function eventOf({ type, detail: { notification, pressAction } }: NotifeeEvent): ReminderEvent | undefined {
   const id = notification?.id;
   if (type === EventType.PRESS && (id === FOCUS_END_ID || id === COUNTDOWN_ID)) return { kind: 'openFocus' };
-  const taskId = parseKey(id, true).at(0)?.taskId;
-  if (!taskId) return undefined;
+  const reminder = parseKey(id);
+  if (!reminder) return undefined;
   if (type === EventType.DELIVERED) return { kind: 'delivered' };
-  if (type === EventType.PRESS) return { kind: 'open', taskId };
+  if (type === EventType.PRESS) return { kind: 'open', ...reminder };
   const kind = BUTTONS.find((button) => type === EventType.ACTION_PRESS && button === pressAction?.id);
-  return kind && { kind, taskId };
+  return kind && { kind, ...reminder };
 }
 
 async function permissionStatus(): Promise<Permission> {
@@ -63,11 +70,15 @@ async function deliverAt(timestamp: Instant, notification: NotifeeNotification):
 }
 
 async function held(): Promise<HeldReminder[]> {
-  const [pending, shown] = await Promise.all([
+  const [pending, displayed] = await Promise.all([
     notifee.getTriggerNotificationIds(),
     notifee.getDisplayedNotifications(),
   ]);
-  return [...pending.flatMap((id) => parseKey(id, false)), ...shown.flatMap(({ id }) => parseKey(id, true))];
+  const all = [...pending.map((id) => ({ id, shown: false })), ...displayed.map(({ id }) => ({ id, shown: true }))];
+  return all.flatMap(({ id, shown }) => {
+    const reminder = parseKey(id);
+    return reminder ? { ...reminder, shown } : [];
+  });
 }
 
 /** The phone's own local notifications. */
@@ -112,10 +123,11 @@ export const systemReminders: Reminders = {
     notifee.onForegroundEvent((event) => void pass(event));
     // iOS holds back the tap that launched the app until someone listens. Android has to be asked for it.
     if (Platform.OS !== 'android') return;
-    notifee.getInitialNotification().then(
-      (detail) => detail && pass({ type: EventType.PRESS, detail }),
-      () => {},
-    );
+    // Its answer is also the press of a button, which arrives as an event of its own, or, with no action named, an old
+    // tap that is replayed when the app is opened from Recents.
+    notifee
+      .getInitialNotification()
+      .then((detail) => detail?.pressAction?.id === TAP && pass({ type: EventType.PRESS, detail }), console.warn);
   },
 
   openSettings(page) {

@@ -32,7 +32,7 @@ function ringWhatIsDue(): void {
   for (const [key, { taskId, fireAt, text }] of memory.items) {
     if (fireAt > Date.now()) continue;
     memory.items.delete(key);
-    show(key, text, { kind: 'open', taskId });
+    show(key, text, { kind: 'open', taskId, fireAt });
     void listener?.({ kind: 'delivered' });
   }
   if (memory.focusEnd && memory.focusEnd.at <= Date.now()) {

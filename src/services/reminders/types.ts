@@ -18,7 +18,7 @@ export interface HeldReminder extends Reminder {
 }
 
 export type ReminderEvent =
-  | { kind: 'open' | 'done' | 'snooze'; taskId: string }
+  | ({ kind: 'open' | 'done' | 'snooze' } & Reminder)
   | { kind: 'openFocus' | 'delivered' }
   | { kind: 'refused'; text: ReminderText };
 
