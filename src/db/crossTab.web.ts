@@ -1,22 +1,25 @@
-import { newId } from '@/domain/records/ids';
+import { newId, newWriterName } from '@/domain/records/ids';
 
-import type { CrossTab, Unsaved } from './crossTab';
-import { decode, encode } from './encoding';
 import { FORMAT } from './layout';
+import type { CrossTab, Unsaved } from './crossTab';
+import { encode, tryDecode } from './encoding';
 
 const NAME = 'gentle-do-list';
-const LEFTOVER = `${NAME}/unsaved/${FORMAT}/`;
+const leftoverPrefix = (format = FORMAT): string => `${NAME}/unsaved/${format}/`;
 
 const channel = new BroadcastChannel(NAME);
 
 /** The leftovers whose changes are in this tab's memory. */
 let held: string[] = [];
 
-function dropLeftovers(): void {
-  for (const key of held.splice(0)) localStorage.removeItem(key);
+function dropLeftovers(format?: number): void {
+  const dropped = held.filter((key) => key.startsWith(leftoverPrefix(format)));
+  for (const key of dropped) localStorage.removeItem(key);
+  held = held.filter((key) => !dropped.includes(key));
 }
 
 export const crossTab: CrossTab = {
+  tabName: newWriterName(),
   // Browsers offer locks on localhost and over HTTPS only.
   exclusively: async (work) => (navigator.locks ? await navigator.locks.request(NAME, work) : work()),
   announceWrite: () => channel.postMessage(null),
@@ -27,24 +30,16 @@ export const crossTab: CrossTab = {
     addEventListener('pagehide', () => {
       const left = unsaved();
       if (left.records.length === 0 && !left.device) return;
-      const key = `${LEFTOVER}${Date.now()}/${newId()}`;
+      const key = `${leftoverPrefix()}${Date.now()}/${newId()}`;
       localStorage.setItem(key, encode(left));
       dropLeftovers();
       held = [key];
     });
   },
 
-  collectLeftovers() {
-    const keys = Object.keys(localStorage).filter((key) => key.startsWith(LEFTOVER));
-    return keys.sort().flatMap((key) => {
-      try {
-        const left = decode<Unsaved>(localStorage.getItem(key) ?? '');
-        held.push(key);
-        return [left];
-      } catch {
-        // An unreadable one stays where it is, and holds up no other.
-        return [];
-      }
-    });
+  collectLeftovers(format) {
+    const keys = Object.keys(localStorage).filter((key) => key.startsWith(leftoverPrefix(format)));
+    held.push(...keys);
+    return keys.sort().flatMap((key) => tryDecode<Unsaved>(localStorage.getItem(key) ?? '') ?? []);
   },
 };

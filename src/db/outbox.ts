@@ -1,4 +1,4 @@
-import { isNewer } from '@/domain/records/versions';
+import { mergeRecord } from '@/domain/records/merge';
 import type { DeviceState } from '@/types/device';
 import type { AnyRecord } from '@/types/records';
 
@@ -20,7 +20,7 @@ export class Outbox {
   add({ records, device }: Unsaved): void {
     for (const record of records) {
       const waiting = this.records.get(record.id);
-      if (!waiting || isNewer(record, waiting)) this.records.set(record.id, record);
+      this.records.set(record.id, waiting ? mergeRecord(waiting, record) : record);
     }
     if (device) this.device = { ...this.device, ...device };
   }

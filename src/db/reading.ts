@@ -1,12 +1,14 @@
 import { groupIdOf } from '@/domain/records/groups';
 import { tally, type Totals } from '@/domain/rewards/totals';
 import type { DeviceState } from '@/types/device';
-import type { AnyRecord, Group } from '@/types/records';
+import type { Group, Patch } from '@/types/records';
 import type { Day } from '@/types/time';
 
-import type { KeyValues } from './encoding';
 import { dayOfPage, KEY, openKey, type Page } from './layout';
+import { patchesSince } from './changeTracking';
+import { forEachYielding } from '@/utils/yielding';
 import { Transaction } from './transaction';
+import type { KeyValues } from './encoding';
 
 export interface History {
   groups: Group[];
@@ -18,11 +20,12 @@ export interface History {
 export interface Snapshot extends History {
   totals: Totals;
   device: DeviceState;
+  writer: string;
   quarantined: boolean;
 }
 
 export interface Changes {
-  records: AnyRecord[];
+  records: Patch[];
   /** Ask from here next time. */
   seq: number;
 }
@@ -60,6 +63,7 @@ export async function readSnapshot(storage: KeyValues, from: Day, alsoIds: Itera
     totals,
     quarantined: transaction.head.setAside,
     device: transaction.device(),
+    writer: transaction.head.writer,
   };
 }
 
@@ -87,13 +91,14 @@ export async function readGroups(storage: KeyValues, ids: string[]): Promise<Gro
   return [...recordsOf(open), ...(await readFromArchive(transaction, [...missing]))];
 }
 
-/** Every group changed by a write after `since`, whole. From 0 that is everything, deleted records included. */
+/** The fields changed by writes after `since`. From 0, and unless `ownOnly`, that is every record whole. */
 export async function readChanges(storage: KeyValues, since: number, ownOnly: boolean): Promise<Changes> {
   const transaction = await Transaction.begin(storage);
   const { seq, open } = transaction.head;
   if (seq <= since) return { records: [], seq };
   const past = Object.entries(await transaction.directory()).map(([key, [, pageSeq]]) => [key, pageSeq] as const);
   const keys = [...Object.entries(open), ...past].filter(([, pageSeq]) => pageSeq > since).map(([key]) => key);
-  const groups = (await transaction.pages(keys)).filter((group) => (ownOnly ? group.ownSeq : group.seq) > since);
-  return { records: recordsOf(groups).flat(), seq };
+  const records: Patch[] = [];
+  await forEachYielding(await transaction.pages(keys), (group) => records.push(...patchesSince(group, since, ownOnly)));
+  return { records, seq };
 }

@@ -1,134 +1,123 @@
-import { byGroup, closingDay, mergeGroup } from '@/domain/records/groups';
-import { isNewer } from '@/domain/records/versions';
-import { tally } from '@/domain/rewards/totals';
+import { erasedOccurrence, erasesOccurrences, settleErasure } from '@/domain/records/erasure';
+import { byGroup, mergeGroup } from '@/domain/records/groups';
+import { isWhole } from '@/domain/records/patches';
+import { holdsWords } from '@/domain/records/words';
+import { splitId } from '@/domain/routines/ids';
 import type { DeviceState } from '@/types/device';
-import type { AnyRecord } from '@/types/records';
+import type { AnyRecord, Group, Patch } from '@/types/records';
 import type { Day } from '@/types/time';
 import { forEachYielding } from '@/utils/yielding';
 
+import { afterWrite, emptyGroup } from './changeTracking';
 import type { KeyValues } from './encoding';
-import { GROUPS_PER_PAGE, highestSeq, KEY, openKey, archiveKey, archiveIndexKey } from './layout';
-import type { Head, Page, StoredGroup } from './layout';
+import { refile } from './filing';
+import { KEY, openKey, type StoredGroup } from './layout';
+import { scrubValues } from './scrubbing';
 import { Transaction } from './transaction';
 
 export interface SaveOptions {
+  /** `memory` is the app's own change. The others are merged in, and only `cloud` is not sent on by sync. */
+  source: 'memory' | 'file' | 'cloud';
   device?: Partial<DeviceState>;
-  /** Groups that closed before this day go to the past. Without it, every changed group is stored as open. */
+  /** Groups that closed before this day are archived. Without it, every changed group is stored as open. */
   archiveBefore?: Day;
-  fromCloud?: boolean;
 }
 
 export interface Saved {
-  /** How many records were newer than the stored ones. */
+  /** How many groups changed. */
   accepted: number;
-  /** The storage knew something that the writer may not: a newer version, or a group in the past. */
+  /** Parts of records that are not here yet. They were left out. */
+  orphans: Patch[];
+  /** The storage now holds something that the writer may not know. */
   knewMore: boolean;
 }
 
-export function coverDay(head: Head, day: Day): void {
-  if (head.oldestDay === null || day < head.oldestDay) head.oldestDay = day;
-  if (head.newestDay === null || day > head.newestDay) head.newestDay = day;
-}
+/** The groups that one save has read, and their new versions. */
+class WorkingSet {
+  readonly stored = new Map<string, StoredGroup>();
+  readonly changed = new Map<string, StoredGroup>();
+  readonly inArchive = new Map<string, string>();
 
-/** Takes groups out of their pages, and puts the given versions where they now belong. */
-async function refile(
-  transaction: Transaction,
-  groups: StoredGroup[],
-  inArchive: Map<string, string>,
-  archiveBefore?: Day,
-) {
-  const { head } = transaction;
-  const moving = new Set(groups.map(({ id }) => id));
-  const days = groups.map(({ records }) => {
-    const day = archiveBefore ? closingDay(records) : null;
-    return day && archiveBefore && day < archiveBefore ? day : null;
-  });
-  const touchesArchive = groups.some(({ id }, index) => days[index] || inArchive.has(id));
-  const directory = touchesArchive ? await transaction.directory() : {};
+  constructor(readonly transaction: Transaction) {}
 
-  const pages = new Map<string, Page>();
-  const pageAt = (key: string, past: boolean): Page => {
-    let page = pages.get(key);
-    if (!page) {
-      const stored = past ? transaction.page(key, key in directory && directory[key][1] > 0) : transaction.page(key);
-      if (past) for (const group of stored) if (moving.has(group.id)) tally(head.pastTotals, group.records, -1);
-      pages.set(key, (page = stored.filter(({ id }) => !moving.has(id))));
-    }
-    return page;
-  };
-
-  const targets = days.map((day, index) => {
-    const { id } = groups[index];
-    const from = inArchive.get(id);
-    if (from && from in directory) directory[from][0]--;
-    if (!day) return openKey(id);
-    let part = 0;
-    while ((directory[archiveKey(day, part)]?.[0] ?? 0) >= GROUPS_PER_PAGE) part++;
-    const key = archiveKey(day, part);
-    (directory[key] ??= [0, 0])[0]++;
-    return key;
-  });
-  await transaction.read([
-    ...targets,
-    ...groups.filter((_, index) => days[index]).map(({ id }) => archiveIndexKey(id)),
-  ]);
-
-  await forEachYielding(groups, (group, index) => {
-    const day = days[index];
-    const from = inArchive.get(group.id);
-    pageAt(from ?? openKey(group.id), from !== undefined);
-    pageAt(targets[index], day !== null).push(group);
-    if (day || from) transaction.setPlace(group.id, day && targets[index]);
-    if (!day) return;
-    tally(head.pastTotals, group.records, 1);
-    coverDay(head, day);
-  });
-
-  for (const [key, page] of pages) {
-    transaction.set(key, page);
-    if (key in directory) directory[key] = [page.length, highestSeq(page)];
-    else head.open[key] = highestSeq(page);
+  async load(ids: string[]): Promise<void> {
+    const { transaction, stored } = this;
+    const keys = [...new Set(ids.map(openKey))];
+    await transaction.read(keys);
+    for (const group of keys.flatMap((key) => transaction.page(key))) stored.set(group.id, group);
+    const found = await transaction.findInArchive(ids.filter((id) => !stored.has(id)));
+    for (const [id, key] of found) this.inArchive.set(id, key);
+    for (const group of await transaction.pages([...found.values()]))
+      if (found.has(group.id)) stored.set(group.id, group);
   }
-  if (touchesArchive) transaction.set(KEY.pages, directory);
+
+  get(id: string): StoredGroup {
+    return this.changed.get(id) ?? this.stored.get(id) ?? emptyGroup(id);
+  }
+
+  update(id: string, write: number, change: (records: Group) => Group): boolean {
+    const before = this.get(id);
+    const after = afterWrite(before, change(before.records), write);
+    if (after !== before) this.changed.set(id, after);
+    return after !== before;
+  }
+
+  /** The records that this save erases, as they were. */
+  erasedRecords(): AnyRecord[] {
+    return [...this.changed.values()].flatMap(
+      ({ id, records }) =>
+        this.stored.get(id)?.records.filter((was, index) => records[index].erased && holdsWords(was)) ?? [],
+    );
+  }
 }
 
-/** Merges records into what is stored, in one atomic write. Reading first is what keeps two tabs from overwriting. */
-export async function save(storage: KeyValues, records: Iterable<AnyRecord>, options: SaveOptions): Promise<Saved> {
-  const incoming = byGroup(records);
-  const ids = [...incoming.keys()];
-  const openKeys = [...new Set(ids.map(openKey))];
-  const transaction = await Transaction.begin(storage, [...openKeys, ...(options.device ? [KEY.device] : [])]);
+/** A routine's finished dates repeat its title in groups of their own, which may be stored already or arrive later. */
+async function eraseOccurrences(
+  groups: WorkingSet,
+  ids: string[],
+  { source }: SaveOptions,
+  seq: number,
+): Promise<boolean> {
+  const routineIds = source === 'memory' ? ids : [...new Set(ids.map((id) => splitId(id)[0]))];
+  await groups.load(routineIds.filter((id) => !groups.changed.has(id)));
+  const erased = new Set(routineIds.filter((id) => erasesOccurrences(groups.get(id).records)));
+  if (erased.size === 0) return false;
+  const dates = [...(await groups.transaction.groupIds()), ...ids].filter((id) => erased.has(splitId(id)[0]));
+  await groups.load(dates);
+  return dates.filter((id) => groups.update(id, seq, erasedOccurrence)).length > 0;
+}
 
-  const stored = new Map(openKeys.flatMap((key) => transaction.page(key)).map((group) => [group.id, group]));
-  const inArchive = await transaction.findInArchive(ids.filter((id) => !stored.has(id)));
-  for (const group of await transaction.pages([...inArchive.values()])) stored.set(group.id, group);
+const addsTo = (versions: readonly Patch[], stored: Group): boolean =>
+  mergeGroup(versions, stored).some((record, index) => index < versions.length && record !== versions[index]);
+
+/** Merges patches into what is stored, in one atomic write. Reading first is what keeps two tabs from overwriting. */
+export async function save(storage: KeyValues, patches: readonly Patch[], options: SaveOptions): Promise<Saved> {
+  const incoming = byGroup(patches);
+  const ids = [...incoming.keys()];
+  const transaction = await Transaction.begin(storage, [...ids.map(openKey), ...(options.device ? [KEY.device] : [])]);
+  const groups = new WorkingSet(transaction);
+  await groups.load(ids);
 
   const seq = transaction.head.seq + 1;
-  const changed: StoredGroup[] = [];
-  const saved: Saved = { accepted: 0, knewMore: inArchive.size > 0 };
-  await forEachYielding(incoming, ([id, group]) => {
-    const { records: before = [], ownSeq = 0 } = stored.get(id) ?? {};
-    const merged = mergeGroup(before, group);
-    const kept = new Set(merged);
-    for (const record of group) {
-      if (kept.has(record)) saved.accepted++;
-      else saved.knewMore ||= merged.some((other) => other.id === record.id && isNewer(other, record));
-    }
-    if (merged !== before) changed.push({ id, seq, ownSeq: options.fromCloud ? ownSeq : seq, records: merged });
+  const saved: Omit<Saved, 'accepted'> = { orphans: [], knewMore: groups.inArchive.size > 0 };
+  await forEachYielding(incoming, ([id, versions]) => {
+    const before = groups.get(id).records;
+    const merged = mergeGroup<Patch>(before, versions);
+    const whole = merged.filter(isWhole);
+    saved.orphans.push(...merged.filter((patch) => !isWhole(patch)));
+    if (whole.some((record, index) => record !== before[index]))
+      groups.update(id, options.source === 'cloud' ? -seq : seq, () => whole);
+    // What this mends counts as the device's own change, so that it reaches the others.
+    const mended = groups.update(id, seq, (records) => settleErasure(records, [...before, ...versions]));
+    saved.knewMore ||= mended || (options.source === 'memory' && addsTo(versions, before));
   });
+  if (await eraseOccurrences(groups, ids, options, seq)) saved.knewMore = true;
 
-  if (changed.length > 0) transaction.head.seq = seq;
-  await refile(transaction, changed, inArchive, options.archiveBefore);
+  if (groups.changed.size > 0) transaction.head.seq = seq;
+  await refile(transaction, [...groups.changed.values()], groups.inArchive, options.archiveBefore);
   if (options.device) transaction.set(KEY.device, { ...transaction.device(), ...options.device });
+  // First, because after the write nothing is left to say which words to look for.
+  await scrubValues(storage, groups.erasedRecords());
   await transaction.write();
-  return saved;
-}
-
-/** Moves what closed before `today` out of the part that every start has to read. */
-export async function archive(storage: KeyValues, today: Day): Promise<void> {
-  const transaction = await Transaction.begin(storage);
-  const open = await transaction.pages(Object.keys(transaction.head.open));
-  const closed = open.filter(({ records }) => (closingDay(records) ?? today) < today);
-  await refile(transaction, closed, new Map(), today);
-  await transaction.write();
+  return { ...saved, accepted: groups.changed.size };
 }

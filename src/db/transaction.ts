@@ -1,8 +1,7 @@
+import { newWriterName } from '@/domain/records/ids';
 import { emptyTotals } from '@/domain/rewards/totals';
 import { NEW_DEVICE, type DeviceState } from '@/types/device';
-import { forEachYielding } from '@/utils/yielding';
 
-import { DamagedValue, decode, encode, NewerFormat, readTexts, type KeyValues } from './encoding';
 import {
   allArchiveIndexKeys,
   FORMAT,
@@ -14,9 +13,13 @@ import {
   type Page,
   type ArchiveIndex,
 } from './layout';
+import { finishJournal, writeAtomically } from './journal';
+import { forEachYielding } from '@/utils/yielding';
+import { DamagedValue, decode, encode, NewerFormat, OlderFormat, readTexts, type KeyValues } from './encoding';
 
 export const emptyHead = (): Head => ({
   format: FORMAT,
+  writer: newWriterName(),
   seq: 0,
   open: {},
   pastTotals: emptyTotals(),
@@ -29,7 +32,7 @@ export function refuseNewer(format: string | null): void {
   if (format && /^\d+$/.test(format) && Number(format) > FORMAT) throw new NewerFormat();
 }
 
-/** One piece of work on the storage: each key is read at most once, and all that changed is written in one call. */
+/** One piece of work on the storage: each key is read at most once, and all that changed is written atomically. */
 export class Transaction {
   head: Head = emptyHead();
   private hadArchive = false;
@@ -47,7 +50,9 @@ export class Transaction {
     refuseNewer(format);
     const head = transaction.value<Head>(KEY.head);
     if (head && head.format > FORMAT) throw new NewerFormat();
+    if (head && head.format < FORMAT) throw new OlderFormat();
     if (format !== (head ? String(FORMAT) : null)) throw new DamagedValue();
+    if (head?.journal) return finishJournal(storage, head).then(() => Transaction.begin(storage, keys));
     if (head) transaction.head = head;
     transaction.hadArchive = transaction.head.newestDay !== null;
     return transaction;
@@ -71,6 +76,10 @@ export class Transaction {
   set(key: string, value: unknown): void {
     this.values.set(key, value);
     this.changed.add(key);
+  }
+
+  changeHead(changes: Partial<Head>): void {
+    this.set(KEY.head, Object.assign(this.head, changes));
   }
 
   /** A page that the head or the directory lists has to be there. */
@@ -97,8 +106,7 @@ export class Transaction {
   }
 
   /** Every `where/` key exists once there is a past. A missing one would let a group be stored, and paid, twice. */
-  private placesNear(groupId: string): Map<string, string> {
-    const key = archiveIndexKey(groupId);
+  private placesAt(key: string): Map<string, string> {
     const stored = this.value<ArchiveIndex>(key);
     if (!stored && this.hadArchive) throw new DamagedValue();
     let places = this.places.get(key);
@@ -112,15 +120,23 @@ export class Transaction {
     if (this.head.newestDay === null) return found;
     await this.read(groupIds.map(archiveIndexKey));
     await forEachYielding(groupIds, (id) => {
-      const key = this.placesNear(id).get(id);
+      const key = this.placesAt(archiveIndexKey(id)).get(id);
       if (key) found.set(id, key);
     });
     return found;
   }
 
+  /** The id of every stored group. It reads the whole archive index. */
+  async groupIds(): Promise<string[]> {
+    const ids = (await this.pages(Object.keys(this.head.open))).map(({ id }) => id);
+    const keys = this.hadArchive ? allArchiveIndexKeys() : [];
+    await this.read(keys);
+    return ids.concat(keys.flatMap((key) => [...this.placesAt(key).keys()]));
+  }
+
   /** The group's `where/` key must have been read. */
   setPlace(groupId: string, pageKey: string | null): void {
-    const places = this.placesNear(groupId);
+    const places = this.placesAt(archiveIndexKey(groupId));
     if (pageKey) places.set(groupId, pageKey);
     else places.delete(groupId);
     this.changed.add(archiveIndexKey(groupId));
@@ -130,12 +146,12 @@ export class Transaction {
     if (this.changed.size === 0) return;
     if (!this.hadArchive && this.head.newestDay !== null)
       for (const key of allArchiveIndexKeys()) this.changed.add(key);
-    const texts: Record<string, string> = { [KEY.format]: String(FORMAT), [KEY.head]: encode(this.head) };
+    const texts: Record<string, string> = {};
     await forEachYielding(this.changed, (key) => {
       texts[key] = encode(
         key.startsWith(PREFIX.archiveIndex) ? [...(this.places.get(key) ?? [])] : this.values.get(key),
       );
     });
-    await this.storage.setMany(texts);
+    await writeAtomically(this.storage, this.head, texts);
   }
 }

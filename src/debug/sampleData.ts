@@ -102,7 +102,15 @@ export function sampleRecords({ open, done, seed, now }: SampleOptions): AnyReco
     if (task.dueTime && !random(2)) task.reminderOffsetMin = pick(REMINDER_OFFSETS);
     if (!random(10)) task.repeat = repeatFrom(pick(['daily', 'weekly'] as const), now.day);
     const steps = STEPS.slice(0, index % 3 ? 0 : 2 + random(4)).map((title, order): Step => {
-      return { type: 'step', id: newId(), updatedAt: task.updatedAt, deleted: false, taskId: task.id, title, order };
+      return {
+        type: 'step',
+        id: newId(),
+        updatedAt: task.updatedAt,
+        deleted: false,
+        taskId: task.id,
+        title,
+        order: `a${order}`,
+      };
     });
     records.push(task, ...steps);
   }

@@ -14,6 +14,8 @@ export interface DeviceState {
   /** Null until Focus is first used. */
   focusPlan: FocusPlan | null;
   swipeHintSeen: boolean;
+  /** Spent on another device, in sync files that have yet to arrive. */
+  coinsWithheld: number;
 }
 
 export const NEW_DEVICE: DeviceState = {
@@ -21,4 +23,5 @@ export const NEW_DEVICE: DeviceState = {
   focus: null,
   focusPlan: null,
   swipeHintSeen: false,
+  coinsWithheld: 0,
 };

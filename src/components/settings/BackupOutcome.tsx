@@ -7,20 +7,23 @@ import { LiveText } from '@/components/ui/LiveText';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { MAX_BACKUP_MB } from '@/domain/backup/format';
+import type { DeletedSince } from '@/domain/backup/restore';
 import { useT } from '@/hooks/useT';
 import { themedStyles } from '@/hooks/useTheme';
 import type { Outcome } from '@/store/backup/backup';
-import type { Task } from '@/types/records';
 
 const TITLES_SHOWN = 3;
-const OF_SAVING: Outcome['kind'][] = ['exported', 'exportedTooLarge', 'exportFailed'];
+const OF_SAVING: Outcome['kind'][] = ['exported', 'offered', 'exportedTooLarge', 'exportFailed'];
 const TROUBLES: Outcome['kind'][] = ['exportedTooLarge', 'exportFailed', 'refused', 'saveFailed'];
 
 export function describeOutcome(t: TFunction, outcome: Outcome): string {
   switch (outcome.kind) {
     case 'exported':
-    case 'exportedTooLarge':
-      return t(`backup.${outcome.kind}`, { name: outcome.name, limit: MAX_BACKUP_MB });
+    case 'offered':
+    case 'exportedTooLarge': {
+      const text = t(`backup.${outcome.kind}`, { name: outcome.name, limit: MAX_BACKUP_MB });
+      return outcome.partial ? `${t('backup.partial')}\n\n${text}` : text;
+    }
     case 'restored':
     case 'broughtBack':
       return t(`backup.${outcome.kind}`, { count: outcome.tasks });
@@ -38,7 +41,7 @@ export function describeOutcome(t: TFunction, outcome: Outcome): string {
 
 interface Props {
   outcome: Outcome;
-  onBringBack(tasks: Task[]): void;
+  onBringBack(deleted: DeletedSince[]): void;
 }
 
 /** How a backup or a restore went, with the offer to bring back tasks that were deleted since. */
@@ -47,11 +50,12 @@ export function BackupOutcome({ outcome, onBringBack }: Props): ReactElement {
   const styles = useStyles();
   const [declined, setDeclined] = useState(false);
   const { kind } = outcome;
+  const troubled = TROUBLES.includes(kind) || ('partial' in outcome && outcome.partial);
   const deleted = 'deleted' in outcome && !declined ? outcome.deleted : [];
   return (
     <View
       testID={OF_SAVING.includes(kind) ? 'backup-export-result' : 'backup-result'}
-      style={[styles.box, TROUBLES.includes(kind) && styles.trouble]}
+      style={[styles.box, kind === 'offered' && styles.unknown, troubled && styles.trouble]}
     >
       <LiveText role="alert" variant="detail">
         {describeOutcome(t, outcome)}
@@ -77,5 +81,6 @@ export function BackupOutcome({ outcome, onBringBack }: Props): ReactElement {
 
 const useStyles = themedStyles((colours) => ({
   box: { gap: SPACE.s, padding: SPACE.m, borderRadius: RADIUS.m, backgroundColor: colours.leafSoft },
+  unknown: { backgroundColor: colours.sunken },
   trouble: { backgroundColor: colours.honeySoft },
 }));

@@ -1,32 +1,40 @@
 import type { Groups } from '@/domain/records/data';
-import { PROFILE } from '@/domain/records/groups';
-import { rewardId, successorId } from '@/domain/records/ids';
-import { edited, isNewer, isUserMade, setUpStamp } from '@/domain/records/versions';
-import type { AnyRecord, Setting, Task } from '@/types/records';
+import { byGroup, groupIdOf, ownerOf, PROFILE } from '@/domain/records/groups';
+import { mergeRecord } from '@/domain/records/merge';
+import { edited, setUpStamp } from '@/domain/records/versions';
+import { splitId } from '@/domain/routines/ids';
+import type { AnyRecord, Group, Setting, Task } from '@/types/records';
 import type { Instant } from '@/types/time';
+
+/** Something that a backup still has and that was deleted since. */
+export interface DeletedSince {
+  id: string;
+  title: string;
+  /** The backup's records of it, with a routine's finished dates. They hold the words, should those be erased here. */
+  records: AnyRecord[];
+}
 
 export const isLiveTask = (record: AnyRecord): record is Task => record.type === 'task' && !record.deleted;
 
-/**
- * The deleted versions of tasks that a backup still has. A repeat that was skipped, or a next copy that the app took
- * back, is left out: bringing it back would make the routine stand twice.
- */
-export function deletedSince(backup: AnyRecord[], known: AnyRecord[]): Task[] {
-  const versions = new Map(known.map((record) => [record.id, record]));
-  const wasSkipped = ({ id, repeat }: Task): boolean => {
-    const next = repeat && versions.get(successorId(id));
-    return Boolean(next && (!next.deleted || isUserMade(next))) && versions.get(rewardId(id))?.deleted !== false;
-  };
-  const deleted = backup.filter(isLiveTask).flatMap((task) => {
-    const here = versions.get(task.id);
-    if (here?.type !== 'task' || !here.deleted) return [];
-    return isUserMade(here) && isNewer(here, task) && !wasSkipped(here) ? [here] : [];
-  });
-  return [...new Set(deleted)];
+export function deletedSince(backup: AnyRecord[], known: AnyRecord[]): DeletedSince[] {
+  const deleted = new Map(known.filter((record) => record.deleted).map((record) => [record.id, record]));
+  const found = new Map<string, DeletedSince>();
+  for (const [id, records] of byGroup(backup)) {
+    const owner = ownerOf(records);
+    const here = owner?.title && !owner.deleted && deleted.get(owner.id);
+    if (here && mergeRecord(here, owner).deleted) found.set(id, { id, title: owner.title, records });
+  }
+  for (const [id, { records }] of found) {
+    const routine = found.get(splitId(id)[0]);
+    if (!routine || ownerOf(records)?.type !== 'occurrence') continue;
+    routine.records.push(...records);
+    found.delete(id);
+  }
+  return [...found.values()];
 }
 
-export const undeleted = (tasks: Task[], at: Instant): Task[] =>
-  tasks.map((task) => edited<Task>(task, { deleted: false }, at));
+export const undeleted = (groups: Group[], at: Instant): AnyRecord[] =>
+  groups.flatMap((group) => ownerOf(group) ?? []).map((owner) => edited<AnyRecord>(owner, { deleted: false }, at));
 
 /**
  * Whoever has tasks or history has been through onboarding, even if the profile that said so was lost. Nothing else is

@@ -1,137 +1,91 @@
 import * as v from 'valibot';
 
-import { COMPANION_IDS } from '@/constants/catalogue';
-import { MAX_REPEAT_INTERVAL, TEXT_LIMITS } from '@/constants/limits';
-import { exceeds, isProblem, readName } from '@/domain/text/text';
-import { monthDayOf, monthLengthOf } from '@/domain/time/calendar';
-import { LANGUAGES } from '@/locales/languages';
-import { BLOOM_TARGETS, PRIORITIES, REMINDER_OFFSETS, SNOOZE_KINDS, THEME_CHOICES } from '@/types/records';
-import type { AnyRecord } from '@/types/records';
+import { TEXT_LIMITS } from '@/constants/limits';
+import { exceeds } from '@/domain/text/text';
+import type { AnyRecord, Patch } from '@/types/records';
 
-import { PROFILE } from './groups';
 import { rewardId } from './ids';
+import { COMMON_FIELDS, IDENTITY, isItemId, KIND_FIELDS, SETTING_VALUES } from './kinds';
+import { isWhole } from './patches';
+import { isNameless, wordFieldsOf } from './words';
 
-const END_OF_YEAR_9999 = 253_402_300_799_999;
+/** A record, or the first field at fault. */
+export type Checked<T> = { record: T } | { field: string };
 
-const whole = (min: number, max: number) => v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
-const name = (limit: number) =>
-  v.pipe(
-    v.string(),
-    v.check((text) => !isProblem(readName(text, limit))),
-  );
+function schemasOf(fields: v.ObjectEntries): Record<'whole' | 'partial', v.GenericSchema> {
+  const own = v.object({ ...COMMON_FIELDS, ...fields });
+  return {
+    whole: v.looseObject({ ...IDENTITY, ...own.entries }),
+    partial: v.looseObject({ ...IDENTITY, partial: v.literal(true), ...v.partial(own).entries }),
+  };
+}
 
-const id = v.pipe(v.string(), v.regex(/^[\w:-]{1,80}$/));
-/** Ids with a colon are the app's own, and so is the profile's. */
-const isItemId = (text: string): boolean => !text.includes(':') && text !== PROFILE && text !== 'writeOff';
-const itemId = v.pipe(id, v.check(isItemId));
-const instant = whole(0, END_OF_YEAR_9999);
-const amount = whole(0, 1e9);
-const weekday = whole(0, 6);
-const interval = whole(1, MAX_REPEAT_INTERVAL);
-const companionId = v.picklist(COMPANION_IDS);
-const day = v.pipe(
-  v.string(),
-  v.isoDate(),
-  v.check((text) => monthDayOf(text) <= 28 || monthDayOf(text) <= monthLengthOf(`${text.slice(0, 8)}01`)),
+const UNKNOWN_KIND = schemasOf({});
+const BY_KIND = new Map(Object.entries(KIND_FIELDS).map(([type, fields]) => [type, schemasOf(fields)]));
+const BY_SETTING_ID = new Map(
+  Object.entries(SETTING_VALUES).map(([name, value]) => [
+    `setting:${name}`,
+    schemasOf({ ...KIND_FIELDS.setting, value }),
+  ]),
 );
 
-const repeat = v.variant('kind', [
-  v.object({ kind: v.literal('daily') }),
-  v.object({ kind: v.literal('weekly'), weekday }),
-  v.object({ kind: v.literal('weekdays') }),
-  v.object({ kind: v.literal('everyNDays'), interval }),
-  v.object({ kind: v.literal('monthlyDay'), monthDay: whole(1, 31) }),
-  v.object({ kind: v.literal('custom'), weekdays: v.pipe(v.array(weekday), v.nonEmpty()), interval, anchor: day }),
-]);
-
-const record = <Type extends string, Fields extends v.ObjectEntries>(type: Type, fields: Fields) =>
-  v.object({ type: v.literal(type), id, updatedAt: whole(-2e15, 2e15), deleted: v.boolean(), ...fields });
-
-const setting = <Name extends string, Value extends v.GenericSchema>(settingName: Name, value: Value) =>
-  record('setting', { name: v.literal(settingName), value });
-
-const anyRecord = v.variant('type', [
-  record('task', {
-    title: name(TEXT_LIMITS.title),
-    notes: v.pipe(
-      v.string(),
-      v.check((text) => !exceeds(text, TEXT_LIMITS.notes)),
-    ),
-    dueDate: v.nullable(day),
-    dueTime: v.nullable(v.pipe(v.string(), v.isoTime())),
-    priority: v.picklist(PRIORITIES),
-    categoryId: v.nullable(id),
-    reminderOffsetMin: v.nullable(v.picklist(REMINDER_OFFSETS)),
-    repeat: v.nullable(repeat),
-    snoozedUntil: v.nullable(instant),
-    createdAt: instant,
-  }),
-  record('reward', {
-    source: v.picklist(['task', 'step', 'focus']),
-    ownerId: itemId,
-    xp: amount,
-    coins: amount,
-    keptCoins: amount,
-    companionId,
-    day,
-    at: instant,
-  }),
-  record('step', { taskId: itemId, title: name(TEXT_LIMITS.step), order: amount }),
-  record('focus', {
-    taskId: v.nullable(id),
-    plannedMin: amount,
-    actualMin: amount,
-    startedAt: instant,
-    endedAt: instant,
-    state: v.picklist(['completed', 'stopped']),
-  }),
-  record('category', { name: name(TEXT_LIMITS.category), colour: v.pipe(v.string(), v.hexColor()), order: amount }),
-  record('companion', {
-    companionId,
-    nickname: v.union([v.literal(''), name(TEXT_LIMITS.nickname)]),
-    outfitId: v.nullable(id),
-  }),
-  record('purchase', { decorationId: id, coins: amount, at: instant }),
-  record('placement', { decorationId: id, slot: v.nullable(amount) }),
-  record('writeOff', { coins: amount }),
-  v.variant('name', [
-    setting('onboarded', v.boolean()),
-    setting('bloomTarget', v.picklist(BLOOM_TARGETS)),
-    setting('defaultSnooze', v.picklist(SNOOZE_KINDS)),
-    setting('activeCompanion', companionId),
-    setting('language', v.picklist(['system', ...LANGUAGES])),
-    setting('theme', v.picklist(THEME_CHOICES)),
-  ]),
-]);
-
 /** A record under another id than its own would be counted beside the true one. */
-function isConsistent(checked: AnyRecord): boolean {
-  switch (checked.type) {
+function hasOwnId(record: AnyRecord): boolean {
+  const { id } = record;
+  switch (record.type) {
     case 'reward':
-      return (
-        checked.keptCoins <= checked.coins &&
-        checked.id.startsWith(rewardId('')) &&
-        (checked.source === 'step') !== (checked.id === rewardId(checked.ownerId))
-      );
+      return id.startsWith(rewardId('')) && (record.source === 'step') !== (id === rewardId(record.ownerId));
+    case 'occurrence':
+      return id === `occurrence:${record.ownerId}`;
+    case 'proudMark':
+      return id === `proud:${record.reason}:${record.ownerId}`;
+    case 'find':
+      return id === `find:${record.day}`;
     case 'setting':
-      return checked.id === `setting:${checked.name}`;
+      return id === `setting:${record.name}`;
     case 'companion':
-      return checked.id === `companion:${checked.companionId}`;
+      return id === `companion:${record.companionId}`;
     case 'purchase':
     case 'placement':
-      return checked.id === `${checked.type}:${checked.decorationId}`;
+      return id === `${record.type}:${record.decorationId}`;
+    case 'treat':
+      return id.startsWith('treat:');
     case 'writeOff':
-      return checked.id === 'writeOff';
+      return id === 'writeOff';
     case 'step':
-      return isItemId(checked.id) && checked.id !== checked.taskId;
+      return isItemId(id) && id !== record.taskId;
+    case 'task':
+    case 'focus':
+    case 'claim':
+    case 'category':
+      return isItemId(id);
     default:
-      return isItemId(checked.id);
+      return true;
   }
 }
 
-/** Checks a record from outside, a backup or another device, and names the first field at fault. */
-export function checkRecord(input: unknown): { record: AnyRecord } | { field: string } {
-  const result = v.safeParse(anyRecord, input, { abortEarly: true });
+function faultAcrossFields(record: AnyRecord): string | null {
+  if (isNameless(record) && record.erased === undefined) return wordFieldsOf(record)[0];
+  // Notes that clashed are shown together, which can take them past the limit.
+  if (record.type === 'task' && !record.noteVersions && exceeds(record.notes, TEXT_LIMITS.notes)) return 'notes';
+  if (record.type === 'reward' && record.keptCoins > record.coins) return 'keptCoins';
+  return hasOwnId(record) ? null : 'id';
+}
+
+/** Checks a record or a part of one from another device. Unknown kinds, fields and settings pass unchanged. */
+export function checkPatch(input: unknown): Checked<Patch> {
+  const { type = '', id = '', partial } = (input ?? {}) as { type?: string; id?: string; partial?: unknown };
+  const schemas = (type === 'setting' && BY_SETTING_ID.get(id)) || BY_KIND.get(type) || UNKNOWN_KIND;
+  const result = v.safeParse(partial === undefined ? schemas.whole : schemas.partial, input, { abortEarly: true });
   if (!result.success) return { field: v.getDotPath(result.issues[0]) ?? 'type' };
-  return isConsistent(result.output) ? { record: result.output } : { field: 'id' };
+  const record = result.output as Patch;
+  const field = isWhole(record) && faultAcrossFields(record);
+  return field ? { field } : { record };
+}
+
+/** The same for a record that has to be whole, as in a backup. */
+export function checkRecord(input: unknown): Checked<AnyRecord> {
+  const checked = checkPatch(input);
+  if ('field' in checked) return checked;
+  return isWhole(checked.record) ? { record: checked.record } : { field: 'partial' };
 }

@@ -1,34 +1,36 @@
-import { withdrawSuccessor } from '@/domain/routines/successors';
+import { NEW_COMPANION } from '@/domain/profile/profile';
+import { UNTOUCHED } from '@/domain/routines/occurrences';
 import type { AnyRecord } from '@/types/records';
 
 import { currentVersion, type Context, type Data } from './data';
+import { discarded } from './erasure';
+import { fieldNames, isSameValue, valueOf } from './fields';
 import { edited, isUserMade } from './versions';
 
-/** A record, and the values that an action replaced in it. */
+/** A record as an action left it, and its values before, or null if the action made it. */
 export interface Reversal {
   record: AnyRecord;
-  earlier: Partial<AnyRecord>;
+  before: AnyRecord | null;
 }
 
-/** Worked out before `records` are committed. Only the fields that change are kept, so later edits survive an undo. */
-export function reversalsOf(data: Data, records: AnyRecord[]): Reversal[] {
-  return records.filter(isUserMade).map((record) => {
-    const before = currentVersion(data, record) ?? { deleted: true };
-    const changed = Object.entries(before).filter(([field, value]) => record[field as keyof AnyRecord] !== value);
-    return { record, earlier: Object.fromEntries(changed) };
+/** Records that stand for something which exists anyway. Another device may use one too, so Undo never deletes it. */
+function untouched(record: AnyRecord): AnyRecord | null {
+  if (record.type === 'occurrence') return { ...record, deleted: false, ...UNTOUCHED };
+  return record.type === 'companion' ? { ...record, ...NEW_COMPANION } : null;
+}
+
+/** Worked out before `records` are committed. What the app made along the way is never taken back. */
+export const reversalsOf = (data: Data, records: AnyRecord[]): Reversal[] =>
+  records.filter(isUserMade).map((record) => ({ record, before: currentVersion(data, record) ?? untouched(record) }));
+
+/** Touches only the fields that the action changed and that nothing has changed since. */
+export function revert({ data, now }: Context, reversals: Reversal[]): AnyRecord[] {
+  return reversals.map(({ record, before }) => {
+    const current = currentVersion(data, record) ?? record;
+    if (!before) return discarded(current, now.at);
+    const earlier = fieldNames(record)
+      .filter((field) => isSameValue(valueOf(record, field), valueOf(current, field)))
+      .map((field) => [field, valueOf(before, field) ?? null]);
+    return edited(current, Object.fromEntries(earlier), now.at);
   });
-}
-
-export function revert(context: Context, reversals: Reversal[]): AnyRecord[] {
-  return reversals.flatMap(({ record, earlier }) => {
-    const restored = edited(currentVersion(context.data, record) ?? record, earlier, context.now.at);
-    return [restored, ...(record.type === 'task' && record.deleted ? undoSkip(context.data, restored) : [])];
-  });
-}
-
-/** A finished task that comes back keeps its next copy. An open one had a copy only because it was skipped. */
-function undoSkip({ groups }: Data, task: AnyRecord): AnyRecord[] {
-  const group = groups.get(task.id) ?? [];
-  const finished = group.some((record) => record.type === 'reward' && record.source === 'task' && !record.deleted);
-  return finished ? [] : withdrawSuccessor(groups, task.id, task);
 }

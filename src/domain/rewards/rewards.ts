@@ -1,10 +1,9 @@
-import { profileOf, put } from '@/domain/profile/profile';
 import type { Context, Data } from '@/domain/records/data';
 import { rewardId } from '@/domain/records/ids';
 import { edited, userStamp } from '@/domain/records/versions';
-import type { AnyRecord, Reward } from '@/types/records';
+import type { Reward } from '@/types/records';
 
-import { balanceOf } from './totals';
+import { copyTotals, earningPeriod, recordedBalance, spendingPeriod, tally, type Totals } from './totals';
 
 export interface Amount {
   xp: number;
@@ -26,23 +25,20 @@ const rewardOf = (data: Data, { itemId, ownerId }: ItemRef): Reward | undefined 
 /** What a reward added to the wallet when it was last granted. */
 export const paidBy = (reward: Reward): Amount => ({ xp: reward.xp, coins: reward.coins - reward.keptCoins });
 
-function forgiveDebt(context: Context): AnyRecord[] {
-  const debt = -context.data.totals.coins;
-  if (debt <= 0) return [];
-  const coins = (profileOf(context.data).writeOff?.coins ?? 0) + debt;
-  return [put(context, { type: 'writeOff', id: 'writeOff', coins })];
+/** What the wallet gains when a reopened thing is finished again. Another device may have spent those coins. */
+function repayment(totals: Totals, reopened: Reward): number {
+  const after = copyTotals(totals);
+  tally(after, [reopened], -1);
+  tally(after, [{ ...reopened, deleted: false }], 1);
+  return recordedBalance(after) - recordedBalance(totals);
 }
 
-/** The reward comes first. Nothing is returned for a thing that is already rewarded. */
-export function grantReward(
-  context: Context,
-  source: Reward['source'],
-  item: ItemRef,
-  amount: Amount,
-): [Reward, ...AnyRecord[]] | [] {
+/** Nothing is returned for a thing that is already rewarded. */
+export function grantReward(context: Context, source: Reward['source'], item: ItemRef, amount: Amount): [Reward] | [] {
   const { data, now, companionId } = context;
   const previous = rewardOf(data, item);
   if (previous && !previous.deleted) return [];
+  const period = previous ? (previous.period ?? 0) : earningPeriod(data.totals);
   const reward: Reward = {
     type: 'reward',
     id: rewardId(item.itemId),
@@ -51,18 +47,19 @@ export function grantReward(
     source,
     ownerId: item.ownerId,
     ...amount,
-    keptCoins: previous?.keptCoins ?? 0,
+    keptCoins: previous ? previous.coins - repayment(data.totals, previous) : 0,
     companionId,
     day: now.day,
     at: now.at,
+    ...(period > 0 && { period }),
   };
-  return [reward, ...forgiveDebt(context)];
+  return [reward];
 }
 
 /** Takes back what was paid, as far as the wallet reaches. */
 export function revokeReward({ data, now }: Context, item: ItemRef): [Reward] | [] {
   const reward = rewardOf(data, item);
   if (!reward || reward.deleted) return [];
-  const taken = Math.min(balanceOf(data.totals), paidBy(reward).coins);
-  return [edited(reward, { deleted: true, keptCoins: reward.coins - taken }, now.at)];
+  const keptCoins = reward.coins - Math.min(recordedBalance(data.totals), paidBy(reward).coins);
+  return [edited(reward, { deleted: true, keptCoins, reopenPeriod: spendingPeriod(data.totals) || null }, now.at)];
 }

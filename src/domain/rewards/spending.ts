@@ -1,8 +1,10 @@
-import type { AnyRecord } from '@/types/records';
+import type { Context } from '@/domain/records/data';
+import type { CoinEntry } from '@/types/records';
 
-/**
- * Records that only add up beside the rewards that came before them. One that arrives early looks like coins spent
- * twice, and the next reward would write that debt off for good.
- */
-export const movesCoinsOut = (record: AnyRecord): boolean =>
-  record.type === 'purchase' || record.type === 'writeOff' || (record.type === 'reward' && record.deleted);
+import { spendingPeriod } from './totals';
+
+/** The fields of any record that spends coins. */
+export function charge({ data, now }: Context, coins: number): CoinEntry {
+  const period = spendingPeriod(data.totals);
+  return { coins, at: now.at, ...(period > 0 && { period }) };
+}

@@ -1,15 +1,12 @@
+import { isSameName } from '@/domain/profile/categoryNames';
+import { PROFILE } from '@/domain/records/groups';
 import { CATEGORY_COLOURS } from '@/constants/theme';
-import { profileOf } from '@/domain/profile/profile';
-import type { Context } from '@/domain/records/data';
-import { newId } from '@/domain/records/ids';
-import { edited, userStamp } from '@/domain/records/versions';
 import type { Category } from '@/types/records';
 
-const inTurkishLowerCase = (name: string): string => name.replace(/İ/g, 'i').replace(/I/g, 'ı').toLowerCase();
-
-/** Turkish pairs İ with i and I with ı. A name may be in any language, whatever the app's is, so both pairings count. */
-export const isSameName = (one: string, other: string): boolean =>
-  one.toLowerCase() === other.toLowerCase() || inTurkishLowerCase(one) === inTurkishLowerCase(other);
+import type { Context } from '@/domain/records/data';
+import { newId } from '@/domain/records/ids';
+import { profileOf } from '@/domain/profile/profile';
+import { edited, userStamp } from '@/domain/records/versions';
 
 /** The category of that name, made if there is none. */
 export function categoryNamed({ data, now }: Context, name: string): Category {
@@ -29,11 +26,14 @@ export function categoryNamed({ data, now }: Context, name: string): Category {
 }
 
 /** Tasks keep the id of a deleted category and show none, so deleting one touches no task. */
-export const changeCategory = (
+export function changeCategory(
   { data, now }: Context,
   id: string,
   changes: Partial<Pick<Category, 'name' | 'deleted'>>,
-): Category[] =>
-  profileOf(data)
-    .categories.filter((category) => category.id === id)
+): Category[] {
+  const { categoryById } = profileOf(data);
+  const shown = categoryById.get(id);
+  return (data.groups.get(PROFILE) ?? [])
+    .filter((record): record is Category => shown !== undefined && categoryById.get(record.id) === shown)
     .map((category) => edited<Category>(category, changes, now.at));
+}

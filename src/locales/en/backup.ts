@@ -4,6 +4,11 @@ export const backup = {
   exportHint: 'Your tasks, rewards and settings in one file',
   restore: 'Restore a backup',
   restoreHint: 'Adds what’s in the file and keeps anything newer',
+  offer: 'I have a backup',
+  upgrading: {
+    title: 'Settling into the new version',
+    body: 'Your tasks are being moved over. This happens once, and nothing is lost if you close the app.',
+  },
   stages: {
     gathering: 'Gathering everything…',
     reading: 'Opening the file…',
@@ -11,6 +16,10 @@ export const backup = {
     saving: 'Putting things in place…',
   },
   exported: 'Your backup is called {{name}}. Keep it somewhere safe.',
+  offered:
+    'If you saved or sent it, your backup is called {{name}}. If you closed the sheet instead, no copy was kept.',
+  partial:
+    'This device’s storage isn’t answering, so the backup has your open tasks and settings but may lack older history and its rewards. Please keep any earlier backup too.',
   exportedTooLarge:
     'Your backup, {{name}}, is over {{limit, number}} MB, so the app can’t restore it. It holds everything as readable text. Please keep any earlier backup too.',
   exportFailed: 'The backup couldn’t be made just now. This device may be full. Your list is unchanged.',

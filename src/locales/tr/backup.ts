@@ -4,6 +4,11 @@ export const backup = {
   exportHint: 'Görevlerin, ödüllerin ve ayarların tek dosyada',
   restore: 'Yedekten geri yükle',
   restoreHint: 'Dosyadakileri ekler, daha yeni olanları korur',
+  offer: 'Yedeğim var',
+  upgrading: {
+    title: 'Yeni sürüme yerleşiyoruz',
+    body: 'Görevlerin taşınıyor. Bu yalnızca bir kez olur ve uygulamayı kapatsan da hiçbir şey kaybolmaz.',
+  },
   stages: {
     gathering: 'Her şey toplanıyor…',
     reading: 'Dosya açılıyor…',
@@ -11,6 +16,10 @@ export const backup = {
     saving: 'Her şey yerine konuyor…',
   },
   exported: 'Yedeğinin adı: {{name}}. Güvenli bir yerde sakla.',
+  offered:
+    'Kaydettiysen ya da gönderdiysen yedeğinin adı {{name}}. Paylaşım penceresini kapattıysan bir kopya saklanmadı.',
+  partial:
+    'Bu cihazın depolaması yanıt vermiyor. Yedekte açık görevlerin ve ayarların var, ama eski geçmiş ve ödülleri eksik olabilir. Lütfen önceki yedeklerini de sakla.',
   exportedTooLarge:
     'Yedeğin ({{name}}) {{limit, number}} MB sınırını aşıyor, bu yüzden uygulama onu geri yükleyemez. İçinde her şey okunabilir metin olarak duruyor. Önceki yedeklerini de sakla.',
   exportFailed: 'Şu an yedek alınamadı. Cihaz dolu olabilir. Listen olduğu gibi duruyor.',

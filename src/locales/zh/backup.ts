@@ -4,8 +4,12 @@ export const backup = {
   exportHint: '把任务、奖励和设置存进一个文件',
   restore: '恢复备份',
   restoreHint: '添加文件里的内容，较新的内容会保留',
+  offer: '我有备份',
+  upgrading: { title: '正在准备新版本', body: '正在搬运你的任务。只需要这一次，即使关闭应用也不会丢失任何内容。' },
   stages: { gathering: '正在整理…', reading: '正在打开文件…', checking: '正在检查文件…', saving: '正在放回原处…' },
   exported: '备份的名字是 {{name}}，请把它放在安全的地方。',
+  offered: '如果你已保存或发送，备份的名字是 {{name}}。如果直接关闭了面板，就没有留下副本。',
+  partial: '这台设备的存储没有响应。备份里有未完成的任务和设置，但可能缺少较早的记录及其奖励。请同时保留以前的备份。',
   exportedTooLarge:
     '备份 {{name}} 超过了 {{limit, number}} MB，应用无法恢复它。所有内容都以可阅读的文本保存在里面。请把以前的备份也留着。',
   exportFailed: '暂时没能备份，设备空间可能满了。你的清单没有变化。',

@@ -1,16 +1,19 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
-import type { ChosenFile } from './file';
+import type { ChosenFile, OfferedFile } from './file';
 
 /** A browser does not say when a download has been read. */
 const KEEP_DOWNLOAD_MS = 60_000;
 
-export async function offerFile(name: string, text: string): Promise<number> {
+/** A download leaves no copy with the app. */
+export function removeOfferedFiles(): void {}
+
+export async function offerFile(name: string, text: string): Promise<OfferedFile> {
   const file = new Blob([text], { type: 'application/json' });
   const href = URL.createObjectURL(file);
   Object.assign(document.createElement('a'), { href, download: name }).click();
   setTimeout(() => URL.revokeObjectURL(href), KEEP_DOWNLOAD_MS);
-  return file.size;
+  return { size: file.size, delivered: true };
 }
 
 export async function chooseFile(): Promise<ChosenFile | null> {

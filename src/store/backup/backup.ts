@@ -1,10 +1,12 @@
-import { backupText, MAX_BACKUP_BYTES, readBackup, RefusedBackup, type BackupFault } from '@/domain/backup/format';
-import { deletedSince, isLiveTask, undeleted } from '@/domain/backup/restore';
-import { chooseFile, offerFile, type ChosenFile } from '@/services/backup/file';
+import { backupName, backupText, MAX_BACKUP_BYTES, readBackup, RefusedBackup } from '@/domain/backup/format';
+import type { BackupFault } from '@/domain/backup/format';
+import { deletedSince, isLiveTask, undeleted, type DeletedSince } from '@/domain/backup/restore';
+import { groupIdOf } from '@/domain/records/groups';
+import { chooseFile, offerFile } from '@/services/backup/file';
+import { readText } from '@/services/backup/readText';
 import { recordStore } from '@/store/records/recordStore';
-import { routineMends } from '@/store/routines/mergeRepair';
 import { readNow } from '@/store/time/clock';
-import type { Task } from '@/types/records';
+import type { AnyRecord } from '@/types/records';
 import { yieldToUi } from '@/utils/yielding';
 
 export interface Progress {
@@ -14,8 +16,9 @@ export interface Progress {
 }
 
 export type Outcome =
-  | { kind: 'exported' | 'exportedTooLarge'; name: string }
-  | { kind: 'restored' | 'nothingNew'; tasks: number; deleted: Task[] }
+  /** `partial` is a backup of only what memory had. */
+  | { kind: 'exported' | 'offered' | 'exportedTooLarge'; name: string; partial: boolean }
+  | { kind: 'restored' | 'nothingNew'; tasks: number; deleted: DeletedSince[] }
   | { kind: 'broughtBack'; tasks: number }
   | { kind: 'refused'; fault: BackupFault }
   | { kind: 'exportFailed' | 'saveFailed' };
@@ -23,18 +26,37 @@ export type Outcome =
 /** Never rejects. Null when the user called it off. */
 export type BackupJob = (report: (progress: Progress) => void) => Promise<Outcome | null>;
 
+const FAILING_STORAGE_WAIT_MS = 10_000;
+
+/** Null when the storage cannot be read, or is stuck in a write that the read would have to wait for. */
+function readEverything(): Promise<AnyRecord[] | null> {
+  return new Promise((resolve) => {
+    const timer = setInterval(() => recordStore.store.getState().saveFailing && settle(null), FAILING_STORAGE_WAIT_MS);
+    function settle(records: AnyRecord[] | null): void {
+      clearInterval(timer);
+      resolve(records);
+    }
+    recordStore.everything().then(settle, () => settle(null));
+  });
+}
+
+/** It takes effect in memory at once, so a failing storage holds nothing up. */
+const eraseExpired = (): void => void recordStore.eraseExpired(readNow().at).catch(() => {});
+
 export const exportBackup: BackupJob = async (report) => {
   report({ stage: 'gathering' });
   const { at, day } = readNow();
-  const name = `gentle-do-list-${day}.json`;
   try {
-    const records = await recordStore.everything();
+    eraseExpired();
+    const stored = await readEverything();
+    const partial = stored === null;
+    const name = backupName(day, partial);
     await yieldToUi();
-    const text = backupText(records, at);
+    const text = backupText(stored ?? [...recordStore.store.getState().data.groups.values()].flat(), at);
     await yieldToUi();
     // A file that is too large to restore is still the user's only way to take their data out.
-    const size = await offerFile(name, text);
-    return { kind: size > MAX_BACKUP_BYTES ? 'exportedTooLarge' : 'exported', name };
+    const { size, delivered } = await offerFile(name, text);
+    return { kind: size > MAX_BACKUP_BYTES ? 'exportedTooLarge' : delivered ? 'exported' : 'offered', name, partial };
   } catch {
     return { kind: 'exportFailed' };
   }
@@ -47,49 +69,41 @@ async function restoreText(text: string, report: Parameters<BackupJob>[0]): Prom
     return yieldToUi();
   });
   report({ stage: 'saving' });
-  const mends = await routineMends(recordStore, records);
-  const kind = (await recordStore.merge([...records, ...mends])) > 0 ? 'restored' : 'nothingNew';
-  return { kind, tasks: records.filter(isLiveTask).length, deleted: deletedSince(records, known) };
-}
-
-function decode(bytes: ArrayBuffer | Uint8Array): string {
-  try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch {
-    throw new RefusedBackup({ cause: 'notUtf8' });
-  }
-}
-
-async function textOf(file: ChosenFile): Promise<string> {
-  try {
-    if (file.size > MAX_BACKUP_BYTES) throw new RefusedBackup({ cause: 'tooLarge' });
-    return decode(await file.bytes());
-  } finally {
-    file.release();
-  }
+  const { accepted } = await recordStore.merge(records);
+  eraseExpired();
+  return {
+    kind: accepted > 0 ? 'restored' : 'nothingNew',
+    tasks: records.filter(isLiveTask).length,
+    deleted: deletedSince(records, known),
+  };
 }
 
 export const restoreFromFile: BackupJob = async (report) => {
-  let otherwise: Outcome = { kind: 'refused', fault: { cause: 'unreadable' } };
+  let onFailure: Outcome = { kind: 'refused', fault: { cause: 'unreadable' } };
   try {
     const file = await chooseFile();
     if (!file) return null;
     report({ stage: 'reading' });
-    const text = await textOf(file);
-    otherwise = { kind: 'saveFailed' };
+    const text = await readText(file, MAX_BACKUP_BYTES);
+    if (typeof text !== 'string') return { kind: 'refused', fault: text };
+    onFailure = { kind: 'saveFailed' };
     return await restoreText(text, report);
   } catch (error) {
-    return error instanceof RefusedBackup ? { kind: 'refused', fault: error.fault } : otherwise;
+    return error instanceof RefusedBackup ? { kind: 'refused', fault: error.fault } : onFailure;
   }
 };
 
-/** These tasks may be in the past and not in memory, so they are merged rather than committed. */
+/** These tasks may be archived, so they are merged rather than committed. The merge gives erased ones their words. */
 export const bringBack =
-  (tasks: Task[]): BackupJob =>
-  (report) => {
+  (deleted: DeletedSince[]): BackupJob =>
+  async (report) => {
     report({ stage: 'saving' });
-    return recordStore.merge(undeleted(tasks, readNow().at)).then(
-      () => ({ kind: 'broughtBack', tasks: tasks.length }),
-      () => ({ kind: 'saveFailed' }),
-    );
+    const records = deleted.flatMap((item) => item.records);
+    try {
+      const groups = await recordStore.readGroups([...new Set(records.map(groupIdOf))]);
+      await recordStore.merge([...undeleted(groups, readNow().at), ...records]);
+      return { kind: 'broughtBack', tasks: deleted.length };
+    } catch {
+      return { kind: 'saveFailed' };
+    }
   };

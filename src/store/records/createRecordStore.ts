@@ -1,57 +1,37 @@
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createStore } from 'zustand/vanilla';
 
 import { crossTab } from '@/db/crossTab';
 import { createDatabase, type Database } from '@/db/database';
 import { NewerFormat, type KeyValues } from '@/db/encoding';
 import { Outbox } from '@/db/outbox';
 import { NO_DATA, withRecords, withStoredGroups, type Data } from '@/domain/records/data';
+import { eraseExpired } from '@/domain/records/erasure';
 import { closingDay, groupIdOf, mergeGroup } from '@/domain/records/groups';
+import { signNotes } from '@/domain/records/notes';
+import { isWhole } from '@/domain/records/patches';
 import { NEW_DEVICE, type DeviceState } from '@/types/device';
 import type { AnyRecord } from '@/types/records';
 import type { Day } from '@/types/time';
 import { createQueue } from '@/utils/queue';
 
-export interface RecordState {
-  status: 'loading' | 'ready' | 'unreadable' | 'newerFormat';
-  data: Data;
-  device: DeviceState;
-  /** Everything finished on or after this day is in memory. */
-  historyFrom: Day;
-  hasOlder: boolean;
-  /** Changes are waiting in memory because the storage refuses them. */
-  saveFailing: boolean;
-  /** Some stored data could not be read, and was set aside. It stays on across starts until it is set to false. */
-  quarantined: boolean;
-}
+import type { RecordState, RecordStore } from './types';
 
-export interface RecordStore extends Pick<Database, 'changes' | 'readValue' | 'writeValue'> {
-  store: StoreApi<RecordState>;
-  /** Loads the data once, however often it is called. After a failure the next call tries again. */
-  open(): Promise<boolean>;
-  /** Every local change goes through this: into memory at once, then into one atomic write. */
-  commit(records: AnyRecord[], device?: Partial<DeviceState>): void;
-  /** Resolves once all that was committed is stored, or to false when the storage refused it. */
-  flush(): Promise<boolean>;
-  /** Merges records from a backup or from sync in one atomic write, and returns how many were newer. */
-  merge(records: AnyRecord[], options?: { fromCloud?: boolean }): Promise<number>;
-  /** Every record, deleted ones included, with whatever is still waiting to be saved. */
-  everything(): Promise<AnyRecord[]>;
-  /** Reads history back to a day, or by about a number of tasks. */
-  loadHistory(reach: Day | number): Promise<void>;
-  /** Brings these tasks into memory if they are stored. */
-  loadTasks(ids: string[]): Promise<void>;
-  /** Moves earlier days' finished tasks to the past. */
-  archive(): Promise<void>;
-}
+export type { RecordState, RecordStore };
 
 const FIRST_RETRY_MS = 500;
 const LAST_RETRY_MS = 30_000;
 const STALLED_MS = 10_000;
 
+const withCoinsWithheld = (data: Data, { coinsWithheld }: DeviceState): Data =>
+  coinsWithheld === (data.totals.withheld ?? 0)
+    ? data
+    : { ...data, totals: { ...data.totals, withheld: coinsWithheld || undefined } };
+
 /** `beforeClose` is the last chance to commit, when a browser tab closes. */
 export function createRecordStore(storage: KeyValues, today: () => Day, beforeClose?: () => void): RecordStore {
   const store = createStore<RecordState>(() => ({
     status: 'loading',
+    upgrading: null,
     data: NO_DATA,
     device: NEW_DEVICE,
     historyFrom: '',
@@ -60,7 +40,7 @@ export function createRecordStore(storage: KeyValues, today: () => Day, beforeCl
     quarantined: false,
   }));
   const { getState, setState } = store;
-  const db = createDatabase(storage, healFromMemory);
+  const db = createDatabase(storage, today, { onQuarantine: healFromMemory, onUpgrade: showUpgrade });
   const outbox = new Outbox();
   const enqueue = createQueue();
 
@@ -69,6 +49,12 @@ export function createRecordStore(storage: KeyValues, today: () => Day, beforeCl
   let retryMs = FIRST_RETRY_MS;
   /** The storage may hold something that memory does not. */
   let stale = false;
+  let writer = '';
+
+  function showUpgrade(fraction: number | null): void {
+    const upgrading = fraction === null ? null : Math.round(100 * fraction);
+    if (upgrading !== getState().upgrading) setState({ upgrading });
+  }
 
   async function reload(): Promise<void> {
     const before = getState();
@@ -77,10 +63,12 @@ export function createRecordStore(storage: KeyValues, today: () => Day, beforeCl
     const snapshot = await db.snapshot(before.historyFrom || today(), ids);
     const stored = withStoredGroups({ ...NO_DATA, totals: snapshot.totals }, snapshot.groups);
     const unsaved = outbox.contents();
+    const device = { ...snapshot.device, ...unsaved.device };
+    writer = crossTab.tabName || snapshot.writer;
     setState({
       status: 'ready',
-      data: withRecords(stored, unsaved.records),
-      device: { ...snapshot.device, ...unsaved.device },
+      data: withCoinsWithheld(withRecords(stored, unsaved.records), device),
+      device,
       historyFrom: snapshot.from,
       hasOlder: snapshot.hasOlder,
       quarantined: getState().quarantined || (before.status !== 'ready' && snapshot.quarantined),
@@ -91,7 +79,9 @@ export function createRecordStore(storage: KeyValues, today: () => Day, beforeCl
     if (outbox.isEmpty()) return;
     const unsaved = outbox.contents();
     const stalled = setTimeout(() => setState({ saveFailing: true }), STALLED_MS);
-    const saved = await db.save(unsaved.records, { device: unsaved.device }).finally(() => clearTimeout(stalled));
+    const saved = await db
+      .save(unsaved.records, { source: 'memory', device: unsaved.device })
+      .finally(() => clearTimeout(stalled));
     outbox.remove(unsaved);
     if (outbox.isEmpty()) crossTab.dropLeftovers();
     stale ||= saved.knewMore;
@@ -118,12 +108,25 @@ export function createRecordStore(storage: KeyValues, today: () => Day, beforeCl
       return !saveFailing;
     });
 
+  function commit(changed: AnyRecord[], deviceChanges?: Partial<DeviceState>): void {
+    const state = getState();
+    if (state.status !== 'ready' || (changed.length === 0 && !deviceChanges)) return;
+    const records = changed.map((record) => signNotes(record, writer));
+    outbox.add({ records, device: deviceChanges });
+    const device = deviceChanges ? { ...state.device, ...deviceChanges } : state.device;
+    setState({
+      data: withCoinsWithheld(records.length > 0 ? withRecords(state.data, records) : state.data, device),
+      device,
+    });
+    void flush();
+  }
+
   function reloadSoon(): void {
     stale = true;
     void flush();
   }
 
-  /** What was set aside may still be whole in memory, and saving it again changes nothing that was not lost. */
+  /** What was quarantined may still be whole in memory, and saving it again changes nothing that was not lost. */
   function healFromMemory(): void {
     const { status, data, device } = getState();
     setState({ quarantined: true });
@@ -144,6 +147,7 @@ export function createRecordStore(storage: KeyValues, today: () => Day, beforeCl
 
   return {
     store,
+    commit,
     flush,
 
     open: () =>
@@ -152,8 +156,6 @@ export function createRecordStore(storage: KeyValues, today: () => Day, beforeCl
           for (const leftover of crossTab.collectLeftovers()) outbox.add(leftover);
           await reload();
           if (!outbox.isEmpty()) void flush();
-          // A failure is harmless: the next start tries again.
-          enqueue(db.removeRetiredKeys).catch(() => {});
           return true;
         } catch (error) {
           opening = undefined;
@@ -162,32 +164,22 @@ export function createRecordStore(storage: KeyValues, today: () => Day, beforeCl
         }
       })),
 
-    commit(records, device) {
-      const state = getState();
-      if (state.status !== 'ready' || (records.length === 0 && !device)) return;
-      outbox.add({ records, device });
-      setState({
-        data: records.length > 0 ? withRecords(state.data, records) : state.data,
-        device: device ? { ...state.device, ...device } : state.device,
-      });
-      void flush();
-    },
-
-    merge: (records, options) =>
+    merge: (patches, { fromCloud } = {}) =>
       enqueue(async () => {
-        const { accepted } = await db.save(records, { ...options, archiveBefore: today() }).catch((error: unknown) => {
+        const options = { source: fromCloud ? 'cloud' : 'file', archiveBefore: today() } as const;
+        const { accepted, orphans } = await db.save(patches, options).catch((error: unknown) => {
           stale = true;
           throw error;
         });
         stale ||= accepted > 0;
-        return accepted;
+        return { accepted, orphans };
       }).finally(flush),
 
     loadHistory: (reach) =>
       enqueue(async () => {
         const { historyFrom } = getState();
         if (typeof reach === 'string' && reach >= historyFrom) return;
-        const { groups, from, hasOlder } = await db.history(historyFrom, reach);
+        const { groups, from, hasOlder } = await db.readHistory(historyFrom, reach);
         setState({ data: withStoredGroups(getState().data, groups), historyFrom: from, hasOlder });
       }),
 
@@ -195,20 +187,40 @@ export function createRecordStore(storage: KeyValues, today: () => Day, beforeCl
       enqueue(async () => {
         const missing = ids.filter((id) => !getState().data.groups.has(id));
         if (missing.length === 0) return;
-        const groups = await db.groups(missing);
+        const groups = await db.readGroups(missing);
         setState({ data: withStoredGroups(getState().data, groups) });
       }),
 
     archive: () =>
       enqueue(async () => {
         const day = today();
-        if ([...getState().data.groups.values()].some((group) => (closingDay(group) ?? day) < day))
-          await db.archive(day);
+        if ([...getState().data.groups.values()].some((group) => (closingDay(group) ?? day) < day)) await db.archive();
       }),
 
     everything: () =>
-      enqueue(async () => [...mergeGroup((await db.changes(0, false)).records, outbox.contents().records)]),
+      enqueue(async () => [
+        ...mergeGroup((await db.changes(0, false)).records.filter(isWhole), outbox.contents().records),
+      ]),
 
+    async eraseExpired(at) {
+      commit(eraseExpired(getState().data.groups, at));
+      await enqueue(db.expireQuarantine);
+    },
+
+    readGroups: (ids) =>
+      enqueue(async () => {
+        const { groups } = getState().data;
+        const inMemory = ids.map((id) => groups.get(id)).filter((group) => group !== undefined);
+        return inMemory.concat(await db.readGroups(ids.filter((id) => !groups.has(id))));
+      }),
+
+    groupIds: (prefix) =>
+      enqueue(async () => {
+        const inMemory = [...getState().data.groups.keys()].filter((id) => id.startsWith(prefix));
+        return [...new Set(inMemory.concat(await db.groupIds(prefix)))];
+      }),
+
+    readHistory: (before, reach) => enqueue(() => db.readHistory(before, reach)),
     changes: (since, ownOnly) => enqueue(() => db.changes(since, ownOnly)),
     readValue: <T>(name: string) => enqueue(() => db.readValue<T>(name)),
     writeValue: (name, value) => enqueue(() => db.writeValue(name, value)),
