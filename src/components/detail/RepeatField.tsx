@@ -1,4 +1,3 @@
-import type { TFunction } from 'i18next';
 import { useState, type ReactElement } from 'react';
 
 import { openPlus } from '@/components/plus/openPlus';
@@ -11,8 +10,8 @@ import { Text } from '@/components/ui/Text';
 import { needsPlus, REPEAT_KINDS, repeatFrom } from '@/domain/routines/repeats';
 import { setRepeat } from '@/domain/tasks/tasks';
 import { useT } from '@/hooks/useT';
-import type { Format } from '@/services/platform/format';
 import { dispatch, usePlus } from '@/store/records/recordStore';
+import { stopRepeating } from '@/store/tasks/taskActions';
 import { useClock } from '@/store/time/clock';
 import { useFormat } from '@/store/ui/locale';
 import type { Repeat, Task } from '@/types/records';
@@ -28,24 +27,6 @@ const ICONS: Record<Repeat['kind'], IconName> = {
   custom: 'options',
 };
 
-function describe(repeat: Repeat, t: TFunction, format: Format): string {
-  switch (repeat.kind) {
-    case 'weekly':
-      return t('detail.repeat.onDays', { days: format.weekday(repeat.weekday, 'long') });
-    case 'monthlyDay':
-      return t('detail.repeat.onMonthDay', { day: repeat.monthDay });
-    case 'everyNDays':
-      return t('detail.repeat.everyDays', { count: repeat.interval });
-    case 'custom': {
-      const chosen = format.week().filter((weekday) => repeat.weekdays.includes(weekday));
-      const days = chosen.map((weekday) => format.weekday(weekday, 'short')).join(t('common.listSeparator'));
-      return t('detail.repeat.everyWeeks', { count: repeat.interval, days });
-    }
-    default:
-      return t(`detail.repeat.kinds.${repeat.kind}`);
-  }
-}
-
 export function RepeatField({ task: { id, repeat, dueDate } }: { task: Task }): ReactElement {
   const t = useT();
   const format = useFormat();
@@ -55,17 +36,17 @@ export function RepeatField({ task: { id, repeat, dueDate } }: { task: Task }): 
   // After Plus, an advanced rule keeps running and can be removed, but not changed.
   const lapsed = !plus && repeat !== null && needsPlus(repeat.kind);
 
-  function save(rule: Repeat | null): void {
-    setChoosing(false);
-    dispatch((context) => setRepeat(context, id, rule));
-  }
+  const save = (rule: Repeat): void => void dispatch((context) => setRepeat(context, id, rule));
   function choose(kind: Repeat['kind']): void {
-    if (plus || !needsPlus(kind)) {
-      const keepsItsParticulars = kind === repeat?.kind && 'interval' in repeat;
-      return save(keepsItsParticulars ? repeat : repeatFrom(kind, day));
-    }
     setChoosing(false);
-    openPlus();
+    // The kind that is already chosen keeps its day and its interval.
+    const apply = (): void => void (kind === repeat?.kind || save(repeatFrom(kind, day)));
+    if (plus || !needsPlus(kind)) apply();
+    else openPlus();
+  }
+  function stop(): void {
+    setChoosing(false);
+    stopRepeating(id);
   }
 
   return (
@@ -75,7 +56,7 @@ export function RepeatField({ task: { id, repeat, dueDate } }: { task: Task }): 
         icon="repeat"
         tint="leaf"
         title={t('detail.repeat.title')}
-        subtitle={repeat ? describe(repeat, t, format) : t('detail.repeat.never')}
+        subtitle={repeat ? format.repeat(repeat) : t('detail.repeat.never')}
         onPress={() => setChoosing(true)}
       />
       {repeat && !lapsed && <RepeatEditor repeat={repeat} day={day} onChange={save} />}
@@ -107,9 +88,7 @@ export function RepeatField({ task: { id, repeat, dueDate } }: { task: Task }): 
               />
             );
           })}
-          {repeat && (
-            <Button testID="repeat-none" kind="soft" label={t('detail.repeat.stop')} onPress={() => save(null)} />
-          )}
+          {repeat && <Button testID="repeat-none" kind="soft" label={t('detail.repeat.stop')} onPress={stop} />}
         </Sheet>
       )}
     </>

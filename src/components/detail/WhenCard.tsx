@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { ReminderField } from '@/components/reminders/ReminderField';
 import { Card } from '@/components/ui/Card';
-import { Chip, Chips } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { Picker } from '@/components/ui/Picker';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { reschedule } from '@/domain/tasks/postponing';
-import { BUCKETS, dayOfBucket, DEFAULT_TIME, setDueTime } from '@/domain/tasks/tasks';
+import { isRoutine } from '@/domain/routines/ids';
+import { setDueDate } from '@/domain/tasks/postponing';
+import { DEFAULT_TIME, setDueTime } from '@/domain/tasks/tasks';
 import { useT } from '@/hooks/useT';
 import { dispatch } from '@/store/records/recordStore';
 import { useClock } from '@/store/time/clock';
@@ -17,40 +17,23 @@ import { useFormat } from '@/store/ui/locale';
 import type { Task } from '@/types/records';
 import type { Day, Time } from '@/types/time';
 
+import { DayChips } from './DayChips';
 import { RepeatField } from './RepeatField';
 
 export function WhenCard({ task, done }: { task: Task; done: boolean }): ReactElement {
   const t = useT();
   const format = useFormat();
-  const today = useClock((now) => now.day);
+  const now = useClock();
   const [picking, setPicking] = useState<'date' | 'time' | null>(null);
   const { id, dueDate, dueTime } = task;
-  const otherDate = BUCKETS.some((bucket) => dayOfBucket(bucket, today) === dueDate) ? null : dueDate;
 
-  const setDate = (day: Day | null): void => void dispatch((context) => reschedule(context, [id], day));
+  const setDate = (date: Day): void => void dispatch((context) => setDueDate(context, id, date));
   const setTime = (time: Time | null): void => void dispatch((context) => setDueTime(context, id, time));
   const stopPicking = (): void => setPicking(null);
 
   return (
     <Card title={t('detail.when')}>
-      <Chips label={t('detail.when')}>
-        {BUCKETS.map((bucket) => (
-          <Chip
-            key={bucket}
-            testID={`detail-${bucket}`}
-            label={t(`common.${bucket}`)}
-            selected={dayOfBucket(bucket, today) === dueDate}
-            onPress={() => setDate(dayOfBucket(bucket, today))}
-          />
-        ))}
-        <Chip
-          testID="detail-date"
-          icon="calendar-outline"
-          label={otherDate ? format.date(otherDate, today) : t('tasks.later.pickDate')}
-          selected={otherDate !== null}
-          onPress={() => setPicking('date')}
-        />
-      </Chips>
+      {!(done && isRoutine(task)) && <DayChips task={task} onPickDate={() => setPicking('date')} />}
       <View style={styles.time}>
         <Row
           testID="detail-time"
@@ -67,18 +50,17 @@ export function WhenCard({ task, done }: { task: Task; done: boolean }): ReactEl
         )}
       </View>
       <ReminderField task={task} />
-      {/* A finished routine has handed its rule on to its next copy. */}
       {!done && <RepeatField task={task} />}
       {!done && dueDate === null && (task.repeat || task.reminderOffsetMin !== null) && (
         <Text variant="detail" tone="muted">
-          {t('detail.resting')}
+          {t(task.repeat ? 'routines.pausedBody' : 'detail.resting')}
         </Text>
       )}
       {picking === 'date' && (
         <Picker
           mode="date"
           title={t('tasks.later.pickDate')}
-          value={dueDate ?? today}
+          value={dueDate ?? now.day}
           onPick={setDate}
           onClose={stopPicking}
         />

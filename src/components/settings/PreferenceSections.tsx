@@ -3,15 +3,19 @@ import type { ReactElement } from 'react';
 import { TargetChoice } from '@/components/onboarding/TargetChoice';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
+import { timeOfDayStart } from '@/domain/time/calendar';
 import { useT } from '@/hooks/useT';
 import { LANGUAGE_NAMES, LANGUAGES } from '@/locales/languages';
 import { setSetting, useSetting } from '@/store/records/recordStore';
+import { useFormat } from '@/store/ui/locale';
 import { SNOOZE_KINDS, THEME_CHOICES } from '@/types/records';
+import { DAY_STARTS } from '@/types/time';
 
 import { ChoiceRow } from './ChoiceRow';
 
 export function DaySection(): ReactElement {
   const t = useT();
+  const format = useFormat();
   const target = useSetting('bloomTarget');
   return (
     <Card title={t('settings.day')}>
@@ -24,6 +28,14 @@ export function DaySection(): ReactElement {
         title={t('settings.snooze')}
         choices={SNOOZE_KINDS}
         nameOf={(kind) => t(`common.snoozes.${kind}`)}
+      />
+      <ChoiceRow
+        setting="dayStart"
+        icon="sunny-outline"
+        tint="honey"
+        title={t('routines.dayStart.title')}
+        choices={DAY_STARTS}
+        nameOf={(hour) => (hour === 0 ? t('routines.dayStart.midnight') : format.time(timeOfDayStart(hour)))}
       />
     </Card>
   );

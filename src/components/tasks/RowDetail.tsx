@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -5,35 +6,50 @@ import { ReminderMark } from '@/components/reminders/ReminderMark';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/theme';
+import { isSnoozed } from '@/domain/lists/lists';
+import { listDayOf } from '@/domain/tasks/dates';
+import type { TaskView } from '@/domain/tasks/taskView';
+import { momentOf } from '@/domain/time/calendar';
 import { useT } from '@/hooks/useT';
+import type { Format } from '@/services/platform/format';
 import { useClock } from '@/store/time/clock';
 import { useFormat } from '@/store/ui/locale';
-import type { Task } from '@/types/records';
+import type { Moment } from '@/types/time';
 
-interface Props {
-  task: Task;
-  categoryName: string | undefined;
-  snoozed: boolean;
+/** The time that matters for a row: when it was finished, when it wakes, or when it is due. */
+function whenText({ task, finish }: TaskView, now: Moment, t: TFunction, format: Format): string | null {
+  const { dueDate, dueTime, snoozedUntil } = task;
+  if (finish) return t('routines.doneAt', { time: format.time(momentOf(finish.at, now).time) });
+  if (snoozedUntil && isSnoozed(task, now)) return t('tasks.row.until', { when: format.instant(snoozedUntil, now) });
+  if (!dueTime) return null;
+  // Among today's tasks, a time from another day must not be taken for today's.
+  const day = listDayOf(task, now) ?? now.day;
+  const needsItsDay = day < now.day || (day > now.day && snoozedUntil !== null);
+  return dueDate && needsItsDay ? format.dateAndTime(dueDate, dueTime, now) : format.time(dueTime);
 }
 
-/** The one quiet line under a title. It never says how late anything is. */
-export function RowDetail({ task, categoryName, snoozed }: Props): ReactElement {
+/** The one quiet line under a title, if there is anything to say. It never says how late anything is. */
+export function RowDetail({ view, categoryName }: { view: TaskView; categoryName?: string }): ReactElement | null {
   const t = useT();
   const format = useFormat();
   const now = useClock();
-  const until = snoozed && task.snoozedUntil;
-  const words = [
-    until ? t('tasks.row.until', { when: format.instant(until, now) }) : task.dueTime && format.time(task.dueTime),
-    categoryName,
-    task.repeat && t('tasks.row.repeats'),
-  ];
+  const { task, finish } = view;
+  const rule = finish || !task.repeat ? null : task.dueDate ? format.repeat(task.repeat) : t('routines.paused');
+  const words = [whenText(view, now, t, format), categoryName, rule].filter(Boolean).join(' · ');
+  if (!words && !task.notes) return null;
   return (
     <View style={styles.line}>
-      {task.reminderOffsetMin !== null && <ReminderMark task={task} />}
-      <Text testID="task-detail" variant="detail" tone="muted" style={styles.words}>
-        {words.filter(Boolean).join(' · ')}
-      </Text>
-      {task.notes !== '' && <Icon name="document-text-outline" size={14} />}
+      {!finish && task.reminderOffsetMin !== null && <ReminderMark task={task} />}
+      {words !== '' && (
+        <Text testID="task-detail" variant="detail" tone="muted" style={styles.words}>
+          {words}
+        </Text>
+      )}
+      {task.notes !== '' && (
+        <View testID="has-notes" role="img" aria-label={t('routines.hasNotes')}>
+          <Icon name="document-text-outline" size={14} />
+        </View>
+      )}
     </View>
   );
 }

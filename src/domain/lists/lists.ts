@@ -1,8 +1,12 @@
 import type { Groups } from '@/domain/records/data';
+import { waitsForMorning } from '@/domain/routines/schedule';
+import { listDayOf } from '@/domain/tasks/dates';
 import { openTasks, viewOfGroup, type TaskView } from '@/domain/tasks/taskView';
-import { instantOf, nextMidnight, shiftDay } from '@/domain/time/calendar';
-import { PRIORITIES, type Task } from '@/types/records';
+import { instantOf, nextDayStart, shiftDay, SMALL_HOURS_END, startOfDay } from '@/domain/time/calendar';
+import type { Task } from '@/types/records';
 import type { Day, Instant, Moment } from '@/types/time';
+
+import { byListOrder } from './order';
 
 export const SEGMENTS = ['today', 'tomorrow', 'upcoming', 'someday', 'done'] as const;
 export type Segment = (typeof SEGMENTS)[number];
@@ -17,20 +21,8 @@ export interface OpenList {
 export const isSnoozed = (task: Task, now: Moment): boolean => task.snoozedUntil !== null && task.snoozedUntil > now.at;
 
 const compare = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);
-const UNTIMED = '24:00';
 
-const withinDay = (a: Task, b: Task): number =>
-  (a.priority === b.priority ? 0 : PRIORITIES.indexOf(a.priority) - PRIORITIES.indexOf(b.priority)) ||
-  compare(a.dueTime ?? UNTIMED, b.dueTime ?? UNTIMED) ||
-  b.createdAt - a.createdAt ||
-  compare(a.id, b.id);
-
-const byDate = (a: Task, b: Task): number => compare(a.dueDate ?? '', b.dueDate ?? '') || withinDay(a, b);
-
-function segmentOf({ dueDate }: Task, today: Day, tomorrow: Day): OpenSegment {
-  if (dueDate === null) return 'someday';
-  return dueDate <= today ? 'today' : dueDate === tomorrow ? 'tomorrow' : 'upcoming';
-}
+const byDate = (a: Task, b: Task): number => compare(a.dueDate ?? '', b.dueDate ?? '') || byListOrder(a, b);
 
 export function openList(
   groups: Groups,
@@ -39,16 +31,24 @@ export function openList(
   categoryId: string | null = null,
 ): OpenList {
   const tomorrow = shiftDay(now.day, 1);
-  const dayStart = instantOf(now.day, '00:00', now.zone);
+  const dayStart = startOfDay(now.day, now);
+  function segmentOf(task: Task, day: Day | null): OpenSegment {
+    if (day === null) return 'someday';
+    if (day === tomorrow || waitsForMorning(groups, task, now)) return 'tomorrow';
+    return day <= now.day ? 'today' : 'upcoming';
+  }
+
   const list: OpenList = { due: [], stillAround: [], snoozed: [] };
   for (const { task } of openTasks(groups, now)) {
-    if (segmentOf(task, now.day, tomorrow) !== segment || (categoryId && task.categoryId !== categoryId)) continue;
-    const fromEarlier = task.dueDate !== null && task.dueDate < now.day && (task.snoozedUntil ?? 0) < dayStart;
-    (isSnoozed(task, now) ? list.snoozed : fromEarlier ? list.stillAround : list.due).push(task);
+    const snoozed = isSnoozed(task, now);
+    const wokeToday = !snoozed && task.snoozedUntil !== null && task.snoozedUntil >= dayStart;
+    const day = wokeToday ? now.day : listDayOf(task, now);
+    if (segmentOf(task, day) !== segment || (categoryId && task.categoryId !== categoryId)) continue;
+    (snoozed ? list.snoozed : day !== null && day < now.day ? list.stillAround : list.due).push(task);
   }
-  list.due.sort(segment === 'upcoming' ? byDate : withinDay);
-  list.stillAround.sort(withinDay);
-  list.snoozed.sort((a, b) => (a.snoozedUntil ?? 0) - (b.snoozedUntil ?? 0) || withinDay(a, b));
+  list.due.sort(segment === 'upcoming' ? byDate : byListOrder);
+  list.stillAround.sort(byListOrder);
+  list.snoozed.sort((a, b) => (a.snoozedUntil ?? 0) - (b.snoozedUntil ?? 0) || byListOrder(a, b));
   return list;
 }
 
@@ -68,9 +68,11 @@ export function finishedList(groups: Groups, since: Day, categoryId: string | nu
 
 /** When the lists next change by themselves. */
 export function nextRollover(groups: Groups, now: Moment): Instant {
-  let next = nextMidnight(now);
+  let next = nextDayStart(now);
+  const morning = now.time < SMALL_HOURS_END ? instantOf(now.date, SMALL_HOURS_END, now.zone) : next;
   for (const { task } of openTasks(groups, now)) {
     if (isSnoozed(task, now)) next = Math.min(next, task.snoozedUntil ?? next);
+    if (task.repeat) next = Math.min(next, morning);
   }
   return next;
 }

@@ -75,6 +75,3 @@ export function longestGap(repeat: Repeat): number {
   if (repeat.kind === 'custom') return 7 * repeat.interval;
   return repeat.kind === 'monthlyDay' ? 31 : 7;
 }
-
-export const isSameRule = (one: Repeat | null, other: Repeat | null): boolean =>
-  JSON.stringify(one) === JSON.stringify(other);

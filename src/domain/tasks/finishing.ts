@@ -1,30 +1,46 @@
 import type { Context } from '@/domain/records/data';
-import { reliedOn } from '@/domain/records/versions';
 import { grantReward, revokeReward, STEP_REWARD, TASK_REWARD, type ItemRef } from '@/domain/rewards/rewards';
-import { makeSuccessor, withdrawSuccessor } from '@/domain/routines/successors';
+import { finishOccurrence, reopenOccurrence } from '@/domain/routines/closing';
+import { splitId } from '@/domain/routines/ids';
+import { isFinished, marksOf, occurrenceOf } from '@/domain/routines/occurrences';
 import type { AnyRecord } from '@/types/records';
 
-import { taskView } from './taskView';
+import { taskView, type StepView, type TaskView } from './taskView';
 
 export const wholeTask = (taskId: string): ItemRef => ({ itemId: taskId, ownerId: taskId });
 
 const isTask = ({ itemId, ownerId }: ItemRef): boolean => itemId === ownerId;
 
+const stepOf = ({ steps }: TaskView, { itemId }: ItemRef): StepView | undefined =>
+  steps.find(({ step }) => step.id === itemId || splitId(step.id)[0] === itemId);
+
+function finishTask(context: Context, { task, finish: earlier }: TaskView): AnyRecord[] {
+  const { groups } = context.data;
+  const ref = occurrenceOf(groups, task.id);
+  // An occurrence that was moved onto this date and finished there has paid for it.
+  if (earlier || (ref && isFinished(marksOf(groups, ref.routine.id), ref.date))) return [];
+  const rewards = grantReward(context, 'task', wholeTask(task.id), TASK_REWARD);
+  return ref ? [...rewards, ...finishOccurrence(context, ref, task)] : rewards;
+}
+
+const finishStep = (context: Context, { step, done }: StepView): AnyRecord[] =>
+  done ? [] : grantReward(context, 'step', { itemId: step.id, ownerId: step.taskId }, STEP_REWARD);
+
 /** Finishes a task or a step. The reward comes first; nothing is returned when it is gone or finished already. */
 export function finish(context: Context, item: ItemRef): AnyRecord[] {
-  const { groups } = context.data;
-  const view = taskView(groups, item.ownerId);
-  if (!view || !(isTask(item) || view.steps.some(({ step }) => step.id === item.itemId))) return [];
-  const records = isTask(item)
-    ? grantReward(context, 'task', item, TASK_REWARD)
-    : grantReward(context, 'step', item, STEP_REWARD);
-  const [reward] = records;
-  if (!reward) return [];
-  return [...records, ...reliedOn(view.task), ...(isTask(item) ? makeSuccessor(groups, view, reward, reward.day) : [])];
+  const view = taskView(context.data.groups, item.ownerId);
+  if (!view) return [];
+  const step = stepOf(view, item);
+  return isTask(item) ? finishTask(context, view) : step ? finishStep(context, step) : [];
 }
 
 export function reopen(context: Context, item: ItemRef): AnyRecord[] {
-  const [reward] = revokeReward(context, item);
-  if (!reward) return [];
-  return [reward, ...(isTask(item) ? withdrawSuccessor(context.data.groups, item.itemId, reward) : [])];
+  const view = taskView(context.data.groups, item.ownerId);
+  const step = view && stepOf(view, item);
+  if (!view || !(isTask(item) ? view.finish : step?.done)) return [];
+  const [itemId, ownerId] = [step?.step.id ?? view.task.id, view.task.id];
+  // What was ticked before the task became a routine is stored with no date.
+  const [reward = revokeReward(context, { itemId: splitId(itemId)[0], ownerId: splitId(ownerId)[0] })[0]] =
+    revokeReward(context, { itemId, ownerId });
+  return reward ? [reward, ...(step ? [] : reopenOccurrence(context, view.task))] : [];
 }

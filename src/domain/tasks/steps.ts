@@ -1,41 +1,67 @@
+import { generateNKeysBetween } from 'fractional-indexing';
+
 import type { Context } from '@/domain/records/data';
 import { newId } from '@/domain/records/ids';
 import { edited, userStamp } from '@/domain/records/versions';
-import type { Step } from '@/types/records';
+import { splitId } from '@/domain/routines/ids';
+import type { Step, Task } from '@/types/records';
 
-import { taskView } from './taskView';
+import { storedParts, taskView } from './taskView';
 
-const stepsOf = ({ data }: Context, taskId: string): Step[] =>
-  taskView(data.groups, taskId)?.steps.map(({ step }) => step) ?? [];
+/** An occurrence shows its routine's steps under dated ids. */
+const findStep = (steps: Step[], stepId: string): Step | undefined =>
+  steps.find(({ id }) => id === stepId || id === splitId(stepId)[0]);
 
-export function addSteps(context: Context, taskId: string, titles: string[]): Step[] {
-  if (!taskView(context.data.groups, taskId)) return [];
-  const last = stepsOf(context, taskId).at(-1)?.order ?? -1;
-  return titles.map((title, line) => ({
-    type: 'step',
-    id: newId(),
-    updatedAt: userStamp(context.now.at),
-    deleted: false,
-    taskId,
-    title,
-    order: last + 1 + line,
-  }));
+const newStep = (fields: Omit<Step, 'type' | 'deleted'>): Step => ({ type: 'step', deleted: false, ...fields });
+
+export const firstSteps = ({ id: taskId, updatedAt }: Task, titles: string[]): Step[] =>
+  generateNKeysBetween(null, null, titles.length).map((order, line) =>
+    newStep({ id: `${taskId}-${line}`, updatedAt, taskId, title: titles[line], order }),
+  );
+
+/** Keys for `count` steps at `index`. Two devices can make the same key, so steps tied with the one above move down. */
+function makeRoom({ now }: Context, steps: Step[], index: number, count: number): { keys: string[]; moved: Step[] } {
+  const above = index > 0 ? steps[index - 1].order : null;
+  const tied = steps.slice(index).filter(({ order }) => order === above);
+  const keys = generateNKeysBetween(above, steps.at(index + tied.length)?.order ?? null, count + tied.length);
+  return { keys, moved: tied.map((step, place) => edited<Step>(step, { order: keys[count + place] }, now.at)) };
 }
 
-export const changeStep = (
+function insertSteps(context: Context, taskId: string, titles: string[], index?: number): Step[] {
+  const { task, steps } = storedParts(context.data.groups, taskId);
+  if (!task) return [];
+  const { keys, moved } = makeRoom(context, steps, index ?? steps.length, titles.length);
+  const updatedAt = userStamp(context.now.at);
+  const added = titles.map((title, line) =>
+    newStep({ id: newId(), updatedAt, taskId: task.id, title, order: keys[line] }),
+  );
+  return [...added, ...moved];
+}
+
+export const addSteps = (context: Context, taskId: string, titles: string[]): Step[] =>
+  insertSteps(context, taskId, titles);
+
+/** Adds a step before the first one that is not ticked. */
+export function addNextStep(context: Context, taskId: string, title: string): Step[] {
+  const index = taskView(context.data.groups, taskId)?.steps.findIndex(({ done }) => !done) ?? -1;
+  return insertSteps(context, taskId, [title], index < 0 ? undefined : index);
+}
+
+export function changeStep(
   context: Context,
   taskId: string,
   stepId: string,
   changes: Partial<Pick<Step, 'title' | 'deleted'>>,
-): Step[] =>
-  stepsOf(context, taskId)
-    .filter(({ id }) => id === stepId)
-    .map((step) => edited<Step>(step, changes, context.now.at));
+): Step[] {
+  const step = findStep(storedParts(context.data.groups, taskId).steps, stepId);
+  return step ? [edited<Step>(step, changes, context.now.at)] : [];
+}
 
 export function moveStep(context: Context, taskId: string, stepId: string, toIndex: number): Step[] {
-  const steps = stepsOf(context, taskId);
-  const from = steps.findIndex(({ id }) => id === stepId);
-  if (from < 0 || toIndex < 0 || toIndex >= steps.length) return [];
-  steps.splice(toIndex, 0, ...steps.splice(from, 1));
-  return steps.flatMap((step, order) => (step.order === order ? [] : [edited(step, { order }, context.now.at)]));
+  const { steps } = storedParts(context.data.groups, taskId);
+  const step = findStep(steps, stepId);
+  if (!step || !steps[toIndex] || steps[toIndex] === step) return [];
+  const others = steps.filter((other) => other !== step);
+  const { keys, moved } = makeRoom(context, others, toIndex, 1);
+  return [edited<Step>(step, { order: keys[0] }, context.now.at), ...moved];
 }

@@ -1,52 +1,86 @@
 import type { Groups } from '@/domain/records/data';
 import { perGroup } from '@/domain/records/groups';
 import { rewardId } from '@/domain/records/ids';
-import type { Reward, Step, Task } from '@/types/records';
+import { dateAfter, isRunning } from '@/domain/routines/dates';
+import { isRoutine } from '@/domain/routines/ids';
+import { marksOf, occurrenceOf } from '@/domain/routines/occurrences';
+import { historyView, occurrenceView } from '@/domain/routines/occurrenceView';
+import { openDate, unclosedFrom } from '@/domain/routines/schedule';
+import { laterDay } from '@/domain/time/calendar';
+import type { Reward, Task } from '@/types/records';
 import type { Moment } from '@/types/time';
 
-export interface StepView {
-  step: Step;
-  done: boolean;
-}
+import { partsOf, type Parts, type TaskView } from './parts';
 
-export interface TaskView {
-  task: Task;
-  /** The task's reward while it is finished. */
-  finish: Reward | null;
-  steps: StepView[];
-}
+export { byOrder, type StepView, type TaskView } from './parts';
 
-export const byOrder = (a: { order: number; id: string }, b: { order: number; id: string }): number =>
-  a.order - b.order || (a.id < b.id ? -1 : 1);
-
-/** Null for a deleted task and for a group that is not a task. */
+/**
+ * What one group shows by itself: a plain task, or a finished occurrence. Null for anything deleted, and for a routine,
+ * whose open occurrence depends on the time.
+ */
 export const viewOfGroup = perGroup((group): TaskView | null => {
-  const task = group.find((record) => record.type === 'task');
-  if (!task || task.deleted) return null;
-  const rewards = new Map<string, Reward>();
-  const steps: Step[] = [];
-  for (const record of group) {
-    if (record.deleted) continue;
-    if (record.type === 'reward') rewards.set(record.id, record);
-    if (record.type === 'step') steps.push(record);
-  }
-  return {
-    task,
-    finish: rewards.get(rewardId(task.id)) ?? null,
-    steps: steps.sort(byOrder).map((step) => ({ step, done: rewards.has(rewardId(step.id)) })),
-  };
+  const parts = partsOf(group);
+  const { task, steps, rewards } = parts;
+  if (!task) return historyView(parts);
+  const finish = rewards.get(rewardId(task.id)) ?? null;
+  if (isRoutine(task) && !finish) return null;
+  return { task, finish, skipped: false, steps: steps.map((step) => ({ step, done: rewards.has(rewardId(step.id)) })) };
 });
 
+/** A task, or any occurrence of a routine, past or future. */
 export function taskView(groups: Groups, id: string): TaskView | null {
+  const ref = occurrenceOf(groups, id);
+  if (ref) return occurrenceView(groups, ref);
   const group = groups.get(id);
   return group ? viewOfGroup(group) : null;
 }
 
-export function openTasks(groups: Groups, _now: Moment): TaskView[] {
+/** The stored task and steps behind an id. For an occurrence they are its routine's. */
+export const storedParts = (groups: Groups, id: string): Parts =>
+  partsOf(groups.get(occurrenceOf(groups, id)?.routine.id ?? id));
+
+/** Whether a view shows a stored task as it is, and not an occurrence. */
+export const isPlain = (groups: Groups, { task }: TaskView): boolean => partsOf(groups.get(task.id)).task === task;
+
+function openView(groups: Groups, task: Task, now: Moment): TaskView | null {
+  const date = openDate(groups, task, now);
+  return date ? occurrenceView(groups, { routine: task, date }) : null;
+}
+
+/** Every open task, with each routine as its one open occurrence. */
+export function openTasks(groups: Groups, now: Moment): TaskView[] {
   const open: TaskView[] = [];
   for (const group of groups.values()) {
-    const view = viewOfGroup(group);
+    const { task } = partsOf(group);
+    const view = task && (isRoutine(task) ? openView(groups, task, now) : viewOfGroup(group));
     if (view && !view.finish) open.push(view);
   }
   return open;
 }
+
+/** The id that is open now for the task or routine that `id` belongs to. It may be one that format 1 gave to a copy. */
+export function openIdOf(groups: Groups, id: string, now: Moment): string | null {
+  const routine = occurrenceOf(groups, id)?.routine;
+  const view = routine
+    ? openView(groups, routine, now)
+    : (taskView(groups, id) ?? openTasks(groups, now).find(({ task }) => task.formerId === id));
+  return view && !view.finish ? view.task.id : null;
+}
+
+/** The occurrences after this one that are neither finished nor skipped, without end. None unless its routine runs. */
+export function* laterOccurrences(groups: Groups, id: string): Generator<Task, undefined> {
+  const ref = occurrenceOf(groups, id);
+  if (!ref || !isRunning(ref.routine)) return;
+  const { routine } = ref;
+  const marks = marksOf(groups, routine.id);
+  let { date } = ref;
+  for (let task = occurrenceView(groups, ref)?.task; ;) {
+    date = unclosedFrom(routine, marks, dateAfter(routine, laterDay(date, task?.dueDate ?? date)));
+    task = occurrenceView(groups, { routine, date })?.task;
+    if (task) yield task;
+  }
+}
+
+/** A task's reward record, even when reopening has deleted it. */
+export const rewardOf = (groups: Groups, id: string): Reward | undefined =>
+  groups.get(id)?.find((record): record is Reward => record.id === rewardId(id));

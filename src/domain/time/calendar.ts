@@ -62,7 +62,7 @@ function offsetAt(at: Instant, zone: string): number {
   return reader(at);
 }
 
-const timeOfDayStart = (dayStart: DayStart): Time => `0${dayStart}:00`;
+export const timeOfDayStart = (dayStart: DayStart): Time => `0${dayStart}:00`;
 
 export const isBeforeDayStart = (time: Time, dayStart: DayStart): boolean => time < timeOfDayStart(dayStart);
 

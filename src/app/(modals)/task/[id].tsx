@@ -5,6 +5,7 @@ import { CategoryCard } from '@/components/detail/CategoryCard';
 import { DeleteButton } from '@/components/detail/DeleteButton';
 import { NotesCard } from '@/components/detail/NotesCard';
 import { PriorityCard } from '@/components/detail/PriorityCard';
+import { StatusCard } from '@/components/detail/StatusCard';
 import { StepsCard } from '@/components/detail/StepsCard';
 import { TitleCard } from '@/components/detail/TitleCard';
 import { WhenCard } from '@/components/detail/WhenCard';
@@ -14,13 +15,19 @@ import { NotFound } from '@/components/shell/NotFound';
 import { Button } from '@/components/ui/Button';
 import { goBack, Header } from '@/components/ui/Header';
 import { Screen, Scroll } from '@/components/ui/Screen';
+import { storedParts } from '@/domain/tasks/taskView';
+import { useFollowedId } from '@/hooks/useFollowedId';
 import { useT } from '@/hooks/useT';
 import { useTaskView } from '@/hooks/useTaskView';
+import { useRecords } from '@/store/records/recordStore';
 
 export default function TaskDetail(): ReactElement {
   const t = useT();
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const params = useLocalSearchParams<{ id: string }>();
+  const id = useFollowedId(params.id);
   const view = useTaskView(id);
+  // What is left of a deleted routine's finished day has no steps, time or priority to edit.
+  const editable = useRecords(({ data }) => storedParts(data.groups, id).task !== undefined);
   const [leaving, setLeaving] = useState(false);
   if (view === null && !leaving) return <NotFound />;
 
@@ -39,9 +46,10 @@ export default function TaskDetail(): ReactElement {
     <RewardStage>
       <Screen header={header}>
         {view && (
-          <Scroll key={id}>
+          <Scroll key={params.id}>
             <TitleCard id={id} title={view.task.title} done={done} />
-            <StepsCard taskId={id} steps={view.steps} done={done} />
+            <StatusCard view={view} />
+            {editable && <StepsCard taskId={id} steps={view.steps} done={done} />}
             {!done && (
               <Button
                 testID="start-focus"
@@ -51,8 +59,8 @@ export default function TaskDetail(): ReactElement {
                 onPress={() => router.dismissTo({ pathname: '/focus', params: { task: id } })}
               />
             )}
-            <WhenCard task={view.task} done={done} />
-            <PriorityCard id={id} priority={view.task.priority} />
+            {editable && <WhenCard task={view.task} done={done} />}
+            {editable && <PriorityCard id={id} priority={view.task.priority} />}
             <CategoryCard id={id} categoryId={view.task.categoryId} />
             <NotesCard id={id} notes={view.task.notes} />
             <DeleteButton task={view.task} done={done} onLeave={leave} />
