@@ -1,8 +1,8 @@
 import type { Groups } from '@/domain/records/data';
 import { waitsForMorning } from '@/domain/routines/schedule';
-import { listDayOf } from '@/domain/tasks/dates';
+import { shownDayOf } from '@/domain/tasks/dates';
 import { openTasks, viewOfGroup, type TaskView } from '@/domain/tasks/taskView';
-import { instantOf, nextDayStart, shiftDay, SMALL_HOURS_END, startOfDay } from '@/domain/time/calendar';
+import { instantOf, nextDayStart, shiftDay, SMALL_HOURS_END } from '@/domain/time/calendar';
 import type { Task } from '@/types/records';
 import type { Day, Instant, Moment } from '@/types/time';
 
@@ -31,7 +31,6 @@ export function openList(
   categoryId: string | null = null,
 ): OpenList {
   const tomorrow = shiftDay(now.day, 1);
-  const dayStart = startOfDay(now.day, now);
   function segmentOf(task: Task, day: Day | null): OpenSegment {
     if (day === null) return 'someday';
     if (day === tomorrow || waitsForMorning(groups, task, now)) return 'tomorrow';
@@ -41,8 +40,7 @@ export function openList(
   const list: OpenList = { due: [], stillAround: [], snoozed: [] };
   for (const { task } of openTasks(groups, now)) {
     const snoozed = isSnoozed(task, now);
-    const wokeToday = !snoozed && task.snoozedUntil !== null && task.snoozedUntil >= dayStart;
-    const day = wokeToday ? now.day : listDayOf(task, now);
+    const day = shownDayOf(task, now);
     if (segmentOf(task, day) !== segment || (categoryId && task.categoryId !== categoryId)) continue;
     (snoozed ? list.snoozed : day !== null && day < now.day ? list.stillAround : list.due).push(task);
   }

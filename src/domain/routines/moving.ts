@@ -1,5 +1,6 @@
 import type { Context } from '@/domain/records/data';
-import { stampOf, timeOf } from '@/domain/records/versions';
+import { stampOf } from '@/domain/records/fields';
+import { timeOf } from '@/domain/records/versions';
 import { dateInList } from '@/domain/tasks/dates';
 import { laterDay, momentOf, MONDAY, weekStartOf } from '@/domain/time/calendar';
 import type { AnyRecord, Repeat, Task } from '@/types/records';

@@ -8,8 +8,8 @@ import { HOUR, instantOf, MONDAY, shiftDay, SMALL_HOURS_END, startOfDay, weekSta
 import { SNOOZE_KINDS, type AnyRecord, type SnoozeKind, type Task } from '@/types/records';
 import type { Day, Instant, Moment, Time } from '@/types/time';
 
-import { dateInList, listDayOf } from './dates';
-import { changeTask } from './tasks';
+import { dateInList, listDayOf, shownDayOf } from './dates';
+import { changeTask, type Bucket } from './tasks';
 import { isPlain, laterOccurrences, taskView } from './taskView';
 
 const EVENING: Time = '18:00';
@@ -46,6 +46,23 @@ export const wake = (context: Context, id: string): AnyRecord[] =>
   });
 
 export const nextMonday = (today: Day): Day => shiftDay(weekStartOf(today, MONDAY), 7);
+
+export interface MoveChoice {
+  kind: Bucket | 'nextWeek';
+  day: Day | null;
+}
+
+/** The days on offer for a move. None is the task's own, and on a Sunday "Next week" gives way to "Tomorrow". */
+export function moveChoices(task: Task, now: Moment): MoveChoice[] {
+  const choices: MoveChoice[] = [
+    { kind: 'today', day: now.day },
+    { kind: 'tomorrow', day: shiftDay(now.day, 1) },
+    { kind: 'nextWeek', day: nextMonday(now.day) },
+    { kind: 'someday', day: null },
+  ];
+  const own = shownDayOf(task, now);
+  return choices.filter(({ day }, index) => day !== own && day !== choices[index - 1]?.day);
+}
 
 /** Gives a task a calendar date, or none. It keeps its time and loses its snooze. A routine with no date is paused. */
 export function setDueDate(context: Context, id: string, dueDate: Day | null): AnyRecord[] {

@@ -11,7 +11,7 @@ import { shiftDay } from '@/domain/time/calendar';
 import type { AnyRecord, ReminderOffset, Repeat, Step, Task } from '@/types/records';
 import type { Day, Time } from '@/types/time';
 
-import { dateInList, listDayOf } from './dates';
+import { dateInList } from './dates';
 import { NO_DETAILS } from './parts';
 import { firstSteps } from './steps';
 import { isPlain, openTasks, taskView } from './taskView';
