@@ -3,13 +3,14 @@ import { useEffect } from 'react';
 import { nextRollover } from '@/domain/lists/lists';
 import { useOnForeground } from '@/hooks/useOnForeground';
 import { recordStore } from '@/store/records/recordStore';
+import { tidyUp } from '@/store/records/tidyUp';
 import { readNow, advanceClock, useClock } from '@/store/time/clock';
 
 /** Planning reads every open task, so it waits until the tap that caused it has been answered. */
 const PLAN_AFTER_MS = 1000;
-const ARCHIVE_AFTER_MS = 3000;
+const TIDY_AFTER_MS = 3000;
 
-/** Moves the clock at midnight, when a snooze or Plus ends, and on return to the foreground. One timer, no polling. */
+/** Moves the clock when a day starts, when a snooze or Plus ends, and on return to the foreground. One timer, no polling. */
 export function useRollover(): void {
   useOnForeground(advanceClock);
 
@@ -38,9 +39,9 @@ export function useRollover(): void {
 
   const today = useClock(({ day }) => day);
   useEffect(() => {
-    // A clock that went back lands on a day whose bloom may be in the past by now. Both are safe to leave for next time.
+    // A clock that went back lands on a day whose bloom may be archived by now.
     recordStore.loadHistory(today).catch(() => {});
-    const timer = setTimeout(() => recordStore.archive().catch(() => {}), ARCHIVE_AFTER_MS);
+    const timer = setTimeout(() => void tidyUp(), TIDY_AFTER_MS);
     return () => clearTimeout(timer);
   }, [today]);
 }
