@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 
@@ -26,7 +27,62 @@ beforeAll(() => {
 }, 300_000);
 afterAll(() => rmSync(scratch, { recursive: true }));
 
+/** The packages whose native code goes into a platform's build, as Expo's autolinker tells Gradle and CocoaPods. */
+function linked(platform) {
+  const autolinker = require.resolve('expo-modules-autolinking/bin/expo-modules-autolinking.js');
+  const ask = (command) => JSON.parse(execFileSync(process.execPath, [autolinker, command, '-p', platform, '--json']));
+  const expoModules = ask('resolve').modules.map(({ packageName }) => packageName);
+  return [...expoModules, ...Object.keys(ask('react-native-config').dependencies)];
+}
+const LINKED = { ios: linked('ios'), android: linked('android') };
+
+/** These files of every package that is linked on Android, as one text. */
+const ofAndroidLibraries = (...files) =>
+  LINKED.android
+    .flatMap((name) => files.map((file) => join('node_modules', name, 'android', file)))
+    .filter((path) => existsSync(path))
+    .map(read)
+    .join('\n');
+
+test('native packages are at the versions that Expo pins, since a precompiled one out of step stops iOS at launch', () => {
+  const pinned = JSON.parse(read('node_modules/expo/bundledNativeModules.json'));
+  const versionOf = (name) => JSON.parse(read(`node_modules/${name}/package.json`)).version;
+  const names = [...new Set([...LINKED.ios, ...LINKED.android])].filter((name) => pinned[name]);
+  const { satisfies } = createRequire(require.resolve('expo-build-properties'))('semver');
+  expect(names.filter((name) => !satisfies(versionOf(name), pinned[name]))).toEqual([
+    '@react-native-async-storage/async-storage',
+  ]);
+});
+
 describe('iOS', () => {
+  test('the app has the scene life cycle that iOS 27 requires, and links still reach React Native', () => {
+    const delegate = read('ios/GentleDoList/AppDelegate.swift');
+    const info = read('ios/GentleDoList/Info.plist');
+    const [sceneDelegate] = all(info, /UISceneDelegateClassName<\/key>\s*<string>(\w+)</g);
+    const theirs = read('node_modules/expo/ios/AppDelegates/ExpoAppSceneDelegate.swift');
+    expect(theirs).toContain(`@objc(${sceneDelegate})`);
+    expect(delegate).toContain('class AppDelegate: ExpoAppDelegate, ExpoReactNativeFactoryProvider {');
+    expect(delegate).not.toMatch(/startReactNative|UIWindow\(/);
+
+    expect(theirs).toMatch(/connectionOptions\.urlContexts\.forEach[^]+openURLContexts/);
+    expect(delegate).toContain('RCTLinkingManager.application(app, open: url, options: options)');
+    expect(info).toMatch(/CFBundleURLSchemes<\/key>\s*<array>\s*<string>gentledolist</);
+  });
+
+  test('a launch with no scene, for a reminder’s button, still starts React Native', () => {
+    expect(read('ios/GentleDoList/AppDelegate.swift')).toMatch(
+      /reactNativeFactory = factory[^]+connectedScenes\.isEmpty \{\s+factory\.rootViewFactory\.initializeReactHost\(/,
+    );
+    // Nothing compiles that call here, so this holds React Native to the method that it names.
+    const factory = 'node_modules/react-native/Libraries/AppDelegate/RCTRootViewFactory';
+    expect(read(`${factory}.h`)).toMatch(
+      /initializeReactHostWithLaunchOptions:.+\s+bundleConfiguration:.+\s+devMenuConfiguration:[^:]+;/,
+    );
+    expect(read(`${factory}.mm`)).toMatch(
+      /\(void\)createReactHostIfNeeded:[^{]+\{\s+if \(self\.reactHost\) \{\s+return;/,
+    );
+  });
+
   test('the widget target has the widget, the live activity and the app’s own group', () => {
     const project = read('ios/GentleDoList.xcodeproj/project.pbxproj');
     expect(project).toContain('ExpoWidgetsTarget.appex in Embed Foundation Extensions');
@@ -62,6 +118,14 @@ describe('iOS', () => {
 });
 
 describe('Android', () => {
+  test('expo-widgets is linked on iOS alone, since its Glance would duplicate WorkManager’s classes', () => {
+    expect(LINKED.ios).toContain('expo-widgets');
+    expect(LINKED.android).toContain('react-native-android-widget');
+    expect(LINKED.android).not.toContain('expo-widgets');
+    const gradle = ofAndroidLibraries('build.gradle', 'build.gradle.kts');
+    expect(new Set(all(gradle, /androidx\.(?:work|glance):([\w-]+)/g))).toEqual(new Set(['work-runtime']));
+  });
+
   test('both widgets have a private receiver, a class, a periodic update and translated names', () => {
     const manifest = read(`${MAIN}/AndroidManifest.xml`);
     const names = all(manifest, /<receiver android:name="\.widget\.(\w+)" android:exported="false"/g);
@@ -119,18 +183,28 @@ describe('Android', () => {
       permissions.filter((it) => it.includes('"remove"') === removed).map((it) => it.split('"')[0]);
     expect(names(false)).toEqual([
       'INTERNET',
+      'MODIFY_AUDIO_SETTINGS',
       'POST_NOTIFICATIONS',
       'RECEIVE_BOOT_COMPLETED',
       'SCHEDULE_EXACT_ALARM',
       'VIBRATE',
     ]);
-    expect(names(true)).toEqual(
-      expect.arrayContaining([
-        'FOREGROUND_SERVICE',
-        'READ_EXTERNAL_STORAGE',
-        'SYSTEM_ALERT_WINDOW',
-        'WRITE_EXTERNAL_STORAGE',
-      ]),
-    );
+    expect(names(true)).toEqual([
+      'ACCESS_NOTIFICATION_POLICY',
+      'ACCESS_WIFI_STATE',
+      'FOREGROUND_SERVICE',
+      'FOREGROUND_SERVICE_DATA_SYNC',
+      'READ_EXTERNAL_STORAGE',
+      'RECORD_AUDIO',
+      'SYSTEM_ALERT_WINDOW',
+      'USE_FULL_SCREEN_INTENT',
+      'WRITE_EXTERNAL_STORAGE',
+    ]);
+    expect(manifest).not.toContain('foregroundServiceType');
+
+    const theirs = ofAndroidLibraries('src/main/AndroidManifest.xml', 'src/main/AndroidManifestNew.xml');
+    const merged = all(theirs, /<uses-permission[^>]+android\.permission\.(\w+)/g);
+    const unlisted = merged.filter((name) => ![...names(false), ...names(true)].includes(name));
+    expect(new Set(unlisted)).toEqual(new Set(['ACCESS_NETWORK_STATE']));
   });
 });
