@@ -19,7 +19,7 @@ const LOOKS = {
   off: { icon: 'cloud-offline-outline', tint: 'lilac' },
 } as const;
 
-const HINTS = { consent: 'sync.otherAccount', update: 'sync.needsUpdate', time: 'sync.willRetry' } as const;
+const PROBLEMS = { otherAccount: 'sync.otherAccount', newer: 'sync.needsUpdate', unavailable: 'sync.unavailable' } as const;
 
 function Note({ children }: { children: string }): ReactElement {
   return (
@@ -69,11 +69,11 @@ function AccountQuestion(): ReactElement {
 
 export function SyncSection(): ReactElement {
   const t = useT();
-  const { status, needs, syncedAt } = useSyncState();
+  const { status, problem, syncedAt } = useSyncState();
   const format = useFormat();
   const now = useClock();
   const sync = useShownSync((shown) => shown.sync);
-  // Whoever looks should see how things stand now, not at the last round.
+  // Opening Settings runs a round, so that the status shown is current.
   useEffect(() => void sync.run(), [sync]);
   return (
     <Card title={t('sync.title')}>
@@ -83,10 +83,11 @@ export function SyncSection(): ReactElement {
         title={t(`sync.status.${status}`)}
         subtitle={t(status === 'ok' ? 'sync.inStep' : 'sync.staysHere')}
       />
-      {status === 'pending' && <Note>{t(HINTS[needs ?? 'time'])}</Note>}
+      {problem && <Note>{t(PROBLEMS[problem])}</Note>}
+      {status === 'pending' && !problem && <Note>{t('sync.willRetry')}</Note>}
       {status === 'off' && cloud?.name === 'icloud' && <Note>{t('sync.icloudHint')}</Note>}
       {syncedAt !== null && <Note>{t('sync.lastSync', { when: format.instant(syncedAt, now) })}</Note>}
-      {needs === 'consent' && <AccountQuestion />}
+      {problem === 'otherAccount' && <AccountQuestion />}
       {cloud?.optIn && <DriveSwitch optIn={cloud.optIn} on={status !== 'off'} />}
     </Card>
   );

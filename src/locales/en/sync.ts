@@ -6,6 +6,7 @@ export const sync = {
   lastSync: 'Last synced: {{when}}',
   willRetry: 'Your changes are kept here, and we’ll keep trying.',
   needsUpdate: 'Another device has a newer version of the app. Update this one to see its changes.',
+  unavailable: 'Some changes from another device haven’t arrived yet. Opening the app there may help.',
   icloudHint: 'To sync, turn on iCloud Drive for this app in your device’s settings.',
   drive: 'Sync with Google Drive',
   driveHint: 'Uses a hidden folder in your own Drive, which only this app can open.',

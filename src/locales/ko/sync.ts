@@ -6,6 +6,7 @@ export const sync = {
   lastSync: '마지막 동기화: {{when}}',
   willRetry: '변경 내용은 여기에 보관돼 있어요. 계속 시도할게요.',
   needsUpdate: '다른 기기의 앱 버전이 더 새로워요. 이 앱을 업데이트하면 변경 내용을 볼 수 있어요.',
+  unavailable: '다른 기기의 변경 내용 일부가 아직 도착하지 않았어요. 그 기기에서 앱을 열면 도움이 될 수 있어요.',
   icloudHint: '동기화하려면 기기 설정에서 이 앱의 iCloud Drive를 켜 주세요.',
   drive: 'Google 드라이브로 동기화',
   driveHint: '내 드라이브 안에 이 앱만 열 수 있는 숨은 폴더를 사용해요.',

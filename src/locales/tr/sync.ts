@@ -7,6 +7,7 @@ export const sync = {
   willRetry: 'Değişikliklerin burada duruyor, denemeye devam edeceğiz.',
   needsUpdate:
     'Başka bir cihazda uygulamanın daha yeni bir sürümü var. Oradaki değişiklikleri görmek için bunu güncelle.',
+  unavailable: 'Başka bir cihazdaki bazı değişiklikler henüz gelmedi. Uygulamayı o cihazda açmak işe yarayabilir.',
   icloudHint: 'Eşitlemek için cihaz ayarlarından bu uygulamaya iCloud Drive’ı aç.',
   drive: 'Google Drive ile eşitle',
   driveHint: 'Kendi Drive’ında, yalnızca bu uygulamanın açabildiği gizli bir klasör kullanır.',

@@ -6,6 +6,7 @@ export const sync = {
   lastSync: '上次同步：{{when}}',
   willRetry: '改动已保存在本机，我们会继续尝试。',
   needsUpdate: '另一台设备上的应用版本更新。更新此应用即可看到那边的改动。',
+  unavailable: '另一台设备上的部分改动还没有送达。在那台设备上打开应用也许会有帮助。',
   icloudHint: '如需同步，请在设备设置中为此应用开启 iCloud 云盘。',
   drive: '通过 Google 云端硬盘同步',
   driveHint: '使用你云端硬盘里的隐藏文件夹，只有此应用能打开。',

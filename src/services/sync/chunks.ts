@@ -1,33 +1,47 @@
 import { str as crc32 } from 'crc-32';
 import * as v from 'valibot';
 
-import type { AnyRecord } from '@/types/records';
+import { byGroup, groupIdOf } from '@/domain/records/groups';
+import { checkPatch } from '@/domain/records/schema';
+import { checkV1Record, type V1Record } from '@/domain/records/upgrade';
+import type { Patch } from '@/types/records';
+import { forEachYielding } from '@/utils/yielding';
 
-import type { Cursor } from './types';
+import { chunkId, type Manifest } from './manifest';
 
 /** docs/sync.md describes this format. */
-const FORMAT = 1;
-export const PIECE_BYTES = 256 * 1024;
+const FORMAT = 2;
+export const CHUNK_BYTES = 256 * 1024;
 
-const NAME = /^([0-9a-f]{12})\.(\d{1,9})-(\d{1,9})\.(\d{1,9})\.([0-9a-f]{1,8})\.json$/;
+/** Unchanged since format 1, so that a release which knows only that one sees our chunks and asks for an update. */
+const NAME = /^([0-9a-f]{12})\.([1-9]\d{0,8})-([1-9]\d{0,8})\.(\d{1,9})\.([0-9a-f]{1,8})\.json$/;
 
-export type Span = [from: number, to: number];
-
-/** A file that never changes. Its name holds its writer, the numbers that it stands for, its size and its checksum. */
-export interface Piece {
+/** A file of records that never changes, as its name describes it. */
+export interface Chunk {
   name: string;
+  id: string;
   writer: string;
-  from: number;
-  to: number;
+  seq: number;
+  /** Below `seq` only in format 1, where a joined chunk took the numbers of its parts. */
+  firstSeq: number;
   bytes: number;
   checksum: string;
 }
 
-const contents = v.object({
-  format: v.literal(FORMAT),
-  after: v.record(v.pipe(v.string(), v.regex(/^[0-9a-f]{12}$/)), v.pipe(v.number(), v.integer())),
-  records: v.array(v.unknown()),
-});
+interface Header {
+  manifest: Manifest;
+  spent: number;
+}
+
+export type Contents = ({ format: 2; records: Patch[] } & Header) | { format: 1; records: V1Record[] };
+
+/** Records are written in the order of their group's key, so a chunk's first and last key say what it may hold. */
+export type KeyRange = [first: number, last: number];
+
+export const keyOf = (groupId: string): number => crc32(groupId) >>> 8;
+
+export const rangeOf = (records: Patch[]): KeyRange =>
+  records.length > 0 ? [keyOf(groupIdOf(records[0])), keyOf(groupIdOf(records[records.length - 1]))] : [0, 0];
 
 const checksumOf = (text: string): string => (crc32(text) >>> 0).toString(16);
 
@@ -35,58 +49,74 @@ const checksumOf = (text: string): string => (crc32(text) >>> 0).toString(16);
 const asciiJson = (value: unknown): string =>
   JSON.stringify(value).replace(/[\u007f-\uffff]/g, (unit) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`);
 
-/** Oldest first. Other names are not ours and are left out. */
-export const piecesAmong = (names: Iterable<string>): Piece[] =>
-  [...new Set(names)]
-    .flatMap((name) => {
-      const [, writer, from, to, bytes, checksum] = NAME.exec(name) ?? [];
-      return writer ? [{ name, writer, from: Number(from), to: Number(to), bytes: Number(bytes), checksum }] : [];
-    })
-    .sort((a, b) => a.to - b.to || b.from - a.from);
+export const bytesOf = (record: Patch): number => asciiJson(record).length + 1;
 
-export const ownPieces = ({ read, writer }: Cursor): Piece[] =>
-  piecesAmong(read.filter((name) => name.startsWith(writer)));
+/** Files with other names are not ours, and are left out. */
+export const chunksNamed = (names: Iterable<string>): Chunk[] =>
+  [...new Set(names)].flatMap((name) => {
+    const [, writer, first, last, bytes, checksum] = NAME.exec(name) ?? [];
+    if (!writer) return [];
+    const seq = Number(last);
+    return { name, id: chunkId(writer, seq), writer, seq, firstSeq: Number(first), bytes: Number(bytes), checksum };
+  });
 
-/** Whether `outer` was joined from `inner` and others. */
-export const holds = (outer: Piece, inner: Piece): boolean =>
-  outer.from <= inner.from && inner.to <= outer.to && outer.to - outer.from > inner.to - inner.from;
-
-/** The numbers from 1 to `last` that none of these pieces stands for. */
-export function gapsIn(pieces: Piece[], last: number): Span[] {
-  const gaps: Span[] = [];
-  let next = 1;
-  for (const { from, to } of [...pieces].sort((a, b) => a.from - b.from)) {
-    if (from > next) gaps.push([next, from - 1]);
-    next = Math.max(next, to + 1);
-  }
-  return next <= last ? [...gaps, [next, last]] : gaps;
-}
-
-/** Lazily, so that a long history is turned into text one piece at a time. */
-export function* inBatches(records: AnyRecord[]): Generator<AnyRecord[]> {
-  let batch: AnyRecord[] = [];
+/** Splits records into one or more chunks' worth. It is lazy, so a long history is measured a chunk at a time. */
+export function* inBatches(records: readonly Patch[]): Generator<{ batch: Patch[]; isLast: boolean }> {
+  const groups = [...byGroup(records)].map(([id, group]) => ({ key: keyOf(id), group })).sort((a, b) => a.key - b.key);
+  let batch: Patch[] = [];
   let bytes = 0;
-  for (const record of records) {
-    const size = asciiJson(record).length + 1;
-    if (bytes + size > PIECE_BYTES && batch.length > 0) {
-      yield batch;
+  for (const record of groups.flatMap(({ group }) => group)) {
+    const size = bytesOf(record);
+    if (bytes + size > CHUNK_BYTES && batch.length > 0) {
+      yield { batch, isLast: false };
       batch = [];
       bytes = 0;
     }
     batch.push(record);
     bytes += size;
   }
-  if (batch.length > 0) yield batch;
+  yield { batch, isLast: true };
 }
 
-export function encodePiece(cursor: Cursor, [from, to]: Span, records: readonly AnyRecord[]): [string, string] {
-  const text = asciiJson({ format: FORMAT, after: cursor.heard, records });
-  return [`${cursor.writer}.${from}-${to}.${text.length}.${checksumOf(text)}.json`, text];
+export function encodeChunk(writer: string, seq: number, header: Header, records: Patch[]): [name: string, text: string] {
+  const text = asciiJson({ format: FORMAT, ...header, records });
+  return [`${writer}.${seq}-${seq}.${text.length}.${checksumOf(text)}.json`, text];
 }
 
-/** A whole file that this version cannot make sense of was written by a newer one. */
-export function decodePiece(piece: Piece, text: string): v.InferOutput<typeof contents> | 'damaged' | 'newer' {
-  if (text.length !== piece.bytes || checksumOf(text) !== piece.checksum) return 'damaged';
-  const result = v.safeParse(v.pipe(v.string(), v.parseJson(), contents), text);
-  return result.success ? result.output : 'newer';
+const count = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
+const seq = v.pipe(count, v.maxValue(1e8));
+const manifest = v.record(
+  v.pipe(v.string(), v.regex(/^[0-9a-f]{12}$/)),
+  v.object({ highestSeq: seq, live: v.array(v.pipe(seq, v.minValue(1))) }),
+);
+const envelope = v.pipe(
+  v.string(),
+  v.parseJson(),
+  v.variant('format', [
+    v.object({ format: v.literal(FORMAT), manifest, spent: count, records: v.array(v.unknown()) }),
+    v.object({ format: v.literal(1), records: v.array(v.unknown()) }),
+  ]),
+);
+
+/** Null if any of them fails its check. */
+async function checkAll<T>(inputs: unknown[], check: (input: unknown) => { record: T } | object): Promise<T[] | null> {
+  const records: T[] = [];
+  await forEachYielding(inputs, (input) => {
+    const checked = check(input);
+    if ('record' in checked) records.push(checked.record);
+  });
+  return records.length === inputs.length ? records : null;
+}
+
+/** An intact file that this release cannot make sense of was written by a newer one. */
+export async function decodeChunk(chunk: Chunk, text: string): Promise<Contents | 'corrupt' | 'newer'> {
+  if (text.length !== chunk.bytes || checksumOf(text) !== chunk.checksum) return 'corrupt';
+  const { success, output } = v.safeParse(envelope, text);
+  if (!success) return 'newer';
+  if (output.format === 1) {
+    const records = await checkAll<V1Record>(output.records, checkV1Record);
+    return records ? { ...output, records } : 'newer';
+  }
+  const records = await checkAll<Patch>(output.records, checkPatch);
+  return records ? { ...output, records } : 'newer';
 }

@@ -1,17 +1,20 @@
-import { newId } from '@/domain/records/ids';
-
+import { createChunkReader } from './chunkReader';
+import { chunksNamed } from './chunks';
 import { pull } from './pulling';
 import { push } from './pushing';
-import type { Cursor, Folder, SyncStore } from './types';
+import type { Folder, SyncStore } from './types';
 
-export const newCursor = (): Cursor => ({ writer: newId().slice(-12), read: [], heard: {}, spoilt: [], astray: [] });
-
-/** Every version of `SyncStore` is this one, over a folder of its own kind. */
+/** The one `SyncStore`. iCloud, Drive, the local copy and the stand-in differ only in their folder. */
 export function folderStore(folder: Folder): SyncStore {
-  const tooNew = new Set<string>();
+  const read = createChunkReader(folder);
   return {
     status: () => folder.status(),
-    pull: (since) => pull(folder, since, tooNew),
-    push: (records, cursor, whole) => push(folder, records, cursor, whole),
+    pull: async (since, at) => pull(read, await folder.list(), since, at),
+    push: (records, cursor, options) => push(folder, records, cursor, options),
+    remove: (name) => folder.remove(name),
+    async reread(name) {
+      const result = (await read(chunksNamed([name]))).get(name);
+      return typeof result === 'object' ? result : null;
+    },
   };
 }

@@ -1,41 +1,50 @@
-import type { AnyRecord } from '@/types/records';
+import type { Patch } from '@/types/records';
+import type { Instant } from '@/types/time';
+
+import type { Contents, KeyRange } from './chunks';
+import type { Manifest } from './manifest';
 
 export type SyncStatus = 'off' | 'pending' | 'ok';
 
-/** How far one device has come in one store. It holds names and counts, and no time from any clock. */
+/** What one device knows of one store. */
 export interface Cursor {
   /** The name that this device writes under. */
   writer: string;
-  /** The pieces that were read or written here. */
-  read: string[];
-  /** The highest piece number known of each writer. */
-  heard: Record<string, number>;
-  /** This device's own pieces that were found damaged. */
-  spoilt: string[];
-  /** Its own pieces that were there once and are not now. Their numbers may not show it: two can share one. */
-  astray: string[];
+  manifest: Manifest;
+  /** The chunks that were read or written here, by file name, with the groups that each may hold. Null is format 1. */
+  known: Record<string, KeyRange | null>;
+  /** The chunks that could not be had, by id, with when each was first missed. Null once nothing waits for it. */
+  missing: Record<string, Instant | null>;
 }
 
 export interface Pull {
-  /** Checked, with one version of each. */
-  records: AnyRecord[];
   cursor: Cursor;
-  /** Pieces that are listed and could not be read yet. */
-  unread: string[];
-  /** Pieces that must exist and are not listed yet. */
-  absent: string[];
-  /** Those of `absent` that this device wrote. */
-  lost: string[];
-  /** Some of `unread` come from a newer version of the app. */
-  newer: boolean;
+  /** What was read, by file name. */
+  chunks: Map<string, Contents>;
+  /** Corrupt files that nothing waits for any more. */
+  junk: string[];
+  /** A missing chunk is probably just on its way. */
+  isArriving: boolean;
+  /** Why a listed chunk stays unread: a newer release wrote it, or the cloud does not hand it over. */
+  unread: 'newer' | 'unavailable' | null;
+}
+
+export interface PushOptions {
+  /** All the coins that this device knows to be spent. */
+  spent: number;
+  /** The ids of the chunks that these records make unnecessary. */
+  replaces: string[];
 }
 
 export interface SyncStore {
   status(): Promise<SyncStatus>;
-  /** Null when the store holds nothing that the cursor knows: it is another account's, or it was emptied. */
-  pull(since: Cursor): Promise<Pull | null>;
-  /** `whole` says that with these records the store has all that this device has, so lost pieces are made good. */
-  push(records: AnyRecord[], cursor: Cursor, whole: boolean): Promise<Cursor>;
+  /** Null when the store shares no history with the cursor: it is another account's, or it was emptied. */
+  pull(since: Cursor, at: Instant): Promise<Pull | null>;
+  /** Advances `cursor` in place with each chunk, so that it is also right after a failure. */
+  push(records: readonly Patch[], cursor: Cursor, options: PushOptions): Promise<void>;
+  /** Reads a chunk once more. Null when that fails. */
+  reread(name: string): Promise<Contents | null>;
+  remove(name: string): Promise<void>;
 }
 
 /** A flat folder of text files. A call that fails rejects. */

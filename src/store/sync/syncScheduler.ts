@@ -1,6 +1,6 @@
 import { coalesced } from '@/utils/queue';
 
-/** After `again` or `failed` the next round comes ever more slowly. Only `failed` makes new changes wait for it. */
+/** `again` and `failed` are retried with a growing delay. After `failed`, new changes wait for that retry too. */
 export type Result = 'done' | 'again' | 'failed';
 
 export interface SyncScheduler {
@@ -8,7 +8,7 @@ export interface SyncScheduler {
   now(): Promise<void>;
   /** Runs a round once changes have paused, unless the last one failed. */
   soon(): void;
-  /** Only while they are on do rounds follow by themselves. */
+  /** While this is off, only `now` starts a round. */
   setAutomatic(on: boolean): void;
 }
 
@@ -23,7 +23,7 @@ export function createSyncScheduler(round: () => Promise<Result>, repeatMs?: num
   let result: Result = 'done';
   let retryMs = 0;
 
-  function plan(delay: number | undefined): void {
+  function schedule(delay: number | undefined): void {
     clearTimeout(timer);
     if (automatic && delay) timer = setTimeout(now, delay);
   }
@@ -34,14 +34,14 @@ export function createSyncScheduler(round: () => Promise<Result>, repeatMs?: num
     result = await round().catch((): Result => 'failed');
     const longest = result === 'again' ? (repeatMs ?? LAST_RETRY_MS) : LAST_RETRY_MS;
     retryMs = result === 'done' ? 0 : Math.min(Math.max(2 * retryMs, FIRST_RETRY_MS), longest);
-    plan(changed && result !== 'failed' ? QUIET_MS : retryMs || repeatMs);
+    schedule(changed && result !== 'failed' ? QUIET_MS : retryMs || repeatMs);
   });
 
   return {
     now,
     soon() {
       changed = true;
-      if (result !== 'failed') plan(QUIET_MS);
+      if (result !== 'failed') schedule(QUIET_MS);
     },
     setAutomatic(on) {
       automatic = on;
