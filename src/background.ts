@@ -6,9 +6,9 @@ import { refreshWidgets } from '@/widgets/refresh';
 import { surfaces } from '@/widgets/surfaces';
 
 /** The system may have started the app for this alone, with no screen, and may stop it as soon as this resolves. */
-async function runInBackground(work: () => void): Promise<void> {
+async function runInBackground(work: () => Promise<void>): Promise<void> {
   if (!(await loadApp())) return;
-  work();
+  await work();
   await recordStore.flush();
   // Widgets come first, since their waiting ticks decide what still needs a reminder.
   await refreshWidgets();

@@ -1,4 +1,4 @@
-import { Stack, type ErrorBoundaryProps } from 'expo-router';
+import { type ErrorBoundaryProps, Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { BackgroundServices } from '@/components/shell/BackgroundServices';
 import { ErrorScreen } from '@/components/shell/ErrorScreen';
 import { ThemeProvider } from '@/components/shell/ThemeProvider';
+import { Upgrading } from '@/components/shell/Upgrading';
 import { LaterSheet } from '@/components/tasks/LaterSheet';
 import { KeyboardProvider } from '@/components/ui/keyboard';
 import { openApp, useStartUp } from '@/hooks/root/useStartUp';
@@ -26,6 +27,7 @@ function Routes(): ReactElement {
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="(modals)/task/[id]" />
           <Stack.Screen name="(modals)/settings" />
+          <Stack.Screen name="(modals)/deleted" />
           <Stack.Screen name="(modals)/shop" />
           <Stack.Screen name="(modals)/insights" />
           <Stack.Screen name="(modals)/plus" options={{ animation: 'slide_from_bottom' }} />
@@ -60,8 +62,8 @@ function Opened(): ReactElement {
   );
 }
 
-export default function RootLayout(): ReactElement | null {
-  if (!useStartUp()) return null;
+export default function RootLayout(): ReactElement {
+  if (!useStartUp()) return <Upgrading />;
   return (
     <GestureHandlerRootView>
       <KeyboardProvider>

@@ -1,5 +1,5 @@
 import { linkedTask } from '@/domain/focus/focusTasks';
-import type { TaskView } from '@/domain/tasks/taskView';
+import type { TaskView } from '@/domain/tasks/parts';
 import { useRecords } from '@/store/records/recordStore';
 import { useClock } from '@/store/time/clock';
 

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 
-import { taskView, type TaskView } from '@/domain/tasks/taskView';
+import type { TaskView } from '@/domain/tasks/parts';
+import { taskView } from '@/domain/tasks/taskView';
 import { recordStore, useRecords } from '@/store/records/recordStore';
 
 /** A task by its id, read from storage when it is in the past. Undefined while it is sought, and null if there is none. */

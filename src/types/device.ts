@@ -14,6 +14,8 @@ export interface DeviceState {
   /** Null until Focus is first used. */
   focusPlan: FocusPlan | null;
   swipeHintSeen: boolean;
+  /** How many reminders the user knows cannot ring here. */
+  silentRemindersSeen: number;
   /** Spent on another device, in sync files that have yet to arrive. */
   coinsWithheld: number;
 }
@@ -23,5 +25,6 @@ export const NEW_DEVICE: DeviceState = {
   focus: null,
   focusPlan: null,
   swipeHintSeen: false,
+  silentRemindersSeen: 0,
   coinsWithheld: 0,
 };

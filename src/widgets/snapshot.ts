@@ -4,6 +4,7 @@ import { countdownText, endsAt, plannedMs, remainingMs } from '@/domain/focus/fo
 import { openList } from '@/domain/lists/lists';
 import { profileOf } from '@/domain/profile/profile';
 import type { Context } from '@/domain/records/data';
+import { listDayOf } from '@/domain/tasks/dates';
 import { taskView } from '@/domain/tasks/taskView';
 import { finishStamp } from '@/domain/widgets/widgets';
 import { t } from '@/locales';
@@ -68,7 +69,7 @@ export function snapshotOf(context: Context): Snapshot {
     tasks: open.slice(0, ROWS).map(({ id, title, dueDate, dueTime }) => ({
       id,
       title,
-      time: dueTime && dueDate === now.day ? useFormat.getState().time(dueTime) : '',
+      time: dueTime && listDayOf({ dueDate, dueTime }, now) === now.day ? useFormat.getState().time(dueTime) : '',
       link: linkTo(`task/${encodeURIComponent(id)}`),
       finishStamp: finishStamp(data.groups, id),
       finishLabel: t('widgets.finish', { title }),

@@ -30,10 +30,10 @@ export const surfaces: Surfaces = {
     registerWidgetTaskHandler(async ({ widgetAction, clickAction, clickActionData }) => {
       if (widgetAction === 'WIDGET_DELETED') return;
       const at = Date.now();
-      await runInBackground(() => {
+      await runInBackground(async () => {
         // Android does not say when the tap was, so a repeat is known by the stamp that the row was drawn with.
         if (clickAction === TICK)
-          takeTick({ id: String(clickActionData?.id), at, asOf: Number(clickActionData?.asOf) });
+          await takeTick({ id: String(clickActionData?.id), at, asOf: Number(clickActionData?.asOf) });
       });
     });
   },

@@ -39,7 +39,7 @@ let published: string | undefined;
 /** Publishing erases the taps, so it waits until they are stored and no more have come meanwhile. */
 async function publish(): Promise<void> {
   const ticks = await waitingTicks();
-  ticks.forEach(takeTick);
+  for (const tick of ticks) await takeTick(tick);
   if (ticks.length > 0 && !(await recordStore.flush())) return;
 
   const { data, now } = currentContext();

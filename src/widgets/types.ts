@@ -7,5 +7,5 @@ export interface Surfaces {
   /** Null takes the timer away. */
   showFocus(focus: FocusSnapshot | null): Promise<void>;
   /** Called once, at the start. `runInBackground` runs work with the data open, then saves and refreshes everything. */
-  listen(runInBackground: (work: () => void) => Promise<void>): void;
+  listen(runInBackground: (work: () => Promise<void>) => Promise<void>): void;
 }

@@ -2,83 +2,101 @@
 import assert from 'node:assert/strict';
 
 import { seededRandom } from '@/debug/sampleData';
-import { groupIdOf } from '@/domain/records/groups';
-import { successorId } from '@/domain/records/ids';
-import { isNewer, isUserMade } from '@/domain/records/versions';
+import { openTasks } from '@/domain/tasks/taskView';
 
-import { byId } from './syncing';
 import { simulate } from './syncSimulation';
 
-const sum = (records, amount) => records.reduce((total, record) => total + amount(record), 0);
+/* The model knows only what each user meant. It shares no rule with the app, and never looks at a stamp. */
 
-/** The last version of everything that any phone ever committed, found without sync or storage. */
-function everythingDone(log) {
-  const latest = new Map();
-  for (const record of log.flatMap(({ records }) => records)) {
-    if (!latest.has(record.id) || isNewer(record, latest.get(record.id))) latest.set(record.id, record);
-  }
-  return latest;
-}
+const sum = (entries, amount) => entries.reduce((total, entry) => total + amount(entry), 0);
+const grouped = (entries, keyOf) =>
+  [...new Set(entries.map(keyOf))].map((key) => entries.filter((entry) => keyOf(entry) === key));
+const byOnePhone = (entries) => entries.every(({ phone }) => phone === entries[0].phone);
 
-/** Where the finish or skip that made a next copy still stands, only the user may have removed that copy. */
-function checkRoutines(log, latest) {
-  for (const { action, records } of log) {
-    const [cause] = records;
-    if (!['finish', 'skip'].includes(action) || latest.get(cause.id) !== cause) continue;
-    const task = latest.get(cause.ownerId ?? cause.id);
-    const copy = latest.get(successorId(task.id));
-    if (!task.repeat || !task.dueDate || !records.some(({ id }) => id === copy?.id)) continue;
-    assert(!copy.deleted || isUserMade(copy) || task.updatedAt < 0, `the routine ${task.id} has ended by itself`);
-  }
-}
-
-/** A finished routine has gone on, and an open task does not stand beside a next copy that nobody has used. */
-function checkCopies(records, latest) {
-  for (const task of records.filter(({ type, deleted }) => type === 'task' && !deleted)) {
-    const id = successorId(task.id);
-    const copy = latest.get(id);
-    const used = records.some((record) => groupIdOf(record) === id && record.updatedAt >= 0);
-    if (latest.get(`reward:${task.id}`)?.deleted !== false) {
-      assert(!copy || copy.deleted || used, `the routine ${task.id} stands twice`);
-    } else if (task.repeat && task.dueDate) {
-      assert(copy && (!copy.deleted || used), `the routine ${task.id} has no next copy`);
+function checkTasks(log, records, texts) {
+  for (const entries of grouped(
+    log.filter(({ id }) => id),
+    ({ id }) => id,
+  )) {
+    const task = records.find(({ id }) => id === entries[0].id);
+    assert.equal(
+      task.deleted,
+      entries.some(({ deleted }) => deleted),
+      'deleted exactly when someone deleted it',
+    );
+    if (entries.some(({ erased }) => erased)) {
+      for (const { word } of entries) assert(!texts.includes(word), `${word} was erased`);
+    }
+    if (task.deleted) continue;
+    for (const edits of grouped(
+      entries.filter(({ made }) => !made),
+      ({ field }) => field,
+    )) {
+      const { field, value } = edits.at(-1);
+      if (field === 'notes')
+        for (const { word } of edits) assert(task.notes.includes(word), `the note ${word} is kept`);
+      else if (byOnePhone(edits)) assert.equal(task[field], value, `${field} keeps the one phone’s change`);
+      else
+        assert(
+          edits.some((each) => each.value === task[field]),
+          `${field} is one that someone chose`,
+        );
     }
   }
 }
 
-async function check({ phones, log }) {
-  const latest = everythingDone(log);
-  const records = byId(latest.values());
-  const live = (type) => records.filter((record) => record.type === type && !record.deleted);
-  const earned = sum(
-    records.filter(({ type }) => type === 'reward'),
-    (reward) => (reward.deleted ? reward.keptCoins : reward.coins),
+function checkCoins(log, records, phone) {
+  const isPaid = (item) => records.some(({ id, deleted }) => id === `reward:${item}` && !deleted);
+  const items = grouped(
+    log.filter(({ item }) => item),
+    ({ item }) => item,
   );
-  const coinsOf = (type) => sum(live(type), ({ coins }) => coins);
-  const open = live('task').filter(({ id }) => latest.get(`reward:${id}`)?.deleted !== false);
+  for (const ticks of items) {
+    if (byOnePhone(ticks) || ticks.every(({ paid }) => paid)) assert.equal(isPaid(ticks[0].item), ticks.at(-1).paid);
+  }
+  const standing = items.map(([tick]) => tick).filter(({ item }) => isPaid(item));
+  assert.equal(
+    phone.data.totals.xp.blossom ?? 0,
+    sum(standing, ({ coins }) => (coins === 5 ? 10 : 3)),
+  );
 
+  const purchases = log.filter(({ spent }) => spent);
+  assert.equal(phone.owned().length, purchases.length);
+  const [earned, spent] = [sum(standing, ({ coins }) => coins), 5 * purchases.length];
+  // Coins can be spent twice, or be spent and then reopened. Only that much may be forgiven.
+  const unaware = purchases.filter(({ knownSpent }, index) => knownSpent < 5 * (index + 1));
+  const reopened = sum(
+    items.filter((ticks) => ticks.some(({ paid }) => !paid)),
+    ([{ coins }]) => coins,
+  );
+  const forgivable = Math.min(spent, 5 * unaware.length + reopened);
+  assert(phone.coins() >= earned - spent, 'no coin is lost');
+  assert(phone.coins() <= Math.max(0, earned - spent + forgivable), 'no coin is minted');
+}
+
+async function check({ phones, log, files }) {
+  const records = await phones[0].stored();
+  const routines = log.filter(({ action }) => action === 'addRoutine').length;
   for (const phone of phones) {
     assert.equal(phone.state().status, 'ok');
     assert.deepEqual(await phone.stored(), records);
-    assert.deepEqual(phone.titles(), open.map(({ title }) => title).sort());
-    assert.equal(phone.coins(), Math.max(0, earned + coinsOf('writeOff') - coinsOf('purchase')));
-    assert.equal(
-      phone.data.totals.xp.blossom ?? 0,
-      sum(live('reward'), ({ source }) => (source === 'task' ? 10 : 3)),
-    );
+    assert.equal(openTasks(phone.data.groups, phone.now).filter(({ task }) => task.repeat).length, routines);
+    checkCoins(log, records, phone);
   }
-  checkRoutines(log, latest);
-  checkCopies(records, latest);
+  const texts = [files, ...phones.map(({ storage }) => storage.values)].flatMap((held) => [...held.values()]).join();
+  checkTasks(log, records, texts);
 }
 
 async function main([first, last]) {
-  const counts = { runs: 0 };
+  const counts = { runs: 0, drawer: 0, compacted: 0 };
   for (let seed = first; seed <= last; seed++) {
     const below = seededRandom(seed);
     Math.random = () => below(2 ** 32) / 2 ** 32;
     const run = await simulate();
     await check(run).catch((cause) => Promise.reject(new Error(`Seed ${seed} failed`, { cause })));
     counts.runs++;
+    if (run.hadDrawer) counts.drawer++;
+    if (run.phones.some(({ folder }) => folder.removed >= 16)) counts.compacted++;
     for (const { action } of run.log) counts[action] = (counts[action] ?? 0) + 1;
   }
   console.log(JSON.stringify(counts));

@@ -1,6 +1,7 @@
 import { seededRandom } from '@/debug/sampleData';
-import { changeSetting, put } from '@/domain/profile/profile';
+import { changeSetting } from '@/domain/profile/profile';
 import { mergeGroup } from '@/domain/records/groups';
+import { put } from '@/domain/records/writing';
 import { categoryNamed } from '@/domain/tasks/categories';
 import { finish, reopen, wholeTask } from '@/domain/tasks/finishing';
 import { reschedule, skipOccurrence, snooze } from '@/domain/tasks/postponing';

@@ -44,7 +44,7 @@ export function coldStart() {
 
   const { recordStore, dispatch, currentContext, setSetting } = require('@/store/records/recordStore');
   const { addTasks, changeTask } = require('@/domain/tasks/tasks');
-  const { taskView } = require('@/domain/tasks/taskView');
+  const { openTasks, taskView } = require('@/domain/tasks/taskView');
   const app = {
     recordStore,
     setSetting,
@@ -53,6 +53,7 @@ export function coldStart() {
       return currentContext().data;
     },
     view: (id) => taskView(app.data.groups, id),
+    open: () => openTasks(app.data.groups, currentContext().now),
     /** Runs a rule of `domain/` and commits it. */
     dispatch: (rule, ...args) => dispatch((context) => rule(context, ...args)),
     add(title, changes = {}) {

@@ -1,10 +1,12 @@
-import { changeSetting, finishOnboarding } from '@/domain/profile/profile';
+import { finishedList } from '@/domain/lists/lists';
+import { eraseNow } from '@/domain/records/erasure';
 import { reversalsOf, revert } from '@/domain/records/undo';
-import { finish, reopen, wholeTask } from '@/domain/tasks/finishing';
-import { reschedule, skipOccurrence, snooze } from '@/domain/tasks/postponing';
-import { addSteps, changeStep, moveStep } from '@/domain/tasks/steps';
-import { addTasks, changeTask, discardTask, setRepeat } from '@/domain/tasks/tasks';
-import { viewOfGroup } from '@/domain/tasks/taskView';
+import { isRoutine } from '@/domain/routines/ids';
+import { finish, reopen } from '@/domain/tasks/finishing';
+import { setDueDate, skipOccurrence, snooze } from '@/domain/tasks/postponing';
+import { addSteps, moveStep } from '@/domain/tasks/steps';
+import { changeTask, createTasks, discardTask } from '@/domain/tasks/tasks';
+import { openTasks } from '@/domain/tasks/taskView';
 import { HOUR } from '@/domain/time/calendar';
 
 import { spend, startPhone, syncAll } from './syncing';
@@ -25,6 +27,7 @@ function roughFolder(files) {
   const folder = {
     rough: true,
     cut: false,
+    removed: 0,
     status: async () => 'ok',
     async list() {
       reach();
@@ -47,103 +50,109 @@ function roughFolder(files) {
     async remove(name) {
       reach();
       files.delete(name);
+      folder.removed++;
     },
   };
   return folder;
 }
 
-const tasksOf = ({ data }) => [...data.groups.values()].map(viewOfGroup).filter(Boolean);
-const onTask = (rule, among = (view) => !view.finish) => {
-  return (context) => {
-    const view = pick(tasksOf(context).filter(among));
-    return view ? rule(context, view.task.id, view) : [];
-  };
+const plain = (phone) => openTasks(phone.data.groups, phone.now).filter(({ task }) => !isRoutine(task));
+const anyOpen = (phone) => openTasks(phone.data.groups, phone.now);
+const finished = (phone) => finishedList(phone.data.groups, '');
+const on = (among, rule) => (phone, word) => {
+  const view = pick(among(phone));
+  return view ? rule(phone, view.task.id, word, view) : null;
 };
 const onStep = (rule) =>
-  onTask((context, id, { steps }) => (steps.length > 0 ? rule(context, id, pick(steps).step.id) : []));
+  on(anyOpen, (phone, id, word, { steps }) => (steps.length > 0 ? rule(phone, id, pick(steps).step.id, word) : null));
+
+/** Each acts as a user would, with a `word` that nobody else types, and says what the user meant by it. */
+const edit = (field, valueOf) =>
+  on(plain, (phone, id, word, { task }) => {
+    const value = valueOf(phone, word, task);
+    if (value === task[field]) return null;
+    phone.dispatch(field === 'dueDate' ? setDueDate : changeTask, id, field === 'dueDate' ? value : { [field]: value });
+    return { id, field, value };
+  });
+const run = (phone, rule, ...args) => (phone.dispatch(rule, ...args).length > 0 ? {} : null);
+const toggle = (rule, paid) => (phone, ownerId, itemId) =>
+  phone.dispatch(rule, { ownerId, itemId }).length > 0
+    ? { item: itemId, paid, coins: itemId === ownerId ? 5 : 1 }
+    : null;
 
 const ACTIONS = {
-  add: (context) => addTasks(context, [pick(['Water plants', '水やり', 'Çay 🌸'])], context.now.day, null),
-  addRoutine: (context) =>
-    addTasks(context, ['Stretch'], context.now.day, null).map((task) => ({ ...task, repeat: { kind: 'daily' } })),
-  addSteps: onTask((context, id) => addSteps(context, id, ['One', 'Two'])),
-  repeat: onTask((context, id) => setRepeat(context, id, pick([null, { kind: 'weekly', weekday: 2 }]))),
-  rename: onTask(
-    (context, id) => changeTask(context, id, { title: `Renamed ${context.now.at}` }),
-    () => true,
+  add: (phone, word) => ({ id: phone.add(word), field: 'title', value: word, made: true }),
+  addRoutine: (phone, word) =>
+    run(phone, createTasks, [{ title: word, dueDate: phone.now.day, repeat: { kind: 'daily' } }]),
+  addSteps: on(anyOpen, (phone, id, word) => run(phone, addSteps, id, [`${word} 水`, `${word} ç`])),
+  rename: edit('title', (_, word) => word),
+  priority: edit('priority', () => pick(['high', 'medium', 'low'])),
+  move: edit('dueDate', (phone) => pick([null, phone.now.day])),
+  notes: edit('notes', (_, word, { notes }) => `${notes}\n${word}`.trim()),
+  finish: on(anyOpen, (phone, id) => toggle(finish, true)(phone, id, id)),
+  reopen: on(finished, (phone, id) => toggle(reopen, false)(phone, id, id)),
+  tickStep: onStep(toggle(finish, true)),
+  untickStep: onStep(toggle(reopen, false)),
+  moveStep: onStep((phone, id, stepId) => run(phone, moveStep, id, stepId, 0)),
+  skip: on(anyOpen, (phone, id) => run(phone, skipOccurrence, id)),
+  snoozeAndUndo: on(anyOpen, (phone, id) => {
+    const { data } = phone;
+    return run(phone, revert, reversalsOf(data, phone.dispatch(snooze, id, phone.at + HOUR)));
+  }),
+  delete: on(plain, (phone, id) => run(phone, discardTask, id) && { id, deleted: true }),
+  erase: on(
+    plain,
+    (phone, id) => run(phone, discardTask, id) && run(phone, eraseNow, [id]) && { id, deleted: true, erased: true },
   ),
-  finish: onTask((context, id) => finish(context, wholeTask(id))),
-  reopen: onTask(
-    (context, id) => reopen(context, wholeTask(id)),
-    (view) => view.finish,
-  ),
-  tickStep: onStep((context, ownerId, itemId) => finish(context, { ownerId, itemId })),
-  untickStep: onStep((context, ownerId, itemId) => reopen(context, { ownerId, itemId })),
-  deleteStep: onStep((context, id, stepId) => changeStep(context, id, stepId, { deleted: true })),
-  moveStep: onStep((context, id, stepId) => moveStep(context, id, stepId, 0)),
-  skip: onTask(skipOccurrence, (view) => view.task.repeat && !view.finish),
-  delete: onTask(discardTask, () => true),
-  snooze: onTask((context, id) => snooze(context, id, context.now.at + HOUR)),
-  reschedule: onTask((context, id) => reschedule(context, [id], pick([null, context.now.day]))),
-  buy: (context) => spend(context, pick(['rug', 'lamp', 'plant', 'cushion']), 5),
-  setting: (context) => changeSetting(context, 'bloomTarget', pick([3, 5, 8])),
+  buy: (phone, word) => run(phone, spend, word, 5) && { spent: 5, knownSpent: phone.data.totals.spent },
 };
-const UNDOABLE = ['skip', 'delete', 'snooze', 'reschedule'];
-const MENU = [...Object.keys(ACTIONS), 'finish', 'finish', 'finish', 'reopen', 'skip', 'tickStep'];
+const MENU = [...Object.keys(ACTIONS), 'add', 'finish', 'finish', 'finish', 'notes', 'notes', 'rename', 'buy'];
 
-/** Three phones, with clocks a day apart, live through a rough patch and then a calm one. It draws on Math.random. */
+/**
+ * Three phones, with clocks a day apart, live through a rough patch and then a calm one. In some runs the third is left
+ * in a drawer for a year. It draws on Math.random.
+ */
 export async function simulate() {
   const files = new Map();
   const phones = await Promise.all(
     ['05', '06', '07'].map((day) => startPhone({ folder: roughFolder(files), at: `2027-01-${day}T10:00:00Z` })),
   );
   const log = [];
-  function watch(phone) {
-    const { commit } = phone.recordStore;
-    phone.recordStore.commit = (records) => {
-      if (records.length > 0) log.push({ phone: phones.indexOf(phone), action: 'sync', records });
-      commit(records);
-    };
+  function act(phone, action) {
+    const word = `w${log.length}x`;
+    const meant = ACTIONS[action](phone, word);
+    if (meant) log.push({ phone: phones.indexOf(phone), action, word, ...meant });
   }
-  phones.forEach(watch);
-
-  async function act(phone, action, rule) {
-    const { data } = phone;
-    const records = phone.dispatch(rule);
-    if (records.length > 0) log.at(-1).action = action;
-    if (!UNDOABLE.includes(action) || !chance(0.35)) return;
-    phone.at += 2000;
-    await act(phone, `undo ${action}`, (context) => revert(context, reversalsOf(data, records)));
+  async function restart(phone) {
+    await phone.restart();
+    await phone.recordStore.eraseExpired(phone.at);
+    await phone.recordStore.archive();
+    await phone.recordStore.loadHistory('2000-01-01');
   }
 
-  for (const phone of phones) await act(phone, 'onboard', (context) => finishOnboarding(context, 'Momo', 5));
-  // Some runs begin with one phone close to joining its small pieces, so that the joining meets the rough patch.
+  // Some runs begin close to joining small chunks, so that compaction meets the rough patch.
   phones[0].folder.rough = false;
-  for (let piece = chance(0.3) ? 0 : 15; piece < 15; piece++) {
-    await act(phones[0], 'setting', ACTIONS.setting);
+  for (let chunk = chance(0.4) ? 0 : 12; chunk < 15; chunk++) {
+    act(phones[0], chunk === 13 ? 'addRoutine' : 'add');
     await phones[0].sync.run();
   }
   phones[0].folder.rough = true;
 
+  const drawerFrom = chance(0.3) ? STEPS / 2 : Infinity;
   for (let step = 0; step < STEPS; step++) {
-    const passing = pick([0, 1000, 60_000, 60_000, HOUR, 3 * HOUR]);
+    const inUse = step < drawerFrom ? phones : phones.slice(0, 2);
+    const passing = step < drawerFrom ? pick([0, 1000, 60_000, 60_000, HOUR, 3 * HOUR]) : 13 * DAY;
     for (const phone of phones) phone.at += passing;
-    const phone = pick(phones);
-    const action = step < 3 ? 'addRoutine' : pick(MENU);
-    await act(phone, action, ACTIONS[action]);
+    const phone = pick(inUse);
+    act(phone, pick(MENU));
 
     if (chance(0.1)) phone.folder.cut = !phone.folder.cut;
-    if (chance(0.5)) await pick([phone, pick(phones)]).sync.run();
-    if (chance(0.06)) {
-      await phone.restart();
-      watch(phone);
-      await phone.recordStore.archive();
-      await phone.recordStore.loadHistory('2000-01-01');
-    }
+    if (chance(0.5)) await pick([phone, pick(inUse)]).sync.run();
+    if (chance(0.06)) await restart(phone);
   }
 
   for (const phone of phones) Object.assign(phone.folder, { rough: false, cut: false });
-  for (let round = 0; round < 6; round++) {
+  for (let round = 0; round < 7; round++) {
     await syncAll(phones);
     if (round > 0 && phones.every((phone) => phone.state().status === 'ok')) break;
     for (const phone of phones) {
@@ -152,5 +161,5 @@ export async function simulate() {
       phone.at += round < 3 ? HOUR : DAY;
     }
   }
-  return { phones, log, files };
+  return { phones, log, files, hadDrawer: drawerFrom < STEPS };
 }

@@ -1,4 +1,6 @@
-import { profileOf, put } from '@/domain/profile/profile';
+import { profileOf } from '@/domain/profile/profile';
+import { put } from '@/domain/records/writing';
+import { charge } from '@/domain/rewards/spending';
 import { balanceOf } from '@/domain/rewards/totals';
 import { addTasks } from '@/domain/tasks/tasks';
 import { openTasks } from '@/domain/tasks/taskView';
@@ -51,4 +53,4 @@ export async function syncAll(phones) {
 export const spend = (context, decorationId, coins) =>
   balanceOf(context.data.totals) < coins
     ? []
-    : [put(context, { type: 'purchase', id: `purchase:${decorationId}`, decorationId, coins, at: context.now.at })];
+    : [put(context, { type: 'purchase', id: `purchase:${decorationId}`, decorationId, ...charge(context, coins) })];

@@ -14,7 +14,7 @@ export function testTicks(tap: (title: string) => () => Promise<void>) {
     let deliver;
     beforeEach(async () => {
       app = await openApp();
-      id = app.add('Water plants', { repeat: { kind: 'daily' } });
+      id = `${app.add('Water plants', { repeat: { kind: 'daily' } })}_2027-01-06`;
       await app.refresh();
       setTime('2027-01-06T10:05:00+01:00');
       deliver = tap('Water plants');
@@ -29,13 +29,24 @@ export function testTicks(tap: (title: string) => () => Promise<void>) {
     async function outcome() {
       await deliver();
       app = await openApp();
+      await app.recordStore.loadTasks([id]);
       return { finished: Boolean(app.view(id)?.finish), coins: app.data.totals.coins };
     }
 
-    test('with the app closed finishes the task, pays, and makes the next copy', async () => {
+    test('with the app closed finishes the task, pays, and opens the next occurrence', async () => {
       expect(await outcome()).toEqual({ finished: true, coins: 5 });
       expect(app.view(id).finish).toMatchObject({ at: Date.parse('2027-01-06T10:05:00+01:00'), xp: 10 });
-      expect(app.view(jest.requireActual('@/domain/records/ids').successorId(id)).task.dueDate).toBe('2027-01-07');
+      expect(app.open().map(({ task }) => task.dueDate)).toEqual(['2027-01-07']);
+    });
+
+    test('delivered days later closes the day that it was shown for, and leaves today’s open', async () => {
+      setTime('2027-01-09T10:00:00+01:00');
+      expect(await outcome()).toEqual({ finished: true, coins: 5 });
+      await deliver();
+      await app.recordStore.archive();
+      await deliver();
+      app = await openApp();
+      expect([app.open().map(({ task }) => task.dueDate), app.data.totals.coins]).toEqual([['2027-01-09'], 5]);
     });
 
     test('delivered twice pays once', async () => {

@@ -103,7 +103,8 @@ describe.each(Object.entries(DAMAGE))('a stored value that is %s', (_, damage) =
       const bad = damage(text);
       if (bad === undefined) copy.delete(key);
       else copy.set(key, bad);
-      const page = /^(open|past)\//.test(key) ? JSON.parse(text.slice(text.indexOf(':') + 1)) : [];
+      // The profile has a second copy, so damage to one of them costs nothing.
+      const page = /^(open\/\d|past\/)/.test(key) ? JSON.parse(text.slice(text.indexOf(':') + 1)) : [];
       yield { key, bad, values: copy, lostIds: page.map(({ id }) => id) };
     }
   }

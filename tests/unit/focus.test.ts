@@ -1,9 +1,10 @@
 import { countdownText, endFocus, endsAt, newFocus, paused, remainingMs, resumed } from '@/domain/focus/focus';
-import { linkableTasks, matching } from '@/domain/focus/focusTasks';
+import { linkableTasks, linkedTask } from '@/domain/focus/focusTasks';
 import { addTasks } from '@/domain/tasks/tasks';
 import { MINUTE } from '@/domain/time/calendar';
 
 import { startDevice } from '../support/device';
+import { DAILY, startUser } from '../support/routines';
 
 async function focusing(minutes = 25, at?: string) {
   const device = await startDevice({ at });
@@ -71,14 +72,21 @@ test('the countdown shows 00:00 only at the very end', () => {
   expect([60 * MINUTE, 25 * MINUTE - 1000, 1, 0].map(countdownText)).toEqual(['60:00', '24:59', '00:01', '00:00']);
 });
 
-test('tasks to link come today first, and are found whatever the case and accents', async () => {
+test('tasks to link come today first', async () => {
   const device = await startDevice();
   device.dispatch(addTasks, ['Café visit'], null, null);
   device.dispatch(addTasks, ['İlaç al'], '2027-01-07', null);
   device.dispatch(addTasks, ['Call (mum)'], '2027-01-06', null);
-  const found = (query) => matching(linkableTasks(device.data.groups, device.now), query).map(({ title }) => title);
-  expect(found(' ')).toEqual(['Call (mum)', 'İlaç al', 'Café visit']);
-  expect(found('visit CAFE')).toEqual(['Café visit']);
-  expect(found('ilac')).toEqual(['İlaç al']);
-  expect(found('(')).toEqual(['Call (mum)']);
+  const titles = linkableTasks(device.data.groups, device.now).map(({ title }) => title);
+  expect(titles).toEqual(['Call (mum)', 'İlaç al', 'Café visit']);
+});
+
+test('a link follows a routine past a missed day, and never on to tomorrow’s once today’s is finished', async () => {
+  const user = await startUser();
+  user.add({ repeat: DAILY });
+  const linked = user.openId();
+  await user.goTo('01-08');
+  expect(linkedTask(user.data.groups, linked, user.now).task.dueDate).toBe('2027-01-08');
+  const todays = user.finish();
+  expect([linked, todays].map((id) => linkedTask(user.data.groups, id, user.now))).toEqual([null, null]);
 });

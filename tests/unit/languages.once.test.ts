@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 
-import { isSameName } from '@/domain/tasks/categories';
+import { isSameName } from '@/domain/profile/categoryNames';
 import { LANGUAGES } from '@/locales/languages';
 import { createFormat } from '@/services/platform/format';
 

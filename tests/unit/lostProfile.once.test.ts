@@ -1,7 +1,6 @@
-import { openKey } from '@/db/layout';
+import { KEY } from '@/db/layout';
 import { sampleRecords } from '@/debug/sampleData';
 import { profileOf } from '@/domain/profile/profile';
-import { PROFILE } from '@/domain/records/groups';
 
 import { startDevice } from '../support/device';
 import { newPhone, openApp } from '../support/launch';
@@ -22,11 +21,11 @@ async function start() {
 test.each([
   ['open tasks', { open: 20, done: 0 }],
   ['only history', { open: 0, done: 20 }],
-])('with the profile’s page damaged, someone with %s is past onboarding and is told', async (_, size) => {
+])('with both copies of the profile damaged, someone with %s is past onboarding and is told', async (_, size) => {
   const device = await startDevice({ storage: phone.storage });
   const records = sampleRecords({ ...size, seed: 1, now: device.now });
   await device.recordStore.merge(records);
-  phone.storage.values.set(openKey(PROFILE), 'rubbish');
+  for (const key of [KEY.profile, KEY.profileCopy]) phone.storage.values.set(key, 'rubbish');
 
   const app = await start();
   expect([profileOf(app.data).settings.onboarded, app.recordStore.store.getState().quarantined]).toEqual([true, true]);

@@ -5,6 +5,7 @@ import Companion from '@/app/(tabs)/companion';
 import Focus from '@/app/(tabs)/focus';
 import World from '@/app/(tabs)/world';
 import { MINUTE } from '@/domain/time/calendar';
+import { useFocusEnd } from '@/hooks/root/useFocusEnd';
 import { recordStore } from '@/store/records/recordStore';
 
 jest.mock(
@@ -12,6 +13,7 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('expo-router', () => ({
+  useFocusEffect() {},
   useIsFocused: () => true,
   useLocalSearchParams: () => ({}),
   useNavigation: () => ({ getState: () => ({ type: 'tab' }) }),
@@ -29,7 +31,10 @@ test('on a phone, a long press plays', () => {
 });
 
 test('on a phone, the timer counts down and pays', async () => {
-  show(Focus);
+  show(function Running() {
+    useFocusEnd();
+    return <Focus />;
+  });
   fireEvent.press(screen.getByTestId('focus-start'));
   act(() => jest.advanceTimersByTime(1000));
   expect(screen.getByTestId('focus-remaining')).toHaveTextContent('24:59');

@@ -3,7 +3,7 @@ import { reversalsOf, revert } from '@/domain/records/undo';
 import { reschedule, snooze, snoozeChoices, snoozeEnd, wake } from '@/domain/tasks/postponing';
 import { addTasks, changeTask, setDueTime } from '@/domain/tasks/tasks';
 import { taskView } from '@/domain/tasks/taskView';
-import { HOUR, instantOf, momentAt, nextMidnight } from '@/domain/time/calendar';
+import { HOUR, instantOf, momentAt, nextDayStart } from '@/domain/time/calendar';
 
 import { startDevice } from '../support/device';
 
@@ -39,10 +39,14 @@ test('lists follow from the due date, and Someday is never overdue', () => {
 
 test('this evening is offered until 17:00, and the default snooze comes first', () => {
   const offered = (wall, preferred) =>
-    snoozeChoices(berlin(wall), preferred).map(({ until }) => Object.values(momentAt(until, zone)).slice(2).join(' '));
+    snoozeChoices(berlin(wall), preferred)
+      .map(({ until }) => momentAt(until, zone))
+      .map(({ date, time }) => `${date} ${time}`);
   expect(offered('2027-01-06 16:59', 'evening')).toEqual(['2027-01-06 18:00', '2027-01-06 17:59', '2027-01-07 09:00']);
   expect(offered('2027-01-06 17:00', 'evening')).toEqual(['2027-01-06 18:00', '2027-01-07 09:00']);
   expect(offered('2027-03-27 23:30', 'tomorrow')).toEqual(['2027-03-28 09:00', '2027-03-28 00:30']);
+  expect(offered('2027-01-07 00:40', 'tomorrow')[0]).toBe('2027-01-07 09:00');
+  expect(offered('2027-01-07 04:00', 'tomorrow')[0]).toBe('2027-01-08 09:00');
 });
 
 test('a snoozed task stands among the tasks of the day on which it wakes', () => {
@@ -74,7 +78,7 @@ test('rescheduling keeps the time and clears the snooze, and its undo keeps a la
   expect(task(id)).toMatchObject({ dueDate: '2027-01-08', dueTime: '19:00', snoozedUntil: null });
   device.dispatch(changeTask, id, { title: 'Call back' });
   device.dispatch(revert, reversals);
-  expect(task(id)).toEqual({ ...before.task, title: 'Call back', updatedAt: expect.any(Number) });
+  expect(task(id)).toEqual({ ...before.task, title: 'Call back', stamps: expect.anything() });
 });
 
 test('travel moves today, and leaves a task’s date and time as they were', () => {
@@ -95,5 +99,5 @@ test.each([
 
 test('a day with no midnight still begins', () => {
   const eve = momentAt(Date.parse('2027-09-04T20:00:00Z'), 'America/Santiago');
-  expect(momentAt(nextMidnight(eve), eve.zone)).toMatchObject({ day: '2027-09-05', time: '01:00' });
+  expect(momentAt(nextDayStart(eve), eve.zone)).toMatchObject({ day: '2027-09-05', time: '01:00' });
 });

@@ -64,11 +64,38 @@ test('a reminder inside a snooze waits for its end, and one after it does not mo
   expect(planned()).toEqual(['01-06 18:00', '01-06 19:00']);
 });
 
-test('a routine left unfinished reminds on its next days, and once for a snooze that covers two', () => {
+test('a routine left unfinished reminds on its next days, and a snooze holds back only its own occurrence', () => {
   const id = add({ dueDate: '2026-12-01', dueTime: '08:00', repeat: { kind: 'weekdays' } });
   expect(planned(3)).toEqual(['01-07 08:00', '01-08 08:00', '01-11 08:00']);
-  device.dispatch(snooze, id, instantOf('2027-01-07', '09:00', device.zone));
-  expect(planned(2)).toEqual(['01-07 09:00', '01-08 08:00']);
+  device.dispatch(snooze, `${id}_2027-01-06`, instantOf('2027-01-07', '09:00', device.zone));
+  expect(planned(2)).toEqual(['01-07 08:00', '01-08 08:00']);
+});
+
+describe('nudge me again', () => {
+  test('also rings at the time and 10 and 20 minutes after, until the task is put off or finished', () => {
+    const id = add({ reminderOffsetMin: 30, nudge: true });
+    expect(planned()).toEqual(['01-06 18:30', '01-06 19:00', '01-06 19:10', '01-06 19:20']);
+    device.at = instantOf('2027-01-06', '19:05', device.zone);
+    expect(planned()).toEqual(['01-06 19:10', '01-06 19:20']);
+    device.dispatch(snooze, id, instantOf('2027-01-06', '20:05', device.zone));
+    expect(planned()).toEqual(['01-06 20:05']);
+    device.dispatch(finish, wholeTask(id));
+    expect(planned()).toEqual([]);
+  });
+
+  test('takes the place of no other task’s reminder within a week, only of later ones', () => {
+    add({ nudge: true });
+    add({ dueDate: '2027-01-12' });
+    add({ dueDate: '2027-01-20' });
+    expect(planned(3)).toEqual(['01-06 19:00', '01-06 19:10', '01-12 19:00']);
+  });
+
+  test('still rings today when routines fill the week', () => {
+    add({ nudge: true, repeat: { kind: 'daily' } });
+    for (let count = 0; count < 9; count++) add({ dueTime: '21:00', repeat: { kind: 'daily' } });
+    expect(planned().slice(0, 3)).toEqual(['01-06 19:00', '01-06 19:10', '01-06 19:20']);
+    expect(planned().filter((ring) => ring.endsWith('21:00'))).toHaveLength(43);
+  });
 });
 
 test('an offset reaches back over midnight, and a routine keeps its hour when the clocks change', () => {

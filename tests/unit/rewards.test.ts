@@ -1,5 +1,5 @@
 import { growthOf } from '@/domain/companion/growth';
-import { put } from '@/domain/profile/profile';
+import { put } from '@/domain/records/writing';
 import { milestoneOf } from '@/domain/rewards/milestones';
 import { paidBy } from '@/domain/rewards/rewards';
 import { balanceOf } from '@/domain/rewards/totals';

@@ -7,7 +7,7 @@ import { changeRule, dateOf, hasActsAfter, newModel, openOf, paidDays, todayOf, 
 import { exchange, startUser } from '../support/routines';
 
 const HOUR = 3_600_000;
-const RUNS = { seed: 20270106, numRuns: 150 };
+const RUNS = { seed: 20270106, numRuns: 150, includeErrorInReport: true };
 const ZONES = ['UTC', 'Europe/Berlin', 'Pacific/Kiritimati', 'Pacific/Pago_Pago', 'Asia/Kathmandu'];
 
 const rules = fc.oneof(

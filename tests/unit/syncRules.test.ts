@@ -1,13 +1,16 @@
-import { finishOnboarding, profileOf } from '@/domain/profile/profile';
-import { successorId } from '@/domain/records/ids';
+import { backupText, readBackup } from '@/domain/backup/format';
+import { openList } from '@/domain/lists/lists';
+import { changeCompanion, finishOnboarding, profileOf } from '@/domain/profile/profile';
 import { reversalsOf, revert } from '@/domain/records/undo';
+import { categoryNamed, changeCategory } from '@/domain/tasks/categories';
 import { finish, reopen, wholeTask } from '@/domain/tasks/finishing';
-import { skipOccurrence } from '@/domain/tasks/postponing';
-import { addSteps } from '@/domain/tasks/steps';
-import { changeTask, discardTask, setRepeat } from '@/domain/tasks/tasks';
+import { moveMany, reschedule, snooze } from '@/domain/tasks/postponing';
+import { addSteps, changeStep, moveStep } from '@/domain/tasks/steps';
+import { addTasks, changeTask, discardTask, setReminder, setRepeat } from '@/domain/tasks/tasks';
 import { openTasks, taskView } from '@/domain/tasks/taskView';
 import { HOUR } from '@/domain/time/calendar';
 
+import { startDevice } from '../support/device';
 import { spend, startPhones, syncAll } from '../support/syncing';
 
 let a, b, both;
@@ -25,7 +28,7 @@ async function sharedTask(repeat = null) {
   return id;
 }
 
-test('both devices finish the same daily offline: one successor, one reward', async () => {
+test('both devices finish the same daily offline: one reward, and one open tomorrow', async () => {
   const id = await sharedTask({ kind: 'daily' });
   done(a, id);
   b.at += HOUR;
@@ -108,121 +111,148 @@ test('the entitlement is never synced', async () => {
   expect(b.recordStore.store.getState().device.entitlement.plusActive).toBe(false);
 });
 
-describe('a next copy that the other device takes back', () => {
-  let id;
-  beforeEach(async () => {
-    id = await sharedTask({ kind: 'daily' });
-    b.at += HOUR;
-  });
-
-  function skipAndUndo(phone) {
-    const { data } = phone;
-    phone.dispatch(revert, reversalsOf(data, phone.dispatch(skipOccurrence, id)));
-  }
-  async function expectDue(dates) {
-    await syncAll([b, a]);
-    expect([dueDates(a).sort(), dueDates(b).sort()]).toEqual([dates, dates]);
-  }
-
-  test('goes when the task was simply reopened', async () => {
-    done(a, id);
-    await syncAll(both);
-    b.dispatch(reopen, wholeTask(id));
-    await expectDue(['2027-01-06']);
-  });
-
-  test('goes when the routine was reopened and stopped', async () => {
-    done(a, id);
-    await syncAll(both);
-    b.dispatch(reopen, wholeTask(id));
-    b.dispatch(discardTask, id);
-    await expectDue([]);
-  });
-
-  test('stays when this one finished the task', async () => {
-    done(a, id);
-    skipAndUndo(b);
-    await expectDue(['2027-01-07']);
-  });
-
-  test('stays when this one skipped the task', async () => {
-    a.dispatch(skipOccurrence, id);
-    done(b, id);
-    b.dispatch(reopen, wholeTask(id));
-    await expectDue(['2027-01-07']);
-  });
-
-  test('stays when this one gave it steps', async () => {
-    done(a, id);
-    await syncAll(both);
-    a.dispatch(addSteps, successorId(id), ['Find the mat']);
-    b.dispatch(reopen, wholeTask(id));
-    await expectDue(['2027-01-06', '2027-01-07']);
-  });
-});
-
 describe.each([
   ['the first device first', () => syncAll([a, b])],
   ['the second device first', () => syncAll([b, a])],
-])('a routine that two devices left differently, syncing %s', (_, sync) => {
-  /** Days later, when what was finished or skipped is no longer in memory. */
-  async function expectDue(dates) {
-    for (const phone of both) {
-      phone.at += 72 * HOUR;
-      await phone.recordStore.archive();
-      await phone.restart();
-    }
+])('syncing %s', (_, sync) => {
+  let id;
+  beforeEach(async () => {
+    id = await sharedTask();
+    a.at += HOUR;
+    b.at += 2 * HOUR;
+  });
+
+  const viewOn = (phone) => taskView(phone.data.groups, id);
+  async function expectOnBoth(read, expected) {
     await sync();
-    expect([dueDates(a).sort(), dueDates(b).sort()]).toEqual([dates, dates]);
+    expect(both.map(read)).toEqual([expected, expected]);
     expect(await a.stored()).toEqual(await b.stored());
   }
+  const notes = (phone) => viewOn(phone).task.notes;
 
-  async function skippedThenRenamed() {
-    const id = await sharedTask({ kind: 'daily' });
-    a.at += HOUR;
-    a.dispatch(skipOccurrence, id);
-    b.at += 2 * HOUR;
-    b.dispatch(changeTask, id, { title: 'Stretch gently' });
-    return id;
-  }
+  test.each([
+    ['snoozes', (context) => snooze(context, id, context.now.at + HOUR), 'snoozedUntil'],
+    ['taps a priority', (context) => changeTask(context, id, { priority: 'high' }), 'priority'],
+  ])('one types notes and the other %s: both hold', async (_, rule, field) => {
+    a.dispatch(changeTask, id, { notes: 'Ask about the dose' });
+    const [changed] = b.dispatch(rule);
+    await expectOnBoth((phone) => [notes(phone), viewOn(phone).task[field]], ['Ask about the dose', changed[field]]);
+  });
 
-  test('skipped on one and edited later on the other, it stands once, and goes on when finished', async () => {
-    const id = await skippedThenRenamed();
-    await expectDue(['2027-01-06']);
+  test('both change the notes: both texts are there once, until the next edit replaces them', async () => {
+    a.dispatch(changeTask, id, { notes: 'From the phone' });
+    b.dispatch(changeTask, id, { notes: 'From the tablet' });
+    await expectOnBoth(notes, 'From the phone\n\nFrom the tablet');
+    await expectOnBoth(notes, 'From the phone\n\nFrom the tablet');
+    a.dispatch(changeTask, id, { notes: 'Tidied' });
+    await expectOnBoth(notes, 'Tidied');
+  });
+
+  test('Move all and Undo on a stale device erase nothing, and bring no deleted task back', async () => {
+    const gone = await sharedTask();
+    a.dispatch(changeTask, id, { title: 'Renamed', notes: 'Typed' });
+    a.dispatch(setReminder, id, 10);
+    a.dispatch(discardTask, gone);
+    const { data } = b;
+    b.dispatch(revert, reversalsOf(data, b.dispatch(moveMany, [id, gone], '2027-01-07')));
+    await expectOnBoth(
+      (phone) => [phone.titles(), notes(phone), viewOn(phone).task.reminderOffsetMin],
+      [['Renamed'], 'Typed', 10],
+    );
+  });
+
+  test('one deletes, the other moves it: deleted', async () => {
+    a.dispatch(discardTask, id);
+    b.dispatch(reschedule, [id], null);
+    await expectOnBoth((phone) => phone.titles(), []);
+  });
+
+  test('one moves a step, the other renames another: both hold', async () => {
+    const steps = a.dispatch(addSteps, id, ['One', 'Two', 'Three']);
+    await sync();
+    b.dispatch(changeStep, id, steps[1].id, { title: 'Second' });
+    a.at += 3 * HOUR;
+    a.dispatch(moveStep, id, steps[2].id, 0);
+    await expectOnBoth((phone) => viewOn(phone).steps.map(({ step }) => step.title), ['Three', 'One', 'Second']);
+  });
+
+  test('dressing the companion on a new install keeps its name', async () => {
+    a.dispatch(finishOnboarding, 'Momo', 5);
+    b.dispatch(finishOnboarding, 'Sakura', 5);
+    b.dispatch(changeCompanion, 'blossom', { outfitId: 'bow' });
+    await expectOnBoth(
+      ({ data }) => profileOf(data).companions.blossom,
+      expect.objectContaining({ nickname: 'Momo', outfitId: 'bow' }),
+    );
+  });
+
+  test('a category made on both is one, with all its tasks, and deleting it deletes both', async () => {
+    for (const [phone, name] of [
+      [a, 'Work'],
+      [b, 'work'],
+    ]) {
+      const [category] = phone.dispatch((context) => [categoryNamed(context, name)]);
+      phone.dispatch(addTasks, ['Report'], phone.now.day, category.id);
+    }
+    const sizes = ({ data, now }) =>
+      profileOf(data).categories.map((category) => openList(data.groups, 'today', now, category.id).due.length);
+    await expectOnBoth(sizes, [2]);
+    a.dispatch(changeCategory, profileOf(a.data).categories[0].id, { deleted: true });
+    await expectOnBoth(sizes, []);
+  });
+
+  test('after an edit with the clock a year ahead, later edits still win, over that and over an older backup', async () => {
+    a.at += 365 * 24 * HOUR;
+    a.dispatch(changeTask, id, { title: 'From the future', notes: 'Old' });
+    const backup = await a.recordStore.everything();
+    a.at -= 365 * 24 * HOUR;
+    await sync();
+    b.dispatch(changeTask, id, { title: 'Older edit' });
+    a.at += 5 * HOUR;
+    a.dispatch(changeTask, id, { title: 'Newest', notes: 'New' });
+    await b.recordStore.merge(backup);
+    await expectOnBoth((phone) => [phone.titles(), notes(phone)], [['Newest'], 'New']);
+  });
+
+  test('six tasks pay for the rug on one, the other reopens them, and they are finished again: 0', async () => {
+    const ids = Array.from({ length: 6 }, () => a.add('Small thing'));
+    for (const each of ids) done(a, each);
+    await sync();
+    a.dispatch(spend, 'rug', 30);
+    for (const each of ids) b.dispatch(reopen, wholeTask(each));
+    await sync();
+    for (const each of ids) done(b, each);
+    await expectOnBoth((phone) => [phone.owned(), phone.coins()], [['rug'], 0]);
     done(a, id);
-    await expectDue(['2027-01-09']);
-    expect(b.titles()).toEqual(['Stretch gently']);
+    await expectOnBoth((phone) => phone.coins(), 5);
   });
 
-  test('the copy of such a skip stays if it was worked on', async () => {
-    a.dispatch(addSteps, successorId(await skippedThenRenamed()), ['Find the mat']);
-    await expectDue(['2027-01-06', '2027-01-07']);
+  test('a field, a setting and a kind of record from a newer release are kept and passed on', async () => {
+    const version = { updatedAt: a.at, deleted: false };
+    const news = [
+      { ...viewOn(a).task, colour: 'teal', stamps: { colour: a.at } },
+      { type: 'attachment', id: 'attachment:1', ownerId: id, ...version, size: 3 },
+      { type: 'setting', id: 'setting:font', name: 'font', value: 'large', ...version },
+    ];
+    await a.recordStore.merge(await readBackup(backupText(news, a.at)));
+    await sync();
+    b.dispatch(changeTask, id, { title: 'Edited by the older one' });
+    const kept = ({ data }) =>
+      [...data.groups.values()]
+        .flat()
+        .flatMap((record) => record.colour ?? record.size ?? record.value ?? [])
+        .sort();
+    await expectOnBoth(kept, [3, 'large', 'teal']);
   });
+});
 
-  test('edited on one and skipped later on the other, it stays skipped', async () => {
-    const id = await sharedTask({ kind: 'daily' });
-    a.dispatch(changeTask, id, { title: 'Stretch gently' });
-    b.at += HOUR;
-    b.dispatch(skipOccurrence, id);
-    await expectDue(['2027-01-07']);
-  });
-
-  test('finished on one and given a repeat on the other, it gets the copy that the finish would have made', async () => {
-    const id = await sharedTask();
-    done(a, id);
-    b.dispatch(setRepeat, id, { kind: 'daily' });
-    b.dispatch(addSteps, id, ['Neck']);
-    await expectDue(['2027-01-07']);
-    expect(openTasks(a.data.groups, a.now)[0].steps).toMatchObject([{ step: { title: 'Neck' }, done: false }]);
-    expect([a.coins(), b.coins()]).toEqual([5, 5]);
-  });
-
-  test('a next copy that the user stopped is not made again by an edit of the finished one', async () => {
-    const id = await sharedTask({ kind: 'daily' });
-    done(a, id);
-    a.dispatch(discardTask, successorId(id));
-    b.at += HOUR;
-    b.dispatch(changeTask, id, { title: 'Stretch gently' });
-    await expectDue([]);
-  });
+test('two browser tabs on one storage keep each other’s fields', async () => {
+  const id = a.add('Stretch');
+  await a.recordStore.flush();
+  const tab = await startDevice({ storage: a.storage });
+  a.dispatch(changeTask, id, { notes: 'Typed' });
+  await a.recordStore.flush();
+  tab.dispatch(changeTask, id, { priority: 'high' });
+  await tab.recordStore.flush();
+  expect(taskView(tab.data.groups, id).task).toMatchObject({ notes: 'Typed', priority: 'high' });
 });

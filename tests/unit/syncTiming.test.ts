@@ -87,5 +87,5 @@ test.each(['off', 'pending'])('a cloud that is %s is shown so, with the last syn
   a.folder.mode = mode;
   await a.restart();
   await a.sync.run();
-  expect(a.state()).toEqual({ status: mode, needs: null, syncedAt });
+  expect(a.state()).toEqual({ status: mode, problem: null, syncedAt });
 });

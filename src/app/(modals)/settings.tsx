@@ -8,6 +8,7 @@ import { PlusSection } from '@/components/settings/PlusSection';
 import { DaySection, LookSection } from '@/components/settings/PreferenceSections';
 import { RemindersSection } from '@/components/settings/RemindersSection';
 import { SyncSection } from '@/components/settings/SyncSection';
+import { TasksSection } from '@/components/settings/TasksSection';
 import { Header } from '@/components/ui/Header';
 import { Screen, Scroll } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -23,6 +24,7 @@ export default function Settings(): ReactElement {
         <LookSection />
         <RemindersSection />
         <CategoriesSection />
+        <TasksSection />
         <PlusSection />
         <SyncSection />
         <BackupCard />

@@ -1,8 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { CompanionArt } from '@/components/companion/CompanionArt';
 import { PageDots } from '@/components/onboarding/PageDots';
+import { RestoreOffer } from '@/components/onboarding/RestoreOffer';
 import { TargetChoice } from '@/components/onboarding/TargetChoice';
 import { WelcomeCard } from '@/components/onboarding/WelcomeCard';
 import { Petals } from '@/components/rewards/Petals';
@@ -73,6 +74,7 @@ export default function Welcome(): ReactElement {
     <Screen header={header} dock={dock}>
       <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0} contentContainerStyle={styles.page}>
         <WelcomeCard picture={pictures[page]} title={t(`onboarding.${page}.title`)} body={t(`onboarding.${page}.body`)}>
+          {page === 'welcome' && <RestoreOffer />}
           {page === 'companion' && (
             <>
               <Text variant="label" tone="accent" centred>

@@ -1,6 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 
+import { FocusElsewhere } from '@/components/focus/FocusElsewhere';
 import { TabBar } from '@/components/shell/TabBar';
 
 export default function TabsLayout(): ReactElement {
@@ -8,7 +9,10 @@ export default function TabsLayout(): ReactElement {
     <Tabs
       screenOptions={{ headerShown: false, lazy: true, freezeOnBlur: true }}
       tabBar={({ state, navigation }) => (
-        <TabBar current={state.routes[state.index].name} onChoose={navigation.navigate} />
+        <>
+          {state.routes[state.index].name !== 'focus' && <FocusElsewhere />}
+          <TabBar current={state.routes[state.index].name} onChoose={navigation.navigate} />
+        </>
       )}
     />
   );

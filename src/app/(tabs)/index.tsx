@@ -1,8 +1,9 @@
 import { router, useFocusEffect } from 'expo-router';
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { QuickAdd } from '@/components/capture/QuickAdd';
 import { OpenTasks } from '@/components/lists/Lists';
+import { SilentReminders } from '@/components/reminders/SilentReminders';
 import { CoinCounter, XpCounter } from '@/components/rewards/Counters';
 import { RewardStage } from '@/components/rewards/RewardStage';
 import { TodayHeader } from '@/components/today/TodayHeader';
@@ -34,7 +35,15 @@ export default function Today(): ReactElement {
   );
   return (
     <RewardStage>
-      <Screen header={header} dock={<QuickAdd />}>
+      <Screen
+        header={header}
+        dock={
+          <>
+            <SilentReminders />
+            <QuickAdd />
+          </>
+        }
+      >
         <OpenTasks segment="today" categoryId={null} />
       </Screen>
     </RewardStage>

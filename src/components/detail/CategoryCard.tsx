@@ -12,6 +12,7 @@ import { dispatch, useProfile } from '@/store/records/recordStore';
 export function CategoryCard({ id, categoryId }: { id: string; categoryId: string | null }): ReactElement {
   const t = useT();
   const categories = useProfile((profile) => profile.categories);
+  const current = useProfile(({ categoryById }) => categoryById.get(categoryId));
   const [naming, setNaming] = useState(false);
   const choose = (chosen: string | null): void =>
     void dispatch((context) => changeTask(context, id, { categoryId: chosen }));
@@ -26,18 +27,14 @@ export function CategoryCard({ id, categoryId }: { id: string; categoryId: strin
   return (
     <Card title={t('detail.category')}>
       <Chips label={t('detail.category')}>
-        <Chip
-          label={t('detail.noCategory')}
-          selected={categories.every((category) => category.id !== categoryId)}
-          onPress={() => choose(null)}
-        />
+        <Chip label={t('detail.noCategory')} selected={!current} onPress={() => choose(null)} />
         {categories.map((category) => (
           <Chip
             key={category.id}
             testID="category"
             label={category.name}
             dot={category.colour}
-            selected={category.id === categoryId}
+            selected={category === current}
             onPress={() => choose(category.id)}
           />
         ))}

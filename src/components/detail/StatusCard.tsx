@@ -5,7 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { isSnoozed } from '@/domain/lists/lists';
 import { isRoutine, splitId } from '@/domain/routines/ids';
-import type { TaskView } from '@/domain/tasks/taskView';
+import type { TaskView } from '@/domain/tasks/parts';
 import { momentOf } from '@/domain/time/calendar';
 import { useLastDone } from '@/hooks/useLastDone';
 import { useT } from '@/hooks/useT';

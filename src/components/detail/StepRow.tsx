@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import Sortable from 'react-native-sortables';
 
@@ -8,8 +8,8 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { TEXT_LIMITS } from '@/constants/limits';
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
+import type { StepView } from '@/domain/tasks/parts';
 import { changeStep, moveStep } from '@/domain/tasks/steps';
-import type { StepView } from '@/domain/tasks/taskView';
 import { useT } from '@/hooks/useT';
 import { themedStyles } from '@/hooks/useTheme';
 import { dispatch } from '@/store/records/recordStore';

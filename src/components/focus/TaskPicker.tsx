@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { Dialog } from '@/components/ui/Dialog';
@@ -7,7 +7,9 @@ import { LiveText } from '@/components/ui/LiveText';
 import { Press } from '@/components/ui/Press';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
-import { linkableTasks, matching } from '@/domain/focus/focusTasks';
+import { linkableTasks } from '@/domain/focus/focusTasks';
+import { taskMatcher } from '@/domain/search/matcher';
+import { taskView } from '@/domain/tasks/taskView';
 import { useT } from '@/hooks/useT';
 import { themedStyles } from '@/hooks/useTheme';
 import { useRecords } from '@/store/records/recordStore';
@@ -25,7 +27,8 @@ export function TaskPicker({ onPick, onClose }: { onPick(taskId: string): void; 
   const groups = useRecords(({ data }) => data.groups);
   const [query, setQuery] = useState('');
   const tasks = linkableTasks(groups, now);
-  const found = matching(tasks, query);
+  const matches = taskMatcher(query);
+  const found = tasks.flatMap(({ id }) => taskView(groups, id) ?? []).filter(matches);
   const more = found.length - SHOWN;
 
   function pick(taskId: string): void {
@@ -45,7 +48,7 @@ export function TaskPicker({ onPick, onClose }: { onPick(taskId: string): void; 
         />
       )}
       <View style={styles.list}>
-        {found.slice(0, SHOWN).map(({ id, title, dueDate }) => (
+        {found.slice(0, SHOWN).map(({ task: { id, title, dueDate } }) => (
           <Press key={id} testID="focus-option" onPress={() => pick(id)} style={styles.option}>
             <Text variant="strong" numberOfLines={2}>
               {title}

@@ -1,14 +1,14 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { Chip, Chips } from '@/components/ui/Chip';
 import { ToggleRow } from '@/components/ui/ToggleRow';
 import { nextReminderAt } from '@/domain/reminders/reminders';
-import { setReminder } from '@/domain/tasks/tasks';
+import { changeTask, setReminder } from '@/domain/tasks/tasks';
 import { taskView } from '@/domain/tasks/taskView';
 import { usePresentMinute } from '@/hooks/usePresentMinute';
 import { useT } from '@/hooks/useT';
 import { dispatch, useRecords } from '@/store/records/recordStore';
-import { askPermission, useDeliveryProblem, useReminderState } from '@/store/reminders/reminders';
+import { acknowledgeSilent, askPermission, useDeliveryProblem, useReminderState } from '@/store/reminders/reminders';
 import { useFormat } from '@/store/ui/locale';
 import { REMINDER_OFFSETS, type ReminderOffset, type Task } from '@/types/records';
 
@@ -18,7 +18,7 @@ export function ReminderField({ task }: { task: Task }): ReactElement {
   const t = useT();
   const format = useFormat();
   const now = usePresentMinute();
-  const finished = useRecords(({ data }) => Boolean(taskView(data.groups, task.id)?.finish));
+  const groups = useRecords(({ data }) => data.groups);
   const granted = useReminderState(({ permission }) => permission === 'granted');
   const problem = useDeliveryProblem();
   const [toggled, setToggled] = useState(false);
@@ -26,9 +26,9 @@ export function ReminderField({ task }: { task: Task }): ReactElement {
 
   function status(): string | undefined {
     if (!on) return t('reminders.off');
-    if (finished) return t('reminders.finished');
+    if (taskView(groups, task.id)?.finish) return t('reminders.finished');
     if (task.dueDate === null) return t('reminders.resting');
-    const next = nextReminderAt(task, now);
+    const next = nextReminderAt(groups, task, now);
     if (next === null) return t('reminders.passed');
     return granted ? t('reminders.next', { when: format.instant(next, now) }) : undefined;
   }
@@ -39,7 +39,9 @@ export function ReminderField({ task }: { task: Task }): ReactElement {
   function toggle(wanted: boolean): void {
     setToggled(true);
     choose(wanted ? 0 : null);
-    if (wanted) void askPermission();
+    if (!wanted) return;
+    acknowledgeSilent();
+    void askPermission();
   }
 
   return (
@@ -73,6 +75,17 @@ export function ReminderField({ task }: { task: Task }): ReactElement {
             />
           ))}
         </Chips>
+      )}
+      {on && (
+        <ToggleRow
+          testID="reminder-nudge"
+          icon="repeat"
+          tint="honey"
+          title={t('reminders.nudge')}
+          subtitle={t('reminders.nudgeAbout')}
+          on={Boolean(task.nudge)}
+          onChange={(nudge) => dispatch((context) => changeTask(context, task.id, { nudge }))}
+        />
       )}
     </>
   );

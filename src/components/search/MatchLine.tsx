@@ -1,11 +1,11 @@
-import { createContext, use, type ReactElement } from 'react';
+import { createContext, type ReactElement, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/theme';
 import { matchedLine } from '@/domain/search/matcher';
-import type { TaskView } from '@/domain/tasks/taskView';
+import type { TaskView } from '@/domain/tasks/parts';
 
 /** What the rows inside were found by. Empty outside a search. */
 export const SearchQuery = createContext('');

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -9,7 +9,8 @@ import { NameDialog } from '@/components/ui/NameDialog';
 import { Text } from '@/components/ui/Text';
 import { TEXT_LIMITS } from '@/constants/limits';
 import { RADIUS, SPACE } from '@/constants/theme';
-import { changeCategory, isSameName } from '@/domain/tasks/categories';
+import { isSameName } from '@/domain/profile/categoryNames';
+import { changeCategory } from '@/domain/tasks/categories';
 import { useT } from '@/hooks/useT';
 import { dispatch, useProfile } from '@/store/records/recordStore';
 import type { Category } from '@/types/records';

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -10,15 +10,17 @@ interface Props {
   title: string;
   body: string;
   action?: { label: string; run(): void };
+  children?: ReactNode;
 }
 
 /** A whole page for when there is nothing else to show. */
-export function ErrorScreen({ title, body, action }: Props): ReactElement {
+export function ErrorScreen({ title, body, action, children }: Props): ReactElement {
   const styles = useStyles();
   return (
     <View role="main" style={styles.page}>
       <EmptyState art="cloud" title={title} body={body}>
         {action && <Button testID="back" label={action.label} onPress={() => action.run()} style={styles.button} />}
+        {children}
       </EmptyState>
     </View>
   );

@@ -18,7 +18,7 @@ import type { Day } from '@/types/time';
 
 import { DayTiles } from './DayTiles';
 
-const SNOOZE_ICONS = { hour: 'cafe', evening: 'moon', tomorrow: 'partly-sunny' } as const;
+const SNOOZE_ICONS = { hour: 'cafe', evening: 'moon', tomorrow: 'partly-sunny', morning: 'sunny' } as const;
 const DAYS = ['today', 'tomorrow', 'nextWeek', 'someday'] as const;
 
 const close = (): void => usePostponing.setState({ task: null });

@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/theme';
 import { isSnoozed } from '@/domain/lists/lists';
 import { listDayOf } from '@/domain/tasks/dates';
-import type { TaskView } from '@/domain/tasks/taskView';
+import type { TaskView } from '@/domain/tasks/parts';
 import { momentOf } from '@/domain/time/calendar';
 import { useT } from '@/hooks/useT';
 import type { Format } from '@/services/platform/format';

@@ -1,18 +1,19 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View, type GestureResponderEvent } from 'react-native';
+import { type GestureResponderEvent, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Press } from '@/components/ui/Press';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
 import { isSnoozed } from '@/domain/lists/lists';
-import { taskView, type TaskView } from '@/domain/tasks/taskView';
+import type { TaskView } from '@/domain/tasks/parts';
+import { taskView } from '@/domain/tasks/taskView';
 import { isSwiping, type Side } from '@/hooks/useSwipe';
 import { useT } from '@/hooks/useT';
 import { themedStyles } from '@/hooks/useTheme';
 import { usePostponing } from '@/store/lists/listView';
-import { useRecords, useProfile } from '@/store/records/recordStore';
+import { useProfile, useRecords } from '@/store/records/recordStore';
 import type { Origin } from '@/store/rewards/celebration';
 import { wakeTask } from '@/store/tasks/taskActions';
 import { useClock } from '@/store/time/clock';
@@ -40,7 +41,7 @@ export function TaskCard({ held, checkbox, act }: CardProps): ReactElement {
   const { id, title } = task;
   const done = useRecords(({ data }) => Boolean(taskView(data.groups, id)?.finish));
   const listedAsDone = held.finish !== null;
-  const category = useProfile(({ categories }) => categories.find((candidate) => candidate.id === task.categoryId));
+  const category = useProfile(({ categoryById }) => categoryById.get(task.categoryId));
   const snoozed = useClock((now) => !listedAsDone && isSnoozed(task, now));
 
   const askLater = (): void => void (isSwiping() || listedAsDone || act('left'));
@@ -67,9 +68,7 @@ export function TaskCard({ held, checkbox, act }: CardProps): ReactElement {
           <Text testID="task-title" variant="strong" tone={done ? 'muted' : 'text'} style={done && styles.struck}>
             {title}
           </Text>
-          {(snoozed || category || task.dueTime || task.repeat) && (
-            <RowDetail task={task} categoryName={category?.name} snoozed={snoozed} />
-          )}
+          <RowDetail view={held} categoryName={category?.name} />
         </Press>
         {snoozed && (
           <Press

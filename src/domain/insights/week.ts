@@ -1,5 +1,7 @@
 import { profileOf } from '@/domain/profile/profile';
 import type { Data } from '@/domain/records/data';
+import { ownerOf } from '@/domain/records/groups';
+import { taskView } from '@/domain/tasks/taskView';
 import { shiftDay } from '@/domain/time/calendar';
 import type { Category } from '@/types/records';
 import type { Day } from '@/types/time';
@@ -20,20 +22,20 @@ export function weekFrom(data: Data, start: Day): Week {
     finished: data.bloom[day] ?? 0,
   }));
   const end = days[6].day;
-  const byCategory = new Map<string | null, number>();
+  const { categories, categoryById } = profileOf(data);
+  const byCategory = new Map<Category | undefined, number>();
   let focusMinutes = 0;
-  for (const group of data.groups.values()) {
+  for (const [id, group] of data.groups) {
     const rewards = group.filter(
       (record) => record.type === 'reward' && !record.deleted && record.day >= start && record.day <= end,
     ).length;
     if (rewards === 0) continue;
-    for (const record of group) {
-      if (record.type === 'focus') focusMinutes += record.actualMin;
-      if (record.type === 'task') byCategory.set(record.categoryId, (byCategory.get(record.categoryId) ?? 0) + rewards);
-    }
+    for (const record of group) if (record.type === 'focus') focusMinutes += record.actualMin;
+    const category = categoryById.get((taskView(data.groups, id)?.task ?? ownerOf(group))?.categoryId ?? null);
+    byCategory.set(category, (byCategory.get(category) ?? 0) + rewards);
   }
-  const topCategories = profileOf(data)
-    .categories.map((category) => ({ category, finished: byCategory.get(category.id) ?? 0 }))
+  const topCategories = categories
+    .map((category) => ({ category, finished: byCategory.get(category) ?? 0 }))
     .filter(({ finished }) => finished > 0)
     .sort((a, b) => b.finished - a.finished)
     .slice(0, TOP_CATEGORIES);

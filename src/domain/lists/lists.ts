@@ -1,7 +1,9 @@
+import { profileOf } from '@/domain/profile/profile';
 import type { Groups } from '@/domain/records/data';
 import { waitsForMorning } from '@/domain/routines/schedule';
 import { shownDayOf } from '@/domain/tasks/dates';
-import { openTasks, viewOfGroup, type TaskView } from '@/domain/tasks/taskView';
+import type { TaskView } from '@/domain/tasks/parts';
+import { openTasks, viewOfGroup } from '@/domain/tasks/taskView';
 import { instantOf, nextDayStart, shiftDay, SMALL_HOURS_END } from '@/domain/time/calendar';
 import type { Task } from '@/types/records';
 import type { Day, Instant, Moment } from '@/types/time';
@@ -24,6 +26,9 @@ const compare = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);
 
 const byDate = (a: Task, b: Task): number => compare(a.dueDate ?? '', b.dueDate ?? '') || byListOrder(a, b);
 
+const isIn = (groups: Groups, task: Task, categoryId: string | null): boolean =>
+  categoryId === null || profileOf({ groups }).categoryById.get(task.categoryId)?.id === categoryId;
+
 export function openList(
   groups: Groups,
   segment: OpenSegment,
@@ -41,7 +46,7 @@ export function openList(
   for (const { task } of openTasks(groups, now)) {
     const snoozed = isSnoozed(task, now);
     const day = shownDayOf(task, now);
-    if (segmentOf(task, day) !== segment || (categoryId && task.categoryId !== categoryId)) continue;
+    if (segmentOf(task, day) !== segment || !isIn(groups, task, categoryId)) continue;
     (snoozed ? list.snoozed : day !== null && day < now.day ? list.stillAround : list.due).push(task);
   }
   list.due.sort(segment === 'upcoming' ? byDate : byListOrder);
@@ -57,7 +62,7 @@ export function finishedList(groups: Groups, since: Day, categoryId: string | nu
   const finished: FinishedTask[] = [];
   for (const group of groups.values()) {
     const view = viewOfGroup(group);
-    if (view?.finish && view.finish.day >= since && (!categoryId || view.task.categoryId === categoryId)) {
+    if (view?.finish && view.finish.day >= since && isIn(groups, view.task, categoryId)) {
       finished.push(view as FinishedTask);
     }
   }

@@ -21,8 +21,6 @@ import type { Instant } from '@/types/time';
 
 import { categoriesById } from './categoryNames';
 
-export { put };
-
 export interface Profile {
   settings: Settings;
   /** Each name once. */

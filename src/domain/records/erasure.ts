@@ -94,7 +94,7 @@ export const recentlyDeleted = (groups: Groups): (Task | Occurrence)[] =>
     .filter(awaitsErasure)
     .sort((a, b) => deletedAt(b) - deletedAt(a) || (a.id < b.id ? -1 : 1));
 
-export function bringBack({ data, now }: Context, groupId: string): AnyRecord[] {
+export function undelete({ data, now }: Context, groupId: string): AnyRecord[] {
   const owner = ownerOf(data.groups.get(groupId) ?? []);
   return owner && awaitsErasure(owner) ? [edited<AnyRecord>(owner, { deleted: false }, now.at)] : [];
 }

@@ -66,9 +66,6 @@ export function firstDateFrom(repeat: Repeat, from: Day, start: Day = from): Day
   return day;
 }
 
-export const nextDate = (repeat: Repeat, due: Day, today: Day): Day =>
-  firstDateFrom(repeat, due < today ? today : shiftDay(due, 1), due);
-
 /** The most days that can lie between two of the rule's dates. */
 export function longestGap(repeat: Repeat): number {
   if (repeat.kind === 'everyNDays') return repeat.interval;

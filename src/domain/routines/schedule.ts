@@ -1,11 +1,13 @@
 import type { Groups } from '@/domain/records/data';
 import { dateInList } from '@/domain/tasks/dates';
+import { partsOf } from '@/domain/tasks/parts';
 import { instantOf, shiftDay, SMALL_HOURS_END } from '@/domain/time/calendar';
 import type { Task } from '@/types/records';
 import type { Day, Moment } from '@/types/time';
 
 import { dateAfter, isRunning, lastDateOf, latestDate, type RunningRoutine } from './dates';
-import { covers, isClosed, isFinished, marksOf, occurrenceOf, type Mark } from './occurrences';
+import { datedId, isRoutine } from './ids';
+import { covers, isClosed, isFinished, type Mark, marksOf, occurrenceOf } from './occurrences';
 
 /** The first of the routine's dates from `date` on that is neither finished nor skipped. */
 export function unclosedFrom(routine: Task, marks: Mark[], date: Day): Day {
@@ -60,3 +62,17 @@ export function waitsForMorning(groups: Groups, task: Task, now: Moment): boolea
     ({ standsOn, closedAt }) => standsOn === yesterday && closedAt !== null && closedAt >= midnight,
   );
 }
+
+/**
+ * The past occurrences that look open only by what is in memory. One may have been finished and archived by a device
+ * that had not heard of a new rule or a pause, so the archive has to be asked.
+ */
+export const unreadOccurrences = (groups: Groups, today: Day): string[] =>
+  [...groups.values()].flatMap((group) => {
+    const { task } = partsOf(group);
+    if (!task || !isRoutine(task)) return [];
+    const date = isRunning(task)
+      ? latestDate(task, today)
+      : unclosedFrom(task, marksOf(groups, task.id), lastDateOf(task));
+    return date < today && !groups.has(datedId(task.id, date)) ? datedId(task.id, date) : [];
+  });

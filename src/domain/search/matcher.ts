@@ -1,4 +1,4 @@
-import type { TaskView } from '@/domain/tasks/taskView';
+import type { TaskView } from '@/domain/tasks/parts';
 import { linesOf, trimmed } from '@/domain/text/text';
 
 /** Letters that Unicode does not split into a plain one and an accent. */

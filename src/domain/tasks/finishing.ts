@@ -1,11 +1,12 @@
 import type { Context } from '@/domain/records/data';
-import { grantReward, revokeReward, STEP_REWARD, TASK_REWARD, type ItemRef } from '@/domain/rewards/rewards';
+import { grantReward, type ItemRef, revokeReward, STEP_REWARD, TASK_REWARD } from '@/domain/rewards/rewards';
 import { finishOccurrence, reopenOccurrence } from '@/domain/routines/closing';
 import { splitId } from '@/domain/routines/ids';
 import { isFinished, marksOf, occurrenceOf } from '@/domain/routines/occurrences';
 import type { AnyRecord } from '@/types/records';
 
-import { taskView, type StepView, type TaskView } from './taskView';
+import type { StepView, TaskView } from './parts';
+import { taskView } from './taskView';
 
 export const wholeTask = (taskId: string): ItemRef => ({ itemId: taskId, ownerId: taskId });
 

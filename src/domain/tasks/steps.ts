@@ -41,10 +41,10 @@ function insertSteps(context: Context, taskId: string, titles: string[], index?:
 export const addSteps = (context: Context, taskId: string, titles: string[]): Step[] =>
   insertSteps(context, taskId, titles);
 
-/** Adds a step before the first one that is not ticked. */
-export function addNextStep(context: Context, taskId: string, title: string): Step[] {
+/** Adds steps before the first one that is not ticked. */
+export function addNextSteps(context: Context, taskId: string, titles: string[]): Step[] {
   const index = taskView(context.data.groups, taskId)?.steps.findIndex(({ done }) => !done) ?? -1;
-  return insertSteps(context, taskId, [title], index < 0 ? undefined : index);
+  return insertSteps(context, taskId, titles, index < 0 ? undefined : index);
 }
 
 export function changeStep(

@@ -2,17 +2,15 @@ import type { Groups } from '@/domain/records/data';
 import { perGroup } from '@/domain/records/groups';
 import { rewardId } from '@/domain/records/ids';
 import { dateAfter, isRunning } from '@/domain/routines/dates';
-import { isRoutine } from '@/domain/routines/ids';
+import { isRoutine, splitId } from '@/domain/routines/ids';
 import { marksOf, occurrenceOf } from '@/domain/routines/occurrences';
 import { historyView, occurrenceView } from '@/domain/routines/occurrenceView';
 import { openDate, unclosedFrom } from '@/domain/routines/schedule';
 import { laterDay } from '@/domain/time/calendar';
-import type { Reward, Task } from '@/types/records';
+import type { Task } from '@/types/records';
 import type { Moment } from '@/types/time';
 
-import { partsOf, type Parts, type TaskView } from './parts';
-
-export { byOrder, type StepView, type TaskView } from './parts';
+import { type Parts, partsOf, type TaskView } from './parts';
 
 /**
  * What one group shows by itself: a plain task, or a finished occurrence. Null for anything deleted, and for a routine,
@@ -67,6 +65,15 @@ export function openIdOf(groups: Groups, id: string, now: Moment): string | null
   return view && !view.finish ? view.task.id : null;
 }
 
+/**
+ * What a reminder or a widget meant by `id` when it showed it. Usually that is `id` itself, but one from before the task
+ * became a routine has no date, and then it is the occurrence that was due. Null if that is closed already.
+ */
+export function idAsShown(groups: Groups, id: string, shown: Moment): string | null {
+  const openId = splitId(id)[1] ? id : openIdOf(groups, id, shown);
+  return openId === id || (openId && (splitId(openId)[1] ?? '') <= shown.date) ? openId : null;
+}
+
 /** The occurrences after this one that are neither finished nor skipped, without end. None unless its routine runs. */
 export function* laterOccurrences(groups: Groups, id: string): Generator<Task, undefined> {
   const ref = occurrenceOf(groups, id);
@@ -80,7 +87,3 @@ export function* laterOccurrences(groups: Groups, id: string): Generator<Task, u
     if (task) yield task;
   }
 }
-
-/** A task's reward record, even when reopening has deleted it. */
-export const rewardOf = (groups: Groups, id: string): Reward | undefined =>
-  groups.get(id)?.find((record): record is Reward => record.id === rewardId(id));

@@ -87,5 +87,3 @@ export const startOfDay = (day: Day, { zone, dayStart }: Moment): Instant =>
   instantOf(day, timeOfDayStart(dayStart), zone);
 
 export const nextDayStart = (now: Moment): Instant => startOfDay(shiftDay(now.day, 1), now);
-
-export const nextMidnight = nextDayStart;

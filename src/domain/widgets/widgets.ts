@@ -1,8 +1,10 @@
 import { nextRollover } from '@/domain/lists/lists';
 import type { Context, Groups } from '@/domain/records/data';
 import { rewardId } from '@/domain/records/ids';
+import { newestStamp } from '@/domain/records/versions';
 import { finish, wholeTask } from '@/domain/tasks/finishing';
-import { momentAt, nextMidnight } from '@/domain/time/calendar';
+import { idAsShown } from '@/domain/tasks/taskView';
+import { momentOf, nextDayStart } from '@/domain/time/calendar';
 import type { AnyRecord } from '@/types/records';
 import type { Instant, Moment } from '@/types/time';
 
@@ -15,24 +17,28 @@ export interface WidgetTick {
 }
 
 /** The stamp of a task's last finish or reopening, and 0 if it has had neither. */
-export const finishStamp = (groups: Groups, taskId: string): number =>
-  groups.get(taskId)?.find(({ id }) => id === rewardId(taskId))?.updatedAt ?? 0;
+export function finishStamp(groups: Groups, taskId: string): number {
+  const reward = groups.get(taskId)?.find(({ id }) => id === rewardId(taskId));
+  return reward ? newestStamp(reward) : 0;
+}
 
 /** `context` is that of the tap's moment. */
-export const finishTicked = (context: Context, { id, asOf }: WidgetTick): AnyRecord[] =>
-  finishStamp(context.data.groups, id) > asOf ? [] : finish(context, wholeTask(id));
+export function finishTicked(context: Context, tick: WidgetTick): AnyRecord[] {
+  const id = idAsShown(context.data.groups, tick.id, context.now);
+  return id === null || finishStamp(context.data.groups, id) > tick.asOf ? [] : finish(context, wholeTask(id));
+}
 
 /** iOS reports a tap by its entry's place in the timeline, so the length never changes. */
 const TIMELINE_LENGTH = 8;
-const MIDNIGHTS_AT_LEAST = 3;
+const NEW_DAYS_AT_LEAST = 3;
 
-/** Now, and the moments after it at which today's list changes by itself: midnights and the ends of snoozes. */
+/** Now, and the moments after it at which today's list changes by itself: new days and the ends of snoozes. */
 export function timelineMoments(groups: Groups, now: Moment): Moment[] {
   const moments = [now];
   while (moments.length < TIMELINE_LENGTH) {
     const last = moments[moments.length - 1];
-    const roomForSnoozes = moments.length < TIMELINE_LENGTH - MIDNIGHTS_AT_LEAST;
-    moments.push(momentAt(roomForSnoozes ? nextRollover(groups, last) : nextMidnight(last), now.zone));
+    const roomForSnoozes = moments.length < TIMELINE_LENGTH - NEW_DAYS_AT_LEAST;
+    moments.push(momentOf(roomForSnoozes ? nextRollover(groups, last) : nextDayStart(last), now));
   }
   return moments;
 }

@@ -1,6 +1,8 @@
-import { DECORATIONS, WORLDS, type Decoration, type ScenePoint, type World, type WorldId } from '@/constants/catalogue';
-import { profileOf, put, type Profile } from '@/domain/profile/profile';
+import { type Decoration, DECORATIONS, type ScenePoint, type World, type WorldId, WORLDS } from '@/constants/catalogue';
+import { type Profile, profileOf } from '@/domain/profile/profile';
 import type { Context } from '@/domain/records/data';
+import { put } from '@/domain/records/writing';
+import { charge } from '@/domain/rewards/spending';
 import { balanceOf } from '@/domain/rewards/totals';
 import type { AnyRecord } from '@/types/records';
 
@@ -61,7 +63,7 @@ export const coinsShort = ({ data }: Context, { price }: Decoration): number =>
 export function buy(context: Context, decoration: Decoration): AnyRecord[] {
   if (owns(profileOf(context.data), decoration) || coinsShort(context, decoration) > 0) return [];
   const { id, price } = decoration;
-  return [put(context, { type: 'purchase', id: `purchase:${id}`, decorationId: id, coins: price, at: context.now.at })];
+  return [put(context, { type: 'purchase', id: `purchase:${id}`, decorationId: id, ...charge(context, price) })];
 }
 
 /** The slot nearest to a point of the scene, or null for a point outside it. */

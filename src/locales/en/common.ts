@@ -25,7 +25,7 @@ export const common = {
   kinds: { blossom: 'Cherry blossom', cat: 'Cat', capybara: 'Capybara', bunny: 'Bunny' },
   stages: { baby: 'Baby', young: 'Young', grown: 'Grown', special: 'Special' },
   companionLabel: '{{name}}, {{kind}}, {{stage}}',
-  snoozes: { hour: '1 hour', evening: 'This evening', tomorrow: 'Tomorrow' },
+  snoozes: { hour: '1 hour', evening: 'This evening', tomorrow: 'Tomorrow', morning: 'This morning' },
   text: {
     blank: 'A word or two is all it needs.',
     tooLong: 'That’s a little long. Up to {{limit, number}} characters fit.',

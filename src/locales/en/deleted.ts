@@ -1,1 +1,16 @@
-export const deleted = {} as const;
+export const deleted = {
+  title: 'Recently deleted',
+  hint: 'Bring a task back, or erase it now',
+  about: 'Deleted tasks wait here for 30 days. Then their words are erased everywhere, and their rewards stay.',
+  emptyTitle: 'Nothing waiting here',
+  until: 'Here until {{day}}',
+  restoreFor: 'Bring back: {{title}}',
+  back: 'It’s back where it was.',
+  eraseFor: 'Erase now: {{title}}',
+  erase: 'Erase',
+  eraseAll: 'Erase all',
+  ask: 'Erase “{{title}}”?',
+  askAll: 'Erase everything here?',
+  askBody: 'The words go for good, on your other devices too. Anything earned is yours to keep.',
+  erased: 'Erased.',
+} as const;

@@ -1,5 +1,4 @@
 export const routines = {
-  thisMorning: 'This morning',
   paused: 'Paused',
   pausedBody: 'Paused for now. Give it a date, or finish it, and it starts again.',
   lastDone: 'Last done',

@@ -40,7 +40,6 @@ export const tasks = {
     wake: 'Wake',
     wakeFor: 'Wake now: {{title}}',
     until: 'Until {{when}}',
-    repeats: 'Repeats',
     steps: 'Steps: {{done}} of {{total}} done',
     offerFinish: 'All steps done. Finish the task?',
   },

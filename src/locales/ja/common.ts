@@ -24,7 +24,7 @@ export const common = {
   kinds: { blossom: 'さくら', cat: 'ねこ', capybara: 'カピバラ', bunny: 'うさぎ' },
   stages: { baby: 'あかちゃん', young: 'こども', grown: 'おとな', special: 'とくべつ' },
   companionLabel: '{{name}}、{{kind}}、{{stage}}',
-  snoozes: { hour: '1時間', evening: '今晩', tomorrow: '明日' },
+  snoozes: { hour: '1時間', evening: '今晩', tomorrow: '明日', morning: '今朝' },
   text: {
     blank: 'ひとことだけで大丈夫です。',
     tooLong: '少し長いようです。{{limit, number}}文字まで入ります。',

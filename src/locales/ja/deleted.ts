@@ -1,1 +1,16 @@
-export const deleted = {};
+export const deleted = {
+  title: '最近削除した項目',
+  hint: '元に戻すことも、すぐ消去することもできます',
+  about: '削除したタスクは30日間ここで待ちます。そのあと内容はすべての場所から消去され、ごほうびは残ります。',
+  emptyTitle: 'ここには何もありません',
+  until: '{{day}}まで保管',
+  restoreFor: '元に戻す：{{title}}',
+  back: '元の場所に戻しました。',
+  eraseFor: '今すぐ消去：{{title}}',
+  erase: '消去',
+  eraseAll: 'すべて消去',
+  ask: '「{{title}}」を消去しますか？',
+  askAll: 'ここにあるものをすべて消去しますか？',
+  askBody: '内容はほかのデバイスからも完全に消えます。もらったごほうびはそのままです。',
+  erased: '消去しました。',
+};

@@ -1,5 +1,4 @@
 export const routines = {
-  thisMorning: '今朝',
   paused: 'お休み中',
   pausedBody: 'いまはお休み中です。日付を決めるか完了すると、また始まります。',
   lastDone: '前回の完了',

@@ -40,7 +40,6 @@ export const tasks = {
     wake: '戻す',
     wakeFor: '今すぐ戻す：{{title}}',
     until: '{{when}}まで',
-    repeats: 'くり返し',
     steps: 'ステップ：{{total}}個中{{done}}個完了',
     offerFinish: 'ステップが全部できました。タスクも完了にしますか？',
   },

@@ -24,7 +24,7 @@ export const common = {
   kinds: { blossom: '벚꽃', cat: '고양이', capybara: '카피바라', bunny: '토끼' },
   stages: { baby: '아기', young: '어린이', grown: '어른', special: '특별' },
   companionLabel: '{{name}}, {{kind}}, {{stage}}',
-  snoozes: { hour: '1시간', evening: '오늘 저녁', tomorrow: '내일' },
+  snoozes: { hour: '1시간', evening: '오늘 저녁', tomorrow: '내일', morning: '오늘 아침' },
   text: {
     blank: '한두 단어면 충분해요.',
     tooLong: '조금 길어요. {{limit, number}}자까지 쓸 수 있어요.',

@@ -1,1 +1,16 @@
-export const deleted = {};
+export const deleted = {
+  title: '최근 삭제한 항목',
+  hint: '되돌리거나 지금 바로 지울 수 있어요',
+  about: '삭제한 할 일은 여기서 30일 동안 기다려요. 그 뒤 내용은 모든 곳에서 지워지고, 보상은 그대로 남아요.',
+  emptyTitle: '여기엔 아무것도 없어요',
+  until: '{{day}}까지 보관',
+  restoreFor: '되돌리기: {{title}}',
+  back: '원래 자리로 돌아왔어요.',
+  eraseFor: '지금 지우기: {{title}}',
+  erase: '완전히 지우기',
+  eraseAll: '모두 지우기',
+  ask: '“{{title}}” 항목을 완전히 지울까요?',
+  askAll: '여기 있는 것을 모두 지울까요?',
+  askBody: '내용은 다른 기기에서도 완전히 사라져요. 받은 보상은 그대로예요.',
+  erased: '지웠어요.',
+};

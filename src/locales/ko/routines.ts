@@ -1,5 +1,4 @@
 export const routines = {
-  thisMorning: '오늘 아침',
   paused: '쉬는 중',
   pausedBody: '지금은 쉬고 있어요. 날짜를 정하거나 완료하면 다시 시작해요.',
   lastDone: '마지막 완료',

@@ -37,7 +37,6 @@ export const tasks = {
     wake: '깨우기',
     wakeFor: '지금 깨우기: {{title}}',
     until: '{{when}}까지',
-    repeats: '반복',
     steps: '단계: {{total}}개 중 {{done}}개 완료',
     offerFinish: '단계를 모두 끝냈어요. 할 일도 완료할까요?',
   },

@@ -25,7 +25,7 @@ export const common = {
   kinds: { blossom: 'Kiraz çiçeği', cat: 'Kedi', capybara: 'Kapibara', bunny: 'Tavşan' },
   stages: { baby: 'Bebek', young: 'Genç', grown: 'Yetişkin', special: 'Özel' },
   companionLabel: '{{name}}, {{kind}}, {{stage}}',
-  snoozes: { hour: '1 saat', evening: 'Bu akşam', tomorrow: 'Yarın' },
+  snoozes: { hour: '1 saat', evening: 'Bu akşam', tomorrow: 'Yarın', morning: 'Bu sabah' },
   text: {
     blank: 'Bir iki kelime yeter.',
     tooLong: 'Biraz uzun oldu. En fazla {{limit, number}} karakter sığıyor.',

@@ -1,1 +1,16 @@
-export const deleted = {};
+export const deleted = {
+  title: 'Son silinenler',
+  hint: 'Bir görevi geri getir ya da hemen sil',
+  about: 'Silinen görevler burada 30 gün bekler. Sonra yazıları her yerden silinir, ödülleri sende kalır.',
+  emptyTitle: 'Burada bekleyen bir şey yok',
+  until: 'Son gün: {{day}}',
+  restoreFor: 'Geri getir: {{title}}',
+  back: 'Eski yerine döndü.',
+  eraseFor: 'Hemen sil: {{title}}',
+  erase: 'Kalıcı olarak sil',
+  eraseAll: 'Tümünü kalıcı olarak sil',
+  ask: '“{{title}}” kalıcı olarak silinsin mi?',
+  askAll: 'Buradaki her şey kalıcı olarak silinsin mi?',
+  askBody: 'Yazılar diğer cihazlarından da kalıcı olarak gider. Kazandıkların sende kalır.',
+  erased: 'Kalıcı olarak silindi.',
+};

@@ -1,5 +1,4 @@
 export const routines = {
-  thisMorning: 'Bu sabah',
   paused: 'Duraklatıldı',
   pausedBody: 'Şimdilik duraklatıldı. Bir tarih verince ya da bitirince yeniden başlar.',
   lastDone: 'En son yapıldı',

@@ -40,7 +40,6 @@ export const tasks = {
     wake: 'Uyandır',
     wakeFor: 'Şimdi uyandır: {{title}}',
     until: 'Dönüş: {{when}}',
-    repeats: 'Tekrarlanır',
     steps: 'Biten adımlar: {{done}}/{{total}}',
     offerFinish: 'Tüm adımlar tamam. Görev bitsin mi?',
   },

@@ -24,7 +24,7 @@ export const common = {
   kinds: { blossom: '樱花', cat: '猫咪', capybara: '水豚', bunny: '兔子' },
   stages: { baby: '宝宝', young: '少年', grown: '成年', special: '特别' },
   companionLabel: '{{name}}，{{kind}}，{{stage}}',
-  snoozes: { hour: '1 小时', evening: '今晚', tomorrow: '明天' },
+  snoozes: { hour: '1 小时', evening: '今晚', tomorrow: '明天', morning: '今天早上' },
   text: {
     blank: '写一两个词就够了。',
     tooLong: '有点长了，最多可以写 {{limit, number}} 个字。',

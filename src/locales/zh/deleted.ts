@@ -1,1 +1,16 @@
-export const deleted = {};
+export const deleted = {
+  title: '最近删除',
+  hint: '找回任务，或立即抹除',
+  about: '删除的任务会在这里保留 30 天。之后其文字会从各处抹除，奖励依然保留。',
+  emptyTitle: '这里什么也没有',
+  until: '保留至 {{day}}',
+  restoreFor: '找回：{{title}}',
+  back: '已回到原处。',
+  eraseFor: '立即抹除：{{title}}',
+  erase: '抹除',
+  eraseAll: '全部抹除',
+  ask: '要抹除“{{title}}”吗？',
+  askAll: '要抹除这里的全部内容吗？',
+  askBody: '文字会永久消失，其他设备上也一样。得到的奖励都还是你的。',
+  erased: '已抹除。',
+};

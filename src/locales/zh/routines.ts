@@ -1,5 +1,4 @@
 export const routines = {
-  thisMorning: '今天早上',
   paused: '已暂停',
   pausedBody: '暂时停下了。定个日期或完成它，就会重新开始。',
   lastDone: '上次完成',

@@ -37,7 +37,6 @@ export const tasks = {
     wake: '唤醒',
     wakeFor: '现在唤醒：{{title}}',
     until: '暂缓至 {{when}}',
-    repeats: '重复',
     steps: '步骤：已完成 {{done}}/{{total}}',
     offerFinish: '步骤都完成了。要完成任务吗？',
   },

@@ -127,7 +127,10 @@ export const systemReminders: Reminders = {
     // tap that is replayed when the app is opened from Recents.
     notifee
       .getInitialNotification()
-      .then((detail) => detail?.pressAction?.id === TAP && pass({ type: EventType.PRESS, detail }), console.warn);
+      .then(
+        (detail) => (detail?.pressAction?.id === TAP ? pass({ type: EventType.PRESS, detail }) : undefined),
+        console.warn,
+      );
   },
 
   openSettings(page) {

@@ -1,4 +1,4 @@
-import { addSteps } from '@/domain/tasks/steps';
+import { addNextSteps } from '@/domain/tasks/steps';
 import { addTasks } from '@/domain/tasks/tasks';
 import { t } from '@/locales';
 import { undoably } from '@/store/ui/undoably';
@@ -13,6 +13,6 @@ export function parkThoughts(titles: string[]): void {
 
 /** The answer to "Where did you leave off?". */
 export function keepNextSteps(taskId: string, titles: string[]): void {
-  undoably(t('focus.leftOff.kept'), (context) => addSteps(context, taskId, titles));
+  undoably(t('focus.leftOff.kept'), (context) => addNextSteps(context, taskId, titles));
   dismissResult();
 }

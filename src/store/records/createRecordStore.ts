@@ -1,22 +1,21 @@
 import { createStore } from 'zustand/vanilla';
 
 import { crossTab } from '@/db/crossTab';
-import { createDatabase, type Database } from '@/db/database';
-import { NewerFormat, type KeyValues } from '@/db/encoding';
+import { createDatabase } from '@/db/database';
+import { type KeyValues, NewerFormat } from '@/db/encoding';
 import { Outbox } from '@/db/outbox';
-import { NO_DATA, withRecords, withStoredGroups, type Data } from '@/domain/records/data';
+import { type Data, NO_DATA, withRecords, withStoredGroups } from '@/domain/records/data';
 import { eraseExpired } from '@/domain/records/erasure';
 import { closingDay, groupIdOf, mergeGroup } from '@/domain/records/groups';
 import { signNotes } from '@/domain/records/notes';
 import { isWhole } from '@/domain/records/patches';
-import { NEW_DEVICE, type DeviceState } from '@/types/device';
+import { unreadOccurrences } from '@/domain/routines/schedule';
+import { type DeviceState, NEW_DEVICE } from '@/types/device';
 import type { AnyRecord } from '@/types/records';
 import type { Day } from '@/types/time';
 import { createQueue } from '@/utils/queue';
 
 import type { RecordState, RecordStore } from './types';
-
-export type { RecordState, RecordStore };
 
 const FIRST_RETRY_MS = 500;
 const LAST_RETRY_MS = 30_000;
@@ -56,12 +55,18 @@ export function createRecordStore(storage: KeyValues, today: () => Day, beforeCl
     if (upgrading !== getState().upgrading) setState({ upgrading });
   }
 
+  async function withDueOccurrences(data: Data): Promise<Data> {
+    const ids = unreadOccurrences(data.groups, today());
+    const found = ids.length > 0 ? await db.readGroups(ids) : [];
+    return found.length > 0 ? withDueOccurrences(withStoredGroups(data, found)) : data;
+  }
+
   async function reload(): Promise<void> {
     const before = getState();
     const ids = [...before.data.groups.keys(), ...outbox.contents().records.map(groupIdOf)];
     stale = false;
     const snapshot = await db.snapshot(before.historyFrom || today(), ids);
-    const stored = withStoredGroups({ ...NO_DATA, totals: snapshot.totals }, snapshot.groups);
+    const stored = await withDueOccurrences(withStoredGroups({ ...NO_DATA, totals: snapshot.totals }, snapshot.groups));
     const unsaved = outbox.contents();
     const device = { ...snapshot.device, ...unsaved.device };
     writer = crossTab.tabName || snapshot.writer;

@@ -2,16 +2,19 @@ import { useStore } from 'zustand';
 
 import type { CompanionId } from '@/constants/catalogue';
 import { deviceStorage } from '@/db/database';
-import { activeCompanion, changeSetting, hasPlus, profileOf, type Profile } from '@/domain/profile/profile';
+import { activeCompanion, changeSetting, hasPlus, type Profile, profileOf } from '@/domain/profile/profile';
 import type { Context } from '@/domain/records/data';
-import { readNow, advanceClock, useClock } from '@/store/time/clock';
+import { advanceClock, readNow, setDayStart, useClock } from '@/store/time/clock';
 import type { DeviceState } from '@/types/device';
 import type { AnyRecord, Settings } from '@/types/records';
 
-import { createRecordStore, type RecordState } from './createRecordStore';
+import { createRecordStore } from './createRecordStore';
 import { flushEdits } from './pendingEdits';
+import type { RecordState } from './types';
 
 export const recordStore = createRecordStore(deviceStorage(), () => readNow().day, flushEdits);
+
+recordStore.store.subscribe(({ data }) => setDayStart(profileOf(data).settings.dayStart));
 
 export const useRecords = <T>(select: (state: RecordState) => T): T => useStore(recordStore.store, select);
 export const useProfile = <T>(select: (profile: Profile) => T): T => useRecords(({ data }) => select(profileOf(data)));

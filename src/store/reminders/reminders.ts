@@ -2,23 +2,27 @@ import { Platform } from 'react-native';
 import { create } from 'zustand';
 
 import {
+  countWithReminders,
   MAX_REMINDERS,
   planReminders,
+  type ScheduledReminder,
   snoozeByDefault,
   stillStands,
-  type ScheduledReminder,
 } from '@/domain/reminders/reminders';
 import { finish, wholeTask } from '@/domain/tasks/finishing';
+import { idAsShown } from '@/domain/tasks/taskView';
+import { momentOf } from '@/domain/time/calendar';
 import { t } from '@/locales';
 import { systemReminders } from '@/services/reminders/system';
 import {
-  reminderKey,
   type Permission,
+  type Reminder,
   type ReminderEvent,
+  reminderKey,
   type Reminders,
   type ReminderText,
 } from '@/services/reminders/types';
-import { currentContext, recordStore, dispatch } from '@/store/records/recordStore';
+import { currentContext, dispatch, recordStore } from '@/store/records/recordStore';
 import { useFormat } from '@/store/ui/locale';
 import { showToast } from '@/store/ui/toast';
 import { refresher } from '@/utils/queue';
@@ -28,6 +32,8 @@ interface ReminderState {
   /** Null until it has been read. */
   permission: Permission | null;
   exactAlarmsAllowed: boolean;
+  /** How many tasks have a reminder that cannot ring, for want of the permission. */
+  silent: number;
   /** The page that a tapped notification asks for, until the screens are there to open it. */
   opening: '/focus' | `/task/${string}` | null;
 }
@@ -36,6 +42,7 @@ export const useReminderState = create<ReminderState>(() => ({
   service: systemReminders,
   permission: null,
   exactAlarmsAllowed: true,
+  silent: 0,
   opening: null,
 }));
 
@@ -67,12 +74,26 @@ export async function askPermission(): Promise<void> {
   await refreshReminders();
 }
 
-function wordsFor({ task, fireAt }: ScheduledReminder): ReminderText {
+function wordsFor({ task, fireAt, isNudge }: ScheduledReminder): ReminderText {
   const { title, dueTime, reminderOffsetMin, snoozedUntil } = task;
+  if (isNudge) return { title, body: t('reminders.body.nudge') };
   if (fireAt === snoozedUntil) return { title, body: t('reminders.body.again') };
   if (!reminderOffsetMin || !dueTime) return { title, body: t('reminders.body.now') };
   const left = { time: useFormat.getState().time(dueTime), minutes: reminderOffsetMin };
   return { title, body: t(reminderOffsetMin === 60 ? 'reminders.body.inAnHour' : 'reminders.body.inMinutes', left) };
+}
+
+function noteSilent(silent: number): void {
+  useReminderState.setState({ silent });
+  if (silent < recordStore.store.getState().device.silentRemindersSeen) {
+    recordStore.commit([], { silentRemindersSeen: silent });
+  }
+}
+
+/** The user has been told that these reminders cannot ring, so Today says so again only when there are more. */
+export function acknowledgeSilent(): void {
+  const { data, now } = currentContext();
+  recordStore.commit([], { silentRemindersSeen: countWithReminders(data.groups, now) });
 }
 
 /** What this run of the app has scheduled, and how. A force-stopped Android app loses its alarms but still lists them. */
@@ -85,6 +106,7 @@ export const refreshReminders = refresher(async () => {
   const held = await service.held();
   const { data, now } = currentContext();
 
+  noteSilent(granted ? 0 : countWithReminders(data.groups, now));
   const standing = held.filter(({ taskId, fireAt }) => stillStands(data.groups, taskId, fireAt, now));
   const room = MAX_REMINDERS - standing.filter(({ shown }) => !shown).length;
   const plan = granted ? planReminders(data.groups, now, room) : [];
@@ -109,9 +131,17 @@ export const refreshReminders = refresher(async () => {
   }
 });
 
-export function answerReminder(event: ReminderEvent): void {
-  if (event.kind === 'done') dispatch((context) => finish(context, wholeTask(event.taskId)));
-  if (event.kind === 'snooze') dispatch((context) => snoozeByDefault(context, event.taskId));
+async function pressButton(button: 'done' | 'snooze', { taskId, fireAt }: Reminder): Promise<void> {
+  await recordStore.loadTasks([taskId]);
+  dispatch((context) => {
+    const id = idAsShown(context.data.groups, taskId, momentOf(fireAt, context.now));
+    if (id === null) return [];
+    return button === 'done' ? finish(context, wholeTask(id)) : snoozeByDefault(context, id);
+  });
+}
+
+export async function answerReminder(event: ReminderEvent): Promise<void> {
+  if (event.kind === 'done' || event.kind === 'snooze') await pressButton(event.kind, event);
   if (event.kind === 'open') useReminderState.setState({ opening: `/task/${event.taskId}` });
   if (event.kind === 'openFocus') useReminderState.setState({ opening: '/focus' });
   if (event.kind === 'refused') showToast({ text: t('reminders.inApp', { ...event.text }) });

@@ -1,6 +1,6 @@
 import { datedId, splitId } from '@/domain/routines/ids';
 import { marksOf } from '@/domain/routines/occurrences';
-import type { RecordStore } from '@/store/records/createRecordStore';
+import type { RecordStore } from '@/store/records/types';
 
 const BATCH = 8;
 

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { SyncStatus, SyncStore } from '@/services/sync/types';
-import type { RecordStore } from '@/store/records/createRecordStore';
+import type { RecordStore } from '@/store/records/types';
 import type { Instant } from '@/types/time';
 
 import { withholdCoins } from './receiving';

@@ -1,8 +1,8 @@
 import { groupIdOf } from '@/domain/records/groups';
 import { holdsWords } from '@/domain/records/words';
-import type { RecordStore } from '@/store/records/createRecordStore';
+import type { RecordStore } from '@/store/records/types';
 
-import { markErased, readTombstones, recordsIn, totalSpent, type Round } from './round';
+import { markErased, readTombstones, recordsIn, type Round, totalSpent } from './round';
 
 export function withholdCoins(recordStore: RecordStore, coinsWithheld: number): void {
   if (recordStore.store.getState().device.coinsWithheld !== coinsWithheld) recordStore.commit([], { coinsWithheld });

@@ -1,12 +1,12 @@
 import type { Pull, SyncStore } from '@/services/sync/types';
-import type { RecordStore } from '@/store/records/createRecordStore';
+import type { RecordStore } from '@/store/records/types';
 import type { Instant } from '@/types/time';
 import { createQueue } from '@/utils/queue';
 
 import { dropErasedWords, dropOldVersions, joinSmallChunks, removeObsolete } from './compaction';
-import { newProgress, progressFrom, type FormatOneProgress, type Progress } from './progress';
+import { type FormatOneProgress, newProgress, type Progress, progressFrom } from './progress';
 import { receive, withholdCoins } from './receiving';
-import { usableChunks, type Round } from './round';
+import { type Round, usableChunks } from './round';
 import { send } from './sending';
 
 export interface Outcome {

@@ -1,7 +1,7 @@
 import { upgradeRecords } from '@/domain/records/upgrade';
-import { chunksNamed, type Chunk, type Contents } from '@/services/sync/chunks';
+import { type Chunk, chunksNamed, type Contents } from '@/services/sync/chunks';
 import type { Pull, SyncStore } from '@/services/sync/types';
-import type { RecordStore } from '@/store/records/createRecordStore';
+import type { RecordStore } from '@/store/records/types';
 import type { Patch } from '@/types/records';
 import type { Instant } from '@/types/time';
 

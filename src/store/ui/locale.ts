@@ -5,6 +5,7 @@ import { switchLanguage } from '@/locales';
 import { createFormat, type Format } from '@/services/platform/format';
 import { systemLocale } from '@/services/platform/system';
 import { recordStore } from '@/store/records/recordStore';
+import { readNow } from '@/store/time/clock';
 
 export const useFormat = create<Format>(() => createFormat({ language: 'en', tag: 'en', hour12: undefined }));
 
@@ -21,6 +22,8 @@ export async function followLocale(): Promise<void> {
 /** Loads the data and the language. Work that starts with no screen, such as a widget's tick, awaits this first. */
 export async function loadApp(): Promise<boolean> {
   const opened = await recordStore.open();
+  // Only now is it known when the day starts, and in the small hours it may still be the one before.
+  if (opened) await recordStore.loadHistory(readNow().day).catch(() => {});
   await followLocale();
   return opened;
 }

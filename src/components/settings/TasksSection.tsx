@@ -1,0 +1,22 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Row';
+import { useT } from '@/hooks/useT';
+
+export function TasksSection(): ReactElement {
+  const t = useT();
+  return (
+    <Card title={t('common.tabs.tasks')}>
+      <Row
+        testID="open-deleted"
+        icon="trash-outline"
+        tint="lilac"
+        title={t('deleted.title')}
+        subtitle={t('deleted.hint')}
+        onPress={() => router.navigate('/deleted')}
+      />
+    </Card>
+  );
+}
