@@ -15,7 +15,11 @@ const project = (platform) => ({
   testMatch: ['<rootDir>/tests/unit/**/*.test.{ts,tsx}'],
   // Long seeded runs of code with no platform in it would only repeat themselves under a second preset.
   testPathIgnorePatterns: [platform === 'ios' ? '\\.android\\.test\\.' : '\\.(once|ios)\\.test\\.'],
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    // Jest does not follow the pattern by which chrono exports its languages.
+    '^chrono-node/(.+)$': '<rootDir>/node_modules/chrono-node/dist/cjs/locales/$1/index.js',
+  },
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/support/mocks.js'],
   transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join('|')})`],
 });

@@ -1,9 +1,9 @@
+import { FITS } from '../src/constants/anchors';
+import type { OutfitId } from '../src/constants/catalogue';
 import { at, flat, join, line, pair, plump, shape, shine, square, tube } from './draw';
 import { leaf, sakura } from './motifs';
 import { C, mix } from './palette';
-import { box, circle, circles, crescent, heart, oval, sparkle, star } from './paths';
-import { FITS } from '../src/constants/anchors';
-import type { OutfitId } from '../src/constants/catalogue';
+import { box, circle, circles, crescent, heart, oval, sparkle, star, times } from './paths';
 
 // Each is drawn around the point where it meets the body.
 const DRAWINGS: Record<OutfitId, string> = {
@@ -42,6 +42,52 @@ const DRAWINGS: Record<OutfitId, string> = {
       line(['M-14 -22L-11 -25', 'M-6 -21L-3 -24'], C.amber, 2),
     ),
     sakura(22, -10, 9, { fill: C.white }),
+  ),
+  'star-clip': at(0, 0, { turn: 14 }, shape(box(-21, -1, 36, 8, 4), C.lilac), plump(star(4, 0, 17), C.honey)),
+  bandana: join(
+    shape(
+      'M-36 -8Q0 3 36 -8Q26 14 0 25Q-26 14 -36 -8Z',
+      C.clay,
+      flat(circles([-18, 3, 2.6], [0, 5, 2.6], [18, 3, 2.6], [-8, 13, 2.6], [8, 13, 2.6]), C.cream),
+    ),
+  ),
+  beanie: join(
+    shape(circle(0, -38, 9), C.cream),
+    plump('M-31 -4C-31 -43 31 -43 31 -4Z', C.sea, line('M-32 -20Q0 -27 32 -20', C.cream, 4.5)),
+    shape(
+      'M-33 -10Q0 -17 33 -10Q37 -3 33 4Q0 -3 -33 4Q-37 -3 -33 -10Z',
+      C.sky,
+      line(
+        times(7, (i) => `M${-24 + i * 8} -16V4`),
+        C.sea,
+        2,
+      ),
+    ),
+  ),
+  'bow-tie': join(
+    pair(
+      shape(
+        'M0 4L19 -7Q23 -8 23 -3V11Q23 16 19 15Z',
+        C.violet,
+        flat(circles([16, 0, 2], [16, 8, 2], [10, 4, 1.6]), C.mist),
+      ),
+    ),
+    shape(box(-5.5, -2.5, 11, 13, 4.5), C.lilac),
+  ),
+  'party-hat': at(
+    0,
+    0,
+    { turn: 8 },
+    shape('M-21 1L0 -42L21 1Q0 9 -21 1Z', C.sky, line(['M-22 -4L18 -14', 'M-14 -20L12 -28'], C.butter, 5.5)),
+    shape(circle(0, -44, 6.5), C.rose),
+  ),
+  beret: at(
+    0,
+    0,
+    { turn: -10 },
+    tube('M2 -23L4 -29', C.berry, 2),
+    shape(box(-25, -6, 50, 10, 5), C.berry),
+    plump(oval(0, -12, 38, 13), C.rose, shine('M-26 -14Q-21 -19 -12 -20', 2.6)),
   ),
   'flower-crown': join(
     tube('M-38 3Q0 -13 38 3', C.moss, 3),

@@ -1,17 +1,8 @@
-import { companion } from './companions';
-import { decoration } from './decorations';
-import { flat, square, svg } from './draw';
-import { outfit } from './outfits';
-import { box } from './paths';
-import { PICTURES, TOKENS } from './spots';
-import { scene } from './worlds';
 import { CANVAS, outfitPlace } from '../src/constants/anchors';
 import {
   COMPANION_IDS,
   COMPANION_SPOT_SIZE,
   type CompanionId,
-  type DecorationId,
-  DECORATIONS,
   type OutfitId,
   OUTFITS,
   type ScenePoint,
@@ -21,6 +12,16 @@ import {
   type World,
   WORLDS,
 } from '../src/constants/catalogue';
+import { type DecorationId, DECORATIONS } from '../src/constants/decorations';
+import { ROOM_STYLES } from '../src/constants/roomStyles';
+import { companion } from './companions';
+import { decoration } from './decorations';
+import { flat, square, svg } from './draw';
+import { outfit } from './outfits';
+import { box } from './paths';
+import { PICTURES, TOKENS } from './spots';
+import { scene } from './worlds';
+import { styleSample } from './worlds/room';
 
 export const OVERVIEW_WIDTH = 1440;
 
@@ -66,8 +67,9 @@ export function overview(): string {
   const wearers = COMPANION_IDS.flatMap((id) => STAGES.map((stage) => ({ id, stage })));
   const sections = [
     { columns: 8, pictures: wearers.map(({ id, stage }) => companion(id, stage, 'calm')) },
-    { columns: 7, pictures: OUTFITS.map(({ id }, i) => dressed(COMPANION_IDS[i % 4] ?? 'blossom', 'young', id)) },
+    { columns: 13, pictures: OUTFITS.map(({ id }, i) => dressed(COMPANION_IDS[i % 4] ?? 'blossom', 'young', id)) },
     { columns: 3, pictures: WORLDS.map((world, i) => furnished(world, COMPANION_IDS[i % 4] ?? 'blossom')) },
+    { columns: 18, pictures: ROOM_STYLES.map(styleSample) },
     {
       columns: 15,
       pictures: [...DECORATIONS.map(({ id }) => decoration(id)), ...Object.values({ ...PICTURES, ...TOKENS })],

@@ -30,6 +30,11 @@
       textarea {
         field-sizing: content;
       }
+      textarea::placeholder {
+        overflow: hidden;
+        text-overflow: ellipsis;
+        white-space: nowrap;
+      }
       /* Focus on a sheet that is still rising would scroll its frame, and leave the sheet out of place. */
       [aria-modal] [style*='overflow: hidden'] {
         overflow: clip !important;

@@ -3,15 +3,19 @@ import path from 'node:path';
 
 import sharp, { type Sharp } from 'sharp';
 
+import { DECORATIONS } from '@/constants/decorations';
+
 import { companion } from '../art/companions';
 import { decoration } from '../art/decorations';
+import { FIND_PICTURES, findsOverview } from '../art/finds';
 import { ICONS } from '../art/icons';
 import { outfit } from '../art/outfits';
 import { overview, OVERVIEW_WIDTH } from '../art/overview';
 import { PICTURES, TOKENS } from '../art/spots';
 import { scene } from '../art/worlds';
+import { ROOM_PICTURES } from '../art/worlds/room';
 import type { Mood } from '../src/constants/art';
-import { COMPANION_IDS, DECORATIONS, OUTFITS, STAGES, WORLDS } from '../src/constants/catalogue';
+import { COMPANION_IDS, OUTFITS, STAGES, WORLDS } from '../src/constants/catalogue';
 
 const ROOT = path.resolve(__dirname, '..');
 const MOODS: Mood[] = ['calm', 'glad', 'resting'];
@@ -42,6 +46,8 @@ async function main(): Promise<void> {
     ...OUTFITS.map(({ id }) => webp(`outfits/${id}`, outfit(id), 256)),
     ...WORLDS.map((world) => webp(`worlds/${world.id}`, scene(world), 1080)),
     ...DECORATIONS.map(({ id }) => webp(`decorations/${id}`, decoration(id), 256)),
+    ...ROOM_PICTURES.map(({ name, picture, width }) => webp(`room/${name}`, picture, width)),
+    ...FIND_PICTURES.map(({ name, picture, width }) => webp(`finds/${name}`, picture, width)),
     ...Object.entries(TOKENS).map(([id, picture]) => webp(`spots/${id}`, picture, 96)),
     ...Object.entries(PICTURES).map(([id, picture]) => webp(`spots/${id}`, picture, 384)),
     ...Object.entries(ICONS).map(([name, { picture, pixels, opaque }]) => {
@@ -50,6 +56,7 @@ async function main(): Promise<void> {
       return save(`assets/icons/${name}.png`, (opaque ? image.removeAlpha() : image).png({ compressionLevel: 9 }));
     }),
     smallPng('docs/images/art.png', overview(), OVERVIEW_WIDTH),
+    smallPng('docs/images/finds.png', findsOverview(), 1300),
   ]);
 }
 

@@ -1,6 +1,8 @@
-import type { DecorationId } from '../../src/constants/catalogue';
+import type { DecorationId } from '../../src/constants/decorations';
 import { at, square } from '../draw';
+import { GIFTS } from '../finds/gifts';
 import { FOREST, GARDEN } from './countryside';
+import { HOMELY } from './homely';
 import { KEEPSAKES } from './keepsakes';
 import { LIGHTS } from './lights';
 import { PLANTS } from './plants';
@@ -20,6 +22,8 @@ const DRAWINGS: Record<DecorationId, string> = {
   ...CUSHIONS,
   ...LIGHTS,
   ...KEEPSAKES,
+  ...HOMELY,
+  ...GIFTS,
   ...GARDEN,
   ...FOREST,
   ...SEASIDE,

@@ -1,8 +1,8 @@
 import { at, flat, join, line, pair, plump, shape, shine, tube, zoom } from '../draw';
-import { eyes, furryFace, smallFace } from '../face';
+import { eyes, furryFace } from '../face';
 import { leaf, sakura } from '../motifs';
 import { C, mix } from '../palette';
-import { box, circle, circles, heart, oval, polar, star, times } from '../paths';
+import { box, circle, circles, oval, polar, star, times } from '../paths';
 import { berry, dots } from './parts';
 
 const MOUSE = mix(C.stone, C.white, 0.3);

@@ -2,7 +2,7 @@ import { at, flat, join, line, pair, plump, shape, shine, tube, zoom } from '../
 import { smallFace } from '../face';
 import { daisy, leaf, twinkle } from '../motifs';
 import { C, mix } from '../palette';
-import { box, circle, heart, oval, times } from '../paths';
+import { box, circle, heart, oval } from '../paths';
 import { around, dots, ring, tilt } from './parts';
 
 const seed = (x: number, y: number, turn: number): string =>

@@ -1,9 +1,9 @@
 import { at, flat, join, line, pair, plump, shape, shine, tube, zoom } from '../draw';
 import { eyes, smallFace } from '../face';
-import { CLOUD, daisy, leaf, twinkle } from '../motifs';
-import { C, mix } from '../palette';
-import { box, circle, circles, heart, oval, polar, times } from '../paths';
-import { around, dots, drop, ring, steam, tilt } from './parts';
+import { CLOUD, leaf, twinkle } from '../motifs';
+import { C } from '../palette';
+import { box, circle, circles, oval, polar, times } from '../paths';
+import { dots, drop, ring, steam, tilt } from './parts';
 
 const drips = (...points: [x: number, y: number][]): string =>
   flat(

@@ -1,4 +1,4 @@
-import { flat, join, line, pair, plump, shape, shine, tube, zoom } from '../draw';
+import { flat, join, line, pair, plump, shape, shine, zoom } from '../draw';
 import { smallFace } from '../face';
 import { sakura, twinkle } from '../motifs';
 import { C, mix, shade } from '../palette';

@@ -1,51 +1,13 @@
-import { at, fade, flat, glow, join, line, pair, plump, shape, tube, wash } from '../draw';
-import { daisy } from '../motifs';
-import { C, mix } from '../palette';
-import { box, circle, heart, oval, times } from '../paths';
-import { cloud, type Scene, SCENE, under, WHOLE } from './scenery';
+import type { World } from '../../src/constants/catalogue';
+import type { RoomPart, RoomStyleId } from '../../src/constants/roomStyles';
+import { at, flat, glow, join, line, pair, plump, shape, tube } from '../draw';
+import { C } from '../palette';
+import { box, circle, heart, oval } from '../paths';
+import { STYLE_LAYERS } from './roomStyles';
+import { SCENE, type Scene, under } from './scenery';
+import { windowView } from './windowView';
 
-const WALL = mix(C.petal, C.cream, 0.55);
-const FLOOR = mix(C.oak, C.sand, 0.55);
-
-const wall = join(
-  flat(WHOLE, WALL),
-  times(7, (row) => times(11, (i) => daisy(i * 90 + (row % 2) * 45, 30 + row * 72, 7, mix(WALL, C.pink, 0.55), WALL))),
-  flat(box(0, 520, SCENE, 180), mix(C.mint, C.cream, 0.35)),
-  line(
-    times(18, (i) => `M${25 + i * 50} 520V690`),
-    mix(C.mint, C.leaf, 0.25),
-    3,
-  ),
-  shape(box(-10, 510, 920, 15), C.cream),
-);
-
-const floor = join(
-  flat(box(0, 680, SCENE, 220), FLOOR),
-  line(
-    times(
-      4,
-      (row) =>
-        `M0 ${680 + row * 56}H900${times(4, (i) => `M${70 + i * 240 + (row % 2) * 120} ${680 + row * 56}v56`).join('')}`,
-    ),
-    C.oak,
-    3,
-  ),
-  shape(box(-10, 664, 920, 20), C.cream),
-);
-
-// From here on x = 0 is the middle of the room.
-
-const PANE = box(-190, 70, 380, 346, 26);
-
-const view = join(
-  wash(PANE, C.sky, C.ice, C.cream),
-  glow(86, 160, 80, C.butter, 0.9),
-  flat(circle(86, 160, 34), C.butter),
-  cloud(-76, 200, 0.75),
-  cloud(110, 280, 0.5),
-  flat(oval(-110, 430, 220, 100), C.mint),
-  flat(oval(150, 440, 220, 86), mix(C.mint, C.leaf, 0.6)),
-);
+// Here x = 0 is the middle of the room.
 
 const curtain = join(
   plump(
@@ -65,8 +27,6 @@ const fairyLights = join(
 );
 
 const windowFrame = join(
-  shape(box(-206, 54, 412, 366, 36), C.white),
-  shape(PANE, C.ice, view),
   shape([box(-4, 72, 8, 344), box(-188, 236, 376, 8)], C.white),
   fairyLights,
   tube('M-232 48H232', C.oak, 7),
@@ -85,15 +45,6 @@ const bed = join(
   shape(heart(0, 510, 14), C.pink),
   shape('M-168 590H168L194 660H-194Z', C.white),
   pair(at(88, 574, { turn: 4 }, plump(box(-66, -31, 132, 62, 26), C.white))),
-  plump(
-    'M-176 622H176Q190 622 194 640L204 714Q206 734 184 734H-184Q-206 734 -204 714L-194 640Q-190 622 -176 622Z',
-    C.lilac,
-    fade(
-      0.85,
-      times(7, (i) => daisy(-162 + i * 54, i % 2 ? 682 : 704, 11, C.white, C.honey)),
-    ),
-  ),
-  plump(box(-196, 616, 392, 38, 18), C.mist),
 );
 
 const shelf = join(pair(shape('M52 14H70V42Q54 36 52 14Z', C.fur)), plump(box(-92, -1, 184, 18, 8), C.oak));
@@ -107,11 +58,10 @@ const nightstand = join(
   plump(box(-94, -1, 188, 18, 8), C.oak),
 );
 
-export const bedroom: Scene = ({ slots }) => {
+/** All of the room that the user cannot restyle. */
+export const furniture: Scene = ({ slots }) => {
   const sides = slots.filter(({ x }) => Math.abs(x - 0.5) > 0.25);
   return join(
-    wall,
-    floor,
     at(SCENE / 2, 0, {}, windowFrame, bed),
     under(
       sides.filter(({ y }) => y < 0.5),
@@ -123,3 +73,16 @@ export const bedroom: Scene = ({ slots }) => {
     ),
   );
 };
+
+export const styledBedroom = (world: World, styles: Record<RoomPart, RoomStyleId>): string =>
+  join(
+    STYLE_LAYERS[styles.wallpaper],
+    STYLE_LAYERS[styles.floor],
+    windowView('summer', 'afternoon'),
+    furniture(world),
+    STYLE_LAYERS[styles.bedding],
+  );
+
+export const FIRST_STYLES = { wallpaper: 'wallpaper-daisies', floor: 'floor-oak', bedding: 'bedding-lilac' } as const;
+
+export const bedroom: Scene = (world) => styledBedroom(world, FIRST_STYLES);

@@ -1,4 +1,4 @@
-import { SLOT_SIZE, type ScenePoint, type World } from '../../src/constants/catalogue';
+import { SLOT_SIZE, type Slot, type World } from '../../src/constants/catalogue';
 import { RESTS_AT } from '../decorations';
 import { flat, join, line, type Part, zoom } from '../draw';
 import { CLOUD } from '../motifs';
@@ -14,8 +14,8 @@ export type Scene = (world: World) => string;
 export const under = (slots: World['slots'], ...parts: Part[]): string =>
   join(slots.map(({ x, y }) => zoom(x * SCENE, (y + SLOT_SIZE * (RESTS_AT - 0.5)) * SCENE, {}, parts)));
 
-export const ledges = (world: World): ScenePoint[] => world.slots.filter(({ y }) => y < 0.5);
-export const grounded = (world: World): ScenePoint[] => world.slots.filter(({ y }) => y >= 0.5);
+export const ledges = (world: World): Slot[] => world.slots.filter(({ kind }) => kind === 'ledge');
+export const grounded = (world: World): Slot[] => world.slots.filter(({ kind }) => kind === 'floor');
 
 // Scenery that is far away has no outline, so that what the user places stands out.
 

@@ -2,7 +2,7 @@ import { at, fade, flat, glow, join, line, plump, shape, tube, wash } from '../d
 import { loosePetal, sakura, yuzu } from '../motifs';
 import { C, mix } from '../palette';
 import { box, circle, circles, oval, star, times } from '../paths';
-import { cloud, type Scene, strew, under } from './scenery';
+import { cloud, grounded, type Scene, strew, under } from './scenery';
 
 const SHORE = 'M-10 540Q70 500 160 530T340 528T540 526T730 530T910 520';
 
@@ -34,7 +34,7 @@ export const seaside: Scene = (world) =>
     at(0, 14, {}, line(SHORE, mix(C.sand, C.oak, 0.4), 26)),
     line(SHORE, C.white, 18),
     strew(44, 590, 895).map(([x, y]) => flat(circle(x, y, 3), C.oak)),
-    under(world.slots, flat(oval(0, -8, 88, 21), C.cream, 0.75)),
+    under(grounded(world), flat(oval(0, -8, 88, 21), C.cream, 0.75)),
     shape(star(672, 728, 19), C.clay),
     shape(star(232, 738, 13), C.pink),
     shape(
@@ -95,7 +95,7 @@ export const onsen: Scene = (world) =>
       mix(C.mint, C.leaf, 0.5),
     ),
     strew(30, 570, 890).map(([x, y]) => flat(oval(x, y, 9, 4.5), C.stone, 0.6)),
-    under(world.slots, flat(oval(0, -6, 88, 22), C.stone, 0.55)),
+    under(grounded(world), flat(oval(0, -6, 88, 22), C.stone, 0.55)),
     shape(oval(450, 632, 196, 88), mix(C.sky, C.mint, 0.3), line([oval(450, 656, 128, 42)], C.ice, 5)),
     rim(180, 9),
     yuzu(318, 636, 14),

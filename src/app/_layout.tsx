@@ -27,7 +27,14 @@ function Routes(): ReactElement {
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="(modals)/task/[id]" />
           <Stack.Screen name="(modals)/settings" />
+          <Stack.Screen name="(modals)/one-thing" />
+          <Stack.Screen name="(modals)/lighten" />
+          <Stack.Screen name="(modals)/still-around" />
+          <Stack.Screen name="(modals)/search" />
+          <Stack.Screen name="(modals)/import" />
           <Stack.Screen name="(modals)/deleted" />
+          <Stack.Screen name="(modals)/album" />
+
           <Stack.Screen name="(modals)/shop" />
           <Stack.Screen name="(modals)/insights" />
           <Stack.Screen name="(modals)/plus" options={{ animation: 'slide_from_bottom' }} />

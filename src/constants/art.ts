@@ -1,6 +1,5 @@
-import type { CompanionId, DecorationId, OutfitId, Stage, WorldId } from './catalogue';
-
-export { outfitPlace } from './anchors';
+import type { CompanionId, OutfitId, Stage, WorldId } from './catalogue';
+import type { DecorationId } from './decorations';
 
 export type Mood = 'calm' | 'glad' | 'resting';
 
@@ -100,6 +99,12 @@ export const OUTFIT_ART: Record<OutfitId, number> = {
   scarf: require('../../assets/art/outfits/scarf.webp'),
   glasses: require('../../assets/art/outfits/glasses.webp'),
   'sun-hat': require('../../assets/art/outfits/sun-hat.webp'),
+  'star-clip': require('../../assets/art/outfits/star-clip.webp'),
+  bandana: require('../../assets/art/outfits/bandana.webp'),
+  beanie: require('../../assets/art/outfits/beanie.webp'),
+  'bow-tie': require('../../assets/art/outfits/bow-tie.webp'),
+  'party-hat': require('../../assets/art/outfits/party-hat.webp'),
+  beret: require('../../assets/art/outfits/beret.webp'),
   'flower-crown': require('../../assets/art/outfits/flower-crown.webp'),
   'wizard-hat': require('../../assets/art/outfits/wizard-hat.webp'),
   crown: require('../../assets/art/outfits/crown.webp'),
@@ -138,6 +143,28 @@ export const DECORATION_ART: Record<DecorationId, number> = {
   'keepsake-teddy': require('../../assets/art/decorations/keepsake-teddy.webp'),
   'keepsake-radio': require('../../assets/art/decorations/keepsake-radio.webp'),
   'keepsake-fishbowl': require('../../assets/art/decorations/keepsake-fishbowl.webp'),
+  'plant-lavender': require('../../assets/art/decorations/plant-lavender.webp'),
+  'plant-fern': require('../../assets/art/decorations/plant-fern.webp'),
+  'plant-lemon': require('../../assets/art/decorations/plant-lemon.webp'),
+  'rug-leaf': require('../../assets/art/decorations/rug-leaf.webp'),
+  'rug-cloud': require('../../assets/art/decorations/rug-cloud.webp'),
+  'cushion-doughnut': require('../../assets/art/decorations/cushion-doughnut.webp'),
+  'cushion-toast': require('../../assets/art/decorations/cushion-toast.webp'),
+  'light-lava': require('../../assets/art/decorations/light-lava.webp'),
+  'light-floor': require('../../assets/art/decorations/light-floor.webp'),
+  'keepsake-clock': require('../../assets/art/decorations/keepsake-clock.webp'),
+  'keepsake-yarn': require('../../assets/art/decorations/keepsake-yarn.webp'),
+  'keepsake-globe': require('../../assets/art/decorations/keepsake-globe.webp'),
+  'keepsake-records': require('../../assets/art/decorations/keepsake-records.webp'),
+  'keepsake-guitar': require('../../assets/art/decorations/keepsake-guitar.webp'),
+  'gift-robin': require('../../assets/art/decorations/gift-robin.webp'),
+  'gift-mouse': require('../../assets/art/decorations/gift-mouse.webp'),
+  'gift-cake-stand': require('../../assets/art/decorations/gift-cake-stand.webp'),
+  'gift-seal': require('../../assets/art/decorations/gift-seal.webp'),
+  'gift-frog': require('../../assets/art/decorations/gift-frog.webp'),
+  'gift-ferris-wheel': require('../../assets/art/decorations/gift-ferris-wheel.webp'),
+  'gift-penguin': require('../../assets/art/decorations/gift-penguin.webp'),
+  'gift-owl': require('../../assets/art/decorations/gift-owl.webp'),
   'garden-sunflower': require('../../assets/art/decorations/garden-sunflower.webp'),
   'garden-strawberries': require('../../assets/art/decorations/garden-strawberries.webp'),
   'garden-watering-can': require('../../assets/art/decorations/garden-watering-can.webp'),

@@ -60,4 +60,10 @@ export const CATEGORY_COLOURS = ['#7FB7E0', '#8CC79A', '#F2BE5C', '#B49BE8', '#F
 
 export const SPACE = { xs: 4, s: 8, m: 12, l: 16, xl: 24, xxl: 32 } as const;
 export const RADIUS = { s: 8, m: 12, l: 16, sheet: 28, round: 999 } as const;
-export const SIZE = { target: 44, button: 48, content: 640 } as const;
+export const SIZE = {
+  target: 44,
+  /** What the toast needs at the foot of a screen. */
+  toast: 104,
+  button: 48,
+  content: 640,
+} as const;

@@ -4,11 +4,18 @@ import type { Group, Patch } from '@/types/records';
 import type { Day } from '@/types/time';
 
 import { crossTab } from './crossTab';
-import { DamagedValue, OlderFormat, type KeyValues } from './encoding';
+import { DamagedValue, type KeyValues, OlderFormat } from './encoding';
 import { archive } from './filing';
-import { KEY, PREFIX } from './layout';
-import { readChanges, readGroups, readHistory, readSnapshot } from './reading';
-import type { Changes, History, Snapshot } from './reading';
+import { PREFIX } from './layout';
+import {
+  type Changes,
+  type History,
+  readChanges,
+  readGroups,
+  readHistory,
+  readSnapshot,
+  type Snapshot,
+} from './reading';
 import { rebuild } from './rebuild';
 import { save, type Saved, type SaveOptions } from './saving';
 import { expireQuarantine } from './scrubbing';

@@ -6,13 +6,23 @@ import type { Day } from '@/types/time';
 import { forEachYielding, yieldToUi } from '@/utils/yielding';
 
 import { crossTab } from './crossTab';
-import { encode, NewerFormat, readTexts, tryDecode, type KeyValues } from './encoding';
+import { encode, type KeyValues, NewerFormat, readTexts, tryDecode } from './encoding';
 import { coverDay } from './filing';
-import { writeAtomically, type Texts } from './journal';
-import { allArchiveIndexKeys, archiveIndexKey, dayOfPage, FORMAT, highestSeq, KEY, PREFIX } from './layout';
-import type { ArchiveIndex, Directory, Head, Page } from './layout';
+import { type Texts, writeAtomically } from './journal';
+import {
+  allArchiveIndexKeys,
+  type ArchiveIndex,
+  archiveIndexKey,
+  dayOfPage,
+  type Directory,
+  FORMAT,
+  type Head,
+  highestSeq,
+  KEY,
+  PREFIX,
+} from './layout';
 import { emptyHead, refuseNewer } from './transaction';
-import { isFormat1, upgradePages, V1_GLIMPSE, type Pages } from './upgrade';
+import { isFormat1, type Pages, upgradePages, V1_GLIMPSE } from './upgrade';
 
 const isPage = (key: string): boolean => key.startsWith(PREFIX.open) || key.startsWith(PREFIX.archive);
 const isQuarantined = (key: string): boolean => key.startsWith(PREFIX.quarantine);

@@ -1,6 +1,7 @@
-import { OUTFITS, type CompanionId, type OutfitId, type Stage } from '@/constants/catalogue';
+import { type CompanionId, type OutfitId, OUTFITS, type Stage } from '@/constants/catalogue';
 import { stageOf } from '@/domain/companion/growth';
-import { useRecords, usePlus, useProfile } from '@/store/records/recordStore';
+import { owns } from '@/domain/world/shop';
+import { usePlus, useProfile, useRecords } from '@/store/records/recordStore';
 
 import { useT } from './useT';
 
@@ -21,7 +22,9 @@ export function useCompanion(id: CompanionId): CompanionLook {
   const plus = usePlus();
   const stage = useRecords(({ data }) => stageOf(data.totals.xp[id] ?? 0));
   const stored = useProfile(({ companions }) => companions[id]);
-  const outfit = OUTFITS.find((candidate) => candidate.id === stored?.outfitId && (plus || !candidate.rare));
+  const outfit = useProfile((profile) =>
+    OUTFITS.find((each) => each.id === stored?.outfitId && (each.rare ? plus : owns(profile, each))),
+  );
   const kind = t(`common.kinds.${id}`);
   const name = stored?.nickname || kind;
   const label = t('common.companionLabel', { name, kind, stage: t(`common.stages.${stage}`) });

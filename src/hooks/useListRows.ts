@@ -1,30 +1,35 @@
 import { useEffect, useState } from 'react';
 
 import { finishedList, openList, type OpenSegment } from '@/domain/lists/lists';
-import { finishedRows, openRows, type ListRow } from '@/domain/lists/rows';
+import { finishedRows, type ListRow, openRows } from '@/domain/lists/rows';
+import { type TodayList, todayList } from '@/domain/today/todayList';
 import { t } from '@/locales';
-import { useJustAdded } from '@/store/capture/quickAdd';
+import { useJustAdded } from '@/store/lists/justAdded';
 import { useListSnapshot } from '@/store/lists/listSnapshot';
 import { useListView } from '@/store/lists/listView';
 import { recordStore, useRecords } from '@/store/records/recordStore';
-import { useClock } from '@/store/time/clock';
 import { showToast } from '@/store/ui/toast';
+
+import { usePresentMinute } from './usePresentMinute';
 
 const PAGE = 40;
 
-export function useOpenRows(segment: OpenSegment, categoryId: string | null): ListRow[] {
+export function useOpenRows(segment: OpenSegment, categoryId: string | null): { list: TodayList; rows: ListRow[] } {
   const groups = useListSnapshot((snapshot) => snapshot.groups);
   const justAdded = useJustAdded(({ ids }) => ids);
-  const now = useClock();
+  const now = usePresentMinute();
   const openSections = useListView((view) => view.openSections);
-  const finished = segment === 'today' ? finishedList(groups, now.day, categoryId) : [];
-  return openRows(openList(groups, segment, now, categoryId), {
-    segment,
-    filtered: categoryId !== null,
-    finishedToday: finished.filter(({ finish }) => finish.day === now.day),
-    justAdded,
-    openSections,
-  });
+  const isToday = segment === 'today';
+  const list = isToday
+    ? todayList(groups, now, categoryId)
+    : { ...openList(groups, segment, now, categoryId), comingUp: [] };
+  const finishedToday = (isToday ? finishedList(groups, now.day, categoryId) : []).filter(
+    ({ finish }) => finish.day === now.day,
+  );
+  return {
+    list,
+    rows: openRows(list, { segment, filtered: categoryId !== null, finishedToday, justAdded, openSections }),
+  };
 }
 
 /** Finished tasks, read from storage a page at a time as the list is scrolled. */

@@ -21,5 +21,7 @@ function everyMinute(notify: () => void): () => void {
 
 /** For words that depend on the time of day. `useClock` stands still until a list would change. */
 export function usePresentMinute(): Moment {
-  return momentOf(useSyncExternalStore(everyMinute, minuteStart), useClock());
+  const clock = useClock();
+  // Never behind the clock, which also moves in the middle of a minute, as when a snooze ends.
+  return momentOf(Math.max(useSyncExternalStore(everyMinute, minuteStart), clock.at), clock);
 }

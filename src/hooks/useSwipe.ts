@@ -1,7 +1,7 @@
-import { useEffect, useId, useState } from 'react';
+import { useState } from 'react';
 import { Platform } from 'react-native';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
-import { useSharedValue, withSpring, type SharedValue } from 'react-native-reanimated';
+import { type SharedValue, useSharedValue, withSpring } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { haptic } from '@/services/platform/haptics';
@@ -11,7 +11,10 @@ export type Side = 'right' | 'left';
 /** How far a row has to go for a release to count. */
 export const SWIPE_THRESHOLD = 88;
 
-const FLICK_DISTANCE = 28;
+/** A finger that rests this long holds the row, and can no longer swipe it. */
+export const HOLD_MS = 500;
+
+const FLICK_DISTANCE = 64;
 const FLICK_SPEED = 600;
 /** A browser goes on reporting the last speed of a finger that has come to rest. */
 const RESTED_MS = 120;
@@ -24,23 +27,25 @@ const EDGE = 8;
 
 const SETTLE = { damping: 26, stiffness: 340, mass: 0.8, overshootClamping: true };
 
-const swiping = new Set<string>();
-const markSwiping = (row: string): void => void swiping.add(row);
-const unmarkSwiping = (row: string): void => void setTimeout(() => swiping.delete(row));
 const feelThreshold = (): void => haptic('light');
 
-/** A browser also sends a click at the end of a mouse drag. Whatever can be pressed in a row checks this first. */
-export const isSwiping = (): boolean => swiping.size > 0;
-
-interface Drag {
+interface Touch {
+  /** Where and when the finger came down. The library's own translation starts later, and differently on each platform. */
+  x: number;
+  y: number;
+  at: number;
+  held: boolean;
   direction: number;
   movedAt: number;
+  /** It has gone further up or down than sideways. */
+  steep: boolean;
 }
 
+const NO_TOUCH: Touch = { x: 0, y: 0, at: 0, held: false, direction: 0, movedAt: 0, steep: false };
+
 function swipeGesture(
-  row: string,
   offset: SharedValue<number>,
-  drag: SharedValue<Drag>,
+  touch: SharedValue<Touch>,
   onSlide: (sliding: boolean) => void,
   onSwipe: (side: Side) => void,
   canGoLeft: boolean,
@@ -52,33 +57,39 @@ function swipeGesture(
     .activeOffsetX(canGoLeft ? [-SIDEWAYS, SIDEWAYS] : SIDEWAYS)
     .failOffsetY([-STRAY, STRAY])
     .hitSlop({ horizontal: -EDGE })
+    .onBegin(({ absoluteX, absoluteY }) => {
+      'worklet';
+      touch.set({ ...NO_TOUCH, x: absoluteX, y: absoluteY, at: Date.now() });
+    })
     .onStart(() => {
       'worklet';
-      drag.set({ direction: 0, movedAt: 0 });
+      touch.set({ ...touch.get(), held: Date.now() - touch.get().at >= HOLD_MS });
       offset.set(0);
-      scheduleOnRN(markSwiping, row);
       scheduleOnRN(onSlide, true);
     })
-    .onUpdate(({ translationX }) => {
+    .onUpdate(({ absoluteX, absoluteY }) => {
       'worklet';
+      const before = touch.get();
+      if (before.held) return;
+      const sideways = absoluteX - before.x;
       // The first direction holds, so sliding back too far never does the opposite thing.
-      const direction = drag.get().direction || (canGoLeft ? Math.sign(translationX) : 1);
-      const distance = Math.max(0, translationX * direction);
+      const direction = before.direction || (canGoLeft ? Math.sign(sideways) : 1);
+      const steep = Math.abs(absoluteY - before.y) >= sideways * direction;
+      const distance = Math.max(0, Math.min(sideways * direction, steep ? SWIPE_THRESHOLD - 1 : Infinity));
       const crossed = distance >= SWIPE_THRESHOLD !== Math.abs(offset.get()) >= SWIPE_THRESHOLD;
       if (crossed) scheduleOnRN(feelThreshold);
-      drag.set({ direction, movedAt: Date.now() });
+      touch.set({ ...before, direction, steep, movedAt: Date.now() });
       offset.set(distance * direction);
     })
     .onEnd(({ velocityX }, completed) => {
       'worklet';
-      const { direction, movedAt } = drag.get();
+      const { direction, movedAt, steep } = touch.get();
       const distance = Math.abs(offset.get());
       const speed = Date.now() - movedAt > RESTED_MS ? 0 : velocityX * direction;
       const counts =
         distance >= SWIPE_THRESHOLD ? speed > -FLICK_SPEED : distance >= FLICK_DISTANCE && speed >= FLICK_SPEED;
-      if (completed && counts) scheduleOnRN(onSwipe, direction > 0 ? 'right' : 'left');
+      if (completed && counts && !steep) scheduleOnRN(onSwipe, direction > 0 ? 'right' : 'left');
       offset.set(withSpring(0, SETTLE, (settled) => settled && scheduleOnRN(onSlide, false)));
-      scheduleOnRN(unmarkSwiping, row);
     });
 }
 
@@ -87,11 +98,8 @@ export function useSwipe(
   onSwipe: (side: Side) => void,
   canGoLeft: boolean,
 ): { gesture: PanGesture; offset: SharedValue<number>; sliding: boolean } {
-  const row = useId();
-  // A row can leave its list under the finger, and then its swipe never ends.
-  useEffect(() => () => void swiping.delete(row), [row]);
   const [sliding, setSliding] = useState(false);
   const offset = useSharedValue(0);
-  const drag = useSharedValue<Drag>({ direction: 0, movedAt: 0 });
-  return { gesture: swipeGesture(row, offset, drag, setSliding, onSwipe, canGoLeft), offset, sliding };
+  const touch = useSharedValue(NO_TOUCH);
+  return { gesture: swipeGesture(offset, touch, setSliding, onSwipe, canGoLeft), offset, sliding };
 }

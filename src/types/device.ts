@@ -1,5 +1,5 @@
 import type { FocusPlan, RunningFocus } from './focus';
-import type { Instant } from './time';
+import type { Day, Instant } from './time';
 
 export interface Entitlement {
   plusActive: boolean;
@@ -14,6 +14,7 @@ export interface DeviceState {
   /** Null until Focus is first used. */
   focusPlan: FocusPlan | null;
   swipeHintSeen: boolean;
+  lastSeenOn: Day | null;
   /** How many reminders the user knows cannot ring here. */
   silentRemindersSeen: number;
   /** Spent on another device, in sync files that have yet to arrive. */
@@ -25,6 +26,7 @@ export const NEW_DEVICE: DeviceState = {
   focus: null,
   focusPlan: null,
   swipeHintSeen: false,
+  lastSeenOn: null,
   silentRemindersSeen: 0,
   coinsWithheld: 0,
 };

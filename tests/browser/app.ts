@@ -10,7 +10,7 @@ export class App {
   constructor(readonly page: Page) {}
 
   id = (testId: string, within: Page | Locator = this.page) => within.getByTestId(testId).filter({ visible: true });
-  tap = (testId: string) => this.id(testId).tap();
+  tap = (testId: string, nth?: number) => (nth === undefined ? this.id(testId) : this.id(testId).nth(nth)).tap();
   row = (title: string) => this.id('task-row').filter({ has: this.page.getByText(title, { exact: true }) });
   titles = () => this.id('task-title');
 
@@ -23,11 +23,22 @@ export class App {
     await expect(this.id('coins')).toBeVisible();
   }
 
+  async chooseFile(testId: string, name: string, text: string | Buffer) {
+    const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), this.tap(testId)]);
+    await chooser.setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(text) });
+  }
+
+  /** Lets days pass with the app open. */
+  async passDays(days: number) {
+    await this.page.clock.runFor(1500);
+    for (let day = 0; day < days; day++) await this.page.clock.fastForward('24:00:00');
+    await this.settle();
+  }
+
   /** From Today. It ends in Settings, with the result shown. */
   async restore(backup: string) {
     await this.tap('open-settings');
-    const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), this.tap('backup-import')]);
-    await chooser.setFiles({ name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(backup) });
+    await this.chooseFile('backup-import', 'backup.json', backup);
     await expect(this.id('backup-result')).toBeVisible();
   }
 
@@ -60,6 +71,13 @@ export class App {
     for (const [name, value] of Object.entries(totals)) {
       await expect(this.id(name)).toHaveText(new RegExp(`^${value}(\\D|$)`));
     }
+  }
+
+  /** Once it holds still and, unless it is `covered`, can be reached. */
+  async centreOf(target: Locator, { covered = false } = {}) {
+    if (!covered) await target.hover({ trial: true });
+    const { x, y, width, height } = (await target.boundingBox())!;
+    return { x: x + width / 2, y: y + height / 2 };
   }
 
   /** One finger from near an end of `target`, through offsets from there. With `holdMs` at 0 it lifts while moving. */
@@ -113,7 +131,8 @@ export class App {
   }
 
   /** From here on the page's time moves only by `page.clock.runFor`. */
-  pauseClock = async () => this.page.clock.pauseAt((await this.page.evaluate(() => Date.now())) + 8000);
+  pauseClock = async (afterMs = 8000) =>
+    this.page.clock.pauseAt((await this.page.evaluate(() => Date.now())) + afterMs);
 
   swipe = (title: string, side: 'right' | 'left') => this.touch(this.row(title), [[side === 'right' ? 190 : -190, 0]]);
 }

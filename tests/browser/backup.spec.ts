@@ -44,7 +44,7 @@ test('a bad file is refused by its cause, and changes nothing', async ({ app }) 
     ['', 'is empty'],
     ['{"tasks":[]}', 'isn’t a Gentle Do List backup'],
     [FIXTURE.slice(0, -50), 'cut short'],
-    [FIXTURE.replace('"format":1', '"format":2'), 'newer version'],
+    [FIXTURE.replace('"format":1', '"format":3'), 'newer version'],
     [FIXTURE.replace('"dueTime":"19:00"', '"dueTime":"25:00"'), /“dueTime” in entry \d+/],
     [Buffer.from(FIXTURE.replace('Momo', 'Zoë'), 'latin1'), 'UTF-8'],
   ] as const) {

@@ -49,7 +49,7 @@ for (const [locale, date, firstDay] of [
       await app.add('Tea');
       await app.tap('task-later');
       await expect(app.id('move-nextWeek')).toContainText(date);
-      await app.tap('move-today');
+      await page.keyboard.press('Escape');
       await app.open('Tea');
       await app.tap('repeat');
       await app.tap('repeat-weekly');

@@ -23,6 +23,7 @@ test('acceptance check 11: when Plus expires the blossom is active, and the cat 
 
 test('subscribing again brings back the companion, every outfit and every placement', async ({ app }) => {
   await becomeSubscriber(app, 'yearly');
+  await app.tap('choose-blossom');
   await app.tap('open-outfits');
   await app.tap('outfit-crown');
   await app.tap('outfits-done');
@@ -95,14 +96,14 @@ test('acceptance check 6: "Every weekday" is locked and opens the paywall; its r
   await expect(app.id('plus-lock', app.id('repeat-weekdays'))).toBeVisible();
   await app.tap('repeat-weekdays');
   await subscribe(app);
-  for (const id of ['repeat', 'repeat-weekdays']) await app.tap(id);
   await expect(app.id('repeat')).toContainText('Every weekday');
 
   await reopenAt(app, minutesIn(32 * DAY));
   await app.open('Pack lunch');
   await expect(app.id('repeat-lapsed')).toBeVisible();
+  await expect(app.id('repeat')).toContainText('Every weekday');
   for (const id of ['repeat', 'repeat-custom']) await app.tap(id);
   await subscribe(app);
   await expect(app.id('repeat-lapsed')).toBeHidden();
-  await expect(app.id('repeat')).toContainText('Every weekday');
+  await expect(app.id('repeat')).toContainText('Every week on');
 });

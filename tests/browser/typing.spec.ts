@@ -22,7 +22,7 @@ test('quick add keeps the focus, ignores a composing Return and never adds twice
   await page.keyboard.press('Enter');
   await page.keyboard.type('<b>{{count}}</b> $t(common.undo)');
   await app.id('quick-add-submit').dblclick();
-  await expect(app.titles()).toHaveText(['<b>{{count}}</b> $t(common.undo)', 'みず']);
+  await expect(app.titles()).toHaveText(['みず', '<b>{{count}}</b> $t(common.undo)']);
   await expect(field).toBeFocused();
 });
 
@@ -118,9 +118,9 @@ test('typing moves no row, and each task added after a pause is its own', async 
     expect(await page.getByTestId('task-row').first().boundingBox()).toEqual(place);
     await app.tap('quick-add-submit');
   }
-  await expect(page.getByTestId('task-title')).toHaveText(['Jam', 'Toast', 'Tea']);
+  await expect(page.getByTestId('task-title')).toHaveText(['Tea', 'Toast', 'Jam']);
   await app.swipe('Jam', 'right');
-  await expect(app.titles()).toHaveText(['Toast', 'Tea']);
+  await expect(app.titles()).toHaveText(['Tea', 'Toast']);
   await app.segment('tomorrow');
   await expect(app.titles()).toHaveText(['Later']);
 });

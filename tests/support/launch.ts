@@ -32,7 +32,23 @@ export function coldStart() {
   jest.doMock('expo-file-system', () => ({
     File: function (...parts) {
       const uri = parts.join('');
-      return { uri, exists: phone.files.has(uri), copy: async (to) => phone.files.add(to.uri) };
+      const create = () => phone.files.add(uri);
+      return {
+        uri,
+        size: 1,
+        exists: phone.files.has(uri),
+        create,
+        write() {},
+        copy: async (to) => phone.files.add(to.uri),
+      };
+    },
+    Directory: function () {},
+    Paths: {
+      cache: {
+        toString: () => 'cache/',
+        list: () =>
+          [...phone.files].map((uri) => ({ name: uri.replace('cache/', ''), delete: () => phone.files.delete(uri) })),
+      },
     },
   }));
 

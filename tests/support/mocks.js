@@ -18,7 +18,7 @@ jest.mock('expo-widgets/build/ExpoWidgets', () => ({
 }));
 jest.mock('expo-audio', () => ({
   setAudioModeAsync: jest.fn(async () => {}),
-  createAudioPlayer: jest.fn(() => ({ play: jest.fn(), seekTo: jest.fn(async () => {}) })),
+  createAudioPlayer: jest.fn(() => ({ play: jest.fn(), pause: jest.fn(), seekTo: jest.fn(async () => {}) })),
 }));
 // A widget's function is turned into text, so these are imported and never called.
 jest.mock('@expo/ui/swift-ui', () => ({}));

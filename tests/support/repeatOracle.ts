@@ -4,7 +4,7 @@ import assert from 'node:assert/strict';
 import * as fc from 'fast-check';
 import { RRule } from 'rrule';
 
-import { nextDate } from '@/domain/routines/repeats';
+import { dateAfter } from '@/domain/routines/dates';
 
 const DAY = 86_400_000;
 const WEEKDAYS = [RRule.SU, RRule.MO, RRule.TU, RRule.WE, RRule.TH, RRule.FR, RRule.SA];
@@ -55,7 +55,7 @@ let cases = 0;
 const property = fc.property(repeats, nearEdge, fc.integer({ min: -3, max: 90 }), (repeat, due, late) => {
   const today = due + late * DAY;
   const wanted = rruleOf(repeat, due).after(new Date(Math.max(due + DAY, today)), true);
-  assert.equal(nextDate(repeat, dayOf(due), dayOf(today)), dayOf(wanted));
+  assert.equal(dateAfter({ repeat, dueDate: dayOf(due) }, dayOf(Math.max(due, today - DAY))), dayOf(wanted));
   cases++;
 });
 fc.assert(property, { seed: 20270106, numRuns: 2000 });

@@ -2,7 +2,7 @@ import { finishedList, openList } from '@/domain/lists/lists';
 import { profileOf } from '@/domain/profile/profile';
 import { balanceOf } from '@/domain/rewards/totals';
 import { openTasks } from '@/domain/tasks/taskView';
-import { layoutOf } from '@/domain/world/world';
+import { layoutOf, rugUnder, worldOf } from '@/domain/world/world';
 
 const SEGMENTS = ['today', 'tomorrow', 'upcoming', 'someday'];
 const mapValues = (object, change) =>
@@ -22,6 +22,10 @@ export function describeOpen({ task, steps }) {
   };
 }
 
+/** What is seen at each of the bedroom's twelve spots: a thing, or else the rug there. */
+const roomOf = (layout) =>
+  layout.slice(0, 12).map((top, slot) => (top ?? rugUnder(worldOf('bedroom'), layout, slot))?.id ?? null);
+
 /** What a device shows, in the shape of a fixture's `shown.json`. */
 export async function shownOn(device) {
   await device.recordStore.loadHistory('2000-01-01');
@@ -38,6 +42,6 @@ export async function shownOn(device) {
     settings: profile.settings,
     categories: profile.categories.map(({ name }) => name),
     companion: profile.companions.blossom,
-    room: layoutOf(profile, 'bedroom').map((decoration) => decoration?.id ?? null),
+    room: roomOf(layoutOf(profile, 'bedroom')),
   };
 }

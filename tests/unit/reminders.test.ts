@@ -159,7 +159,7 @@ describe('with the app closed', () => {
 
   test('Done on a reminder with no date in its id, as the first release left them, closes that day and no other', async () => {
     const undated = rung.replace('_2027-01-06', '');
-    for (const _ of ['once', 'again']) await coldStart().notify(ACTION_PRESS, undated, 'done');
+    for (let press = 0; press < 2; press++) await coldStart().notify(ACTION_PRESS, undated, 'done');
     app = await openApp();
     expect([app.open().map(({ task }) => task.dueDate), app.data.totals.coins]).toEqual([['2027-01-07'], 5]);
   });

@@ -1,6 +1,6 @@
 import { growthOf } from '@/domain/companion/growth';
 import { put } from '@/domain/records/writing';
-import { milestoneOf } from '@/domain/rewards/milestones';
+import { milestonesOf } from '@/domain/rewards/milestones';
 import { paidBy } from '@/domain/rewards/rewards';
 import { balanceOf } from '@/domain/rewards/totals';
 import { finish, reopen, wholeTask } from '@/domain/tasks/finishing';
@@ -96,7 +96,7 @@ test('open steps stay unpaid, the last step never finishes its task, and deletin
 test('the bloom and a new stage are each marked once, when they are reached', () => {
   const milestones = add(21).map((task) => {
     const [reward] = device.dispatch(finish, task);
-    return milestoneOf(device.data, reward);
+    return milestonesOf(device.data, reward)[0] ?? null;
   });
   expect(milestones.flatMap((milestone, index) => (milestone ? [[index + 1, milestone]] : []))).toEqual([
     [5, { kind: 'bloom' }],

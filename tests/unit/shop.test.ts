@@ -1,32 +1,36 @@
-import { DECORATIONS } from '@/constants/catalogue';
+import { DECORATIONS } from '@/constants/decorations';
 import { profileOf } from '@/domain/profile/profile';
 import { finish, wholeTask } from '@/domain/tasks/finishing';
 import { addTasks } from '@/domain/tasks/tasks';
-import { decorationsOf, layoutOf } from '@/domain/world/world';
+import { decorationsOf, layoutOf, rugUnder, worldOf } from '@/domain/world/world';
 import { endPlus, subscribe } from '@/store/plus/plus';
-import { recordStore, dispatch } from '@/store/records/recordStore';
+import { dispatch, recordStore } from '@/store/records/recordStore';
 import { clearToast, useToast } from '@/store/ui/toast';
-import { buyDecoration, moveDecoration, placeDecoration } from '@/store/world/world';
+import { buyWare, moveDecoration, placeDecoration } from '@/store/world/world';
 
 const room = (worldId) => layoutOf(profileOf(recordStore.store.getState().data), worldId);
 
 beforeAll(() => recordStore.open());
 afterEach(clearToast);
 
-test('Place in a full room says so and replaces nothing', () => {
+test('Place takes a slot that suits the thing, and with none says so and replaces nothing', () => {
   for (const { id } of dispatch((context) => addTasks(context, Array(200).fill('Task'), null, null))) {
     dispatch((context) => finish(context, wholeTask(id)));
   }
-  const [last, ...others] = decorationsOf('bedroom')
-    .slice(1, 14)
-    .filter(({ startSlot }) => startSlot === undefined);
-  for (const decoration of [...others, last]) buyDecoration(decoration);
-  others.forEach(placeDecoration);
+  const rugs = decorationsOf('bedroom')
+    .filter(({ category }) => category === 'rugs')
+    .slice(0, 5);
+  const cushion = DECORATIONS.find(({ id }) => id === 'cushion-plain');
+  const cactus = DECORATIONS.find(({ id }) => id === 'plant-cactus');
+  for (const ware of [...rugs, cactus]) buyWare(ware, 'Name');
+  for (const decoration of [...rugs.slice(0, 4), cushion, cactus]) placeDecoration(decoration);
   const full = room('bedroom');
-  expect(full).not.toContain(null);
-  clearToast();
-  placeDecoration(last);
-  expect(useToast.getState().toast.text).toContain('Every spot is taken');
+  const bedroom = worldOf('bedroom');
+  const kindOf = (decoration) => bedroom.slots[full.indexOf(decoration)].kind;
+  expect([rugs[3], cushion, cactus].map(kindOf)).toEqual(['rug', 'floor', 'ledge']);
+  expect(rugUnder(bedroom, full, full.indexOf(cushion))).toBe(rugs[0]);
+  placeDecoration(rugs[4]);
+  expect(useToast.getState().toast.text).toContain('No free spot suits it');
   expect(room('bedroom')).toEqual(full);
 });
 

@@ -166,7 +166,10 @@ describe('a file that cannot be read means later', () => {
   });
 
   test.each([2, 5])('%i oldest files that cannot be read hold up no other', async (count) => {
-    for (let index = 0; index <= count; index++) (a.add(`Task ${index}`), await a.sync.run());
+    for (let index = 0; index <= count; index++) {
+      a.add(`Task ${index}`);
+      await a.sync.run();
+    }
     const broken = [...files.keys()].slice(0, count);
     const { read } = b.folder;
     b.folder.read = (name) => (broken.includes(name) ? Promise.reject(new Error('refused')) : read(name));

@@ -1,4 +1,10 @@
-import { readLines, readName } from '@/domain/text/text';
+import { readList, titlesOf } from '@/domain/text/list';
+import { isProblem, readName } from '@/domain/text/text';
+
+function readLines(text, limit) {
+  const list = readList(text, limit);
+  return isProblem(list) ? list : titlesOf(list);
+}
 
 test.each(['', '   ', '\u3000', '\u200B\u200B', '\uFEFF \u2060', '\n\r\n', '\u3164', '- \n* '])(
   '%j is blank',
@@ -23,24 +29,9 @@ test.each(['\n', '\r\n', '\r', '\u2028', '\n\n \n'])('lines that end in %j becom
   expect(readLines(['a', 'b', 'c', ''].join(ending), 200)).toEqual(['a', 'b', 'c']);
 });
 
-test.each([
-  '- ',
-  '* ',
-  '\t•\t',
-  '・',
-  '– ',
-  '1. ',
-  '12) ',
-  '(3) ',
-  '１．',
-  '2、',
-  '[ ] ',
-  '- [ ] ',
-  '- [x] ',
-  '1. [ ] ',
-  '☐ ',
-])('a pasted line loses the marker %j', (marker) =>
-  expect(readLines(`${marker}Milk\n${marker}Eggs`, 200)).toEqual(['Milk', 'Eggs']),
+test.each(['- ', '* ', '•\t', '・', '– ', '1. ', '12) ', '(3) ', '１．', '2、', '[ ] ', '- [ ] ', '1. [ ] ', '☐ '])(
+  'a pasted line loses the marker %j',
+  (marker) => expect(readLines(`${marker}Milk\n${marker}Eggs`, 200)).toEqual(['Milk', 'Eggs']),
 );
 
 test('what only looks like a marker stays', () => {

@@ -3,9 +3,9 @@ import * as fc from 'fast-check';
 import { deviceStorage } from '@/db/database';
 import { wholeTask } from '@/domain/tasks/finishing';
 import { addSteps } from '@/domain/tasks/steps';
+import { addTasks } from '@/domain/tasks/tasks';
 import { taskView } from '@/domain/tasks/taskView';
-import { quickAdd, useJustAdded } from '@/store/capture/quickAdd';
-import { recordStore, dispatch } from '@/store/records/recordStore';
+import { dispatch, recordStore } from '@/store/records/recordStore';
 import { finishItem, reopenItem } from '@/store/tasks/finishing';
 import { removeTask } from '@/store/tasks/taskActions';
 import { readNow } from '@/store/time/clock';
@@ -56,8 +56,8 @@ test('after any sequence of actions the totals equal a simple model’s, before 
       const task = present[pick % present.length];
       const thing = action === 'tick' || action === 'untick' ? task?.steps[pickStep % task.steps.length] : task;
       if (action === 'add') {
-        quickAdd(['Task'], 'today');
-        tasks.push({ item: wholeTask(useJustAdded.getState().ids[0]), steps: [] });
+        const [{ id }] = dispatch((context) => addTasks(context, ['Task'], context.now.day));
+        tasks.push({ item: wholeTask(id), steps: [] });
         things.push(tasks.at(-1));
       } else if (action === 'wait') {
         jest.advanceTimersByTime(7 * 3_600_000);
@@ -86,7 +86,7 @@ test('after any sequence of actions the totals equal a simple model’s, before 
         undos = [...undos.filter(({ piles }) => piles), { run: setDay(thing, null), piles: true }];
       } else {
         reopenItem(thing.item);
-        if (thing.day) undos = [];
+        if (thing.day) undos = [{ run: setDay(thing, thing.day) }];
         thing.day = null;
       }
       expect(shown(recordStore.store.getState().data, readNow().day)).toEqual(expected(things, readNow().day));

@@ -1,10 +1,13 @@
 import * as fc from 'fast-check';
 
-import { DECORATIONS, WORLDS } from '@/constants/catalogue';
+import { WORLDS } from '@/constants/catalogue';
+import { DECORATIONS } from '@/constants/decorations';
 import { profileOf } from '@/domain/profile/profile';
+import { put } from '@/domain/records/writing';
 import { finish, wholeTask } from '@/domain/tasks/finishing';
 import { addTasks } from '@/domain/tasks/tasks';
-import { arrange, buy, decorationsOf, layoutOf, slotNear, worldOf } from '@/domain/world/world';
+import { buy } from '@/domain/world/shop';
+import { arrange, decorationsOf, layoutOf, slotNear, worldOf } from '@/domain/world/world';
 
 import { startDevice } from '../support/device';
 
@@ -75,6 +78,22 @@ test('any moves leave the moved decoration where it was sent, and never a second
     }),
     { numRuns: 30, seed: 5 },
   );
+});
+
+test('a full room from the first release, with rugs on its shelves, keeps every decoration', async () => {
+  const device = await startDevice();
+  earn(device, 400);
+  const things = decorationsOf('bedroom').filter(({ id }) =>
+    /^(plant-(succ|cact|tuli|mons|bons)|rug-(round|str|flo|rai)|light-bed|cushion-(pl|he))/.test(id),
+  );
+  things.forEach((thing, slot) => {
+    device.dispatch(buy, thing);
+    device.dispatch((context) => [
+      put(context, { type: 'placement', id: `placement:${thing.id}`, decorationId: thing.id, slot }),
+    ]);
+  });
+  expect([things.length, room(device).filter(Boolean).sort()]).toEqual([12, things.map(({ id }) => id).sort()]);
+  expect(room(device).slice(12)).toEqual(Array(4).fill(expect.stringMatching(/^rug-/)));
 });
 
 test('a drop takes the nearest slot, and none outside the scene', () => {

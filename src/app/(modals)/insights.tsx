@@ -19,7 +19,7 @@ export default function Insights(): ReactElement {
   const today = useClock(({ day }) => day);
   const [weeksBack, setWeeksBack] = useState(0);
   const plus = usePlus();
-  if (!plus) return <Paywall />;
+  if (!plus) return <Paywall benefit="insights" />;
 
   const start = shiftDay(weekStartOf(today, format.week()[0]), -7 * weeksBack);
   const range = t('insights.range', { from: format.date(start, today), to: format.date(shiftDay(start, 6), today) });

@@ -1,35 +1,27 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Paywall } from '@/components/plus/Paywall';
 import { CoinCounter } from '@/components/rewards/Counters';
-import { Grid } from '@/components/ui/Grid';
 import { Header } from '@/components/ui/Header';
-import { Screen, Scroll } from '@/components/ui/Screen';
-import { ShopItem } from '@/components/world/ShopItem';
-import { DECORATION_CATEGORIES } from '@/constants/catalogue';
-import { SPACE } from '@/constants/theme';
-import { canDecorate, decorationsOf, layoutOf, owns } from '@/domain/world/world';
+import { Screen } from '@/components/ui/Screen';
+import { Shelf, type ShelfId } from '@/components/world/Shelf';
+import { Treats } from '@/components/world/Treats';
+import { DECORATION_CATEGORIES } from '@/constants/decorations';
+import { ROOM_PARTS } from '@/constants/roomStyles';
+import { SIZE, SPACE } from '@/constants/theme';
+import { canDecorate } from '@/domain/world/world';
 import { useT } from '@/hooks/useT';
-import { usePlus, useProfile } from '@/store/records/recordStore';
+import { usePlus } from '@/store/records/recordStore';
 import { useWorldId } from '@/store/world/world';
 
-const THREE_ACROSS_FROM = 375;
+const BEDROOM_SHELVES: ShelfId[] = [...DECORATION_CATEGORIES, ...ROOM_PARTS, 'outfits'];
 
 export default function Shop(): ReactElement {
   const t = useT();
   const worldId = useWorldId();
-  const profile = useProfile((whole) => whole);
-  const columns = useWindowDimensions().width < THREE_ACROSS_FROM ? 2 : 3;
   const plus = usePlus();
-  if (!canDecorate(worldId, plus)) return <Paywall />;
-
-  const layout = layoutOf(profile, worldId);
-  const stock = decorationsOf(worldId);
-  const shelves = DECORATION_CATEGORIES.map((category) => ({
-    category,
-    decorations: stock.filter((decoration) => decoration.category === category),
-  })).filter(({ decorations }) => decorations.length > 0);
+  if (!canDecorate(worldId, plus)) return <Paywall benefit="worlds" />;
 
   return (
     <Screen
@@ -41,22 +33,22 @@ export default function Shop(): ReactElement {
         </Header>
       }
     >
-      <Scroll>
-        {shelves.map(({ category, decorations }) => (
-          <Grid key={category} label={t(`catalogue.categories.${category}`)} columns={columns}>
-            {decorations.map((decoration) => (
-              <ShopItem
-                key={decoration.id}
-                decoration={decoration}
-                owned={owns(profile, decoration)}
-                placed={layout.includes(decoration)}
-              />
-            ))}
-          </Grid>
-        ))}
-      </Scroll>
+      <FlatList
+        data={worldId === 'bedroom' ? BEDROOM_SHELVES : DECORATION_CATEGORIES}
+        keyExtractor={(id) => id}
+        renderItem={({ item }) => <Shelf id={item} worldId={worldId} />}
+        ListHeaderComponent={<Treats />}
+        initialNumToRender={1}
+        maxToRenderPerBatch={1}
+        windowSize={41}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.shelves}
+      />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ end: { marginRight: SPACE.s } });
+const styles = StyleSheet.create({
+  shelves: { padding: SPACE.l, paddingTop: SPACE.xs, paddingBottom: SIZE.toast, gap: SPACE.m },
+  end: { marginRight: SPACE.s },
+});

@@ -52,16 +52,19 @@ export default function Welcome(): ReactElement {
   };
   const header = (
     <View style={styles.header}>
+      <View style={styles.dots}>
+        {' '}
+        <PageDots
+          page={index}
+          pages={PAGES.length}
+          label={t('onboarding.page', { page: index + 1, pages: PAGES.length })}
+        />
+      </View>
       {index > 0 && <IconButton testID="back" icon="chevron-back" label={t('common.back')} onPress={retreat} />}
     </View>
   );
   const dock = (
     <View style={styles.dock}>
-      <PageDots
-        page={index}
-        pages={PAGES.length}
-        label={t('onboarding.page', { page: index + 1, pages: PAGES.length })}
-      />
       <Button
         testID={page === 'bloom' ? 'onboarding-done' : 'onboarding-next'}
         label={t(page === 'bloom' ? 'onboarding.begin' : 'onboarding.next')}
@@ -113,5 +116,6 @@ const styles = StyleSheet.create({
   header: { height: SIZE.target, marginTop: SPACE.xs, paddingHorizontal: SPACE.xs },
   page: { flexGrow: 1 },
   name: { textAlign: 'center' },
-  dock: { gap: SPACE.l, paddingHorizontal: SPACE.xl, paddingVertical: SPACE.l },
+  dots: { position: 'absolute', inset: 0, justifyContent: 'center' },
+  dock: { paddingHorizontal: SPACE.xl, paddingTop: SPACE.s, paddingBottom: SPACE.m },
 });

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 
@@ -17,5 +18,7 @@ const styles = css.create({
 });
 
 export function Breathing({ children }: { children: ReactNode }): ReactElement {
-  return <Animated.View style={useReducedMotion() ? undefined : styles.breath}>{children}</Animated.View>;
+  const inView = useIsFocused();
+  const still = useReducedMotion();
+  return <Animated.View style={inView && !still ? styles.breath : undefined}>{children}</Animated.View>;
 }

@@ -1,36 +1,46 @@
-import type { ReactElement } from 'react';
+import { useIsFocused } from 'expo-router';
+import { type ReactElement, useEffect } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACE } from '@/constants/theme';
-import { useT } from '@/hooks/useT';
+import { idleLine, lineAbout } from '@/domain/companion/lines';
+import { usePresentMinute } from '@/hooks/usePresentMinute';
 import { themedStyles } from '@/hooks/useTheme';
-import { useRecords, useSetting } from '@/store/records/recordStore';
-import { useCelebration } from '@/store/rewards/celebration';
-import { useClock } from '@/store/time/clock';
+import { LINES } from '@/locales/lines';
+import { greet, hush, useRemark } from '@/store/companion/speech';
+import { useActiveCompanion, useRecords, useSetting } from '@/store/records/recordStore';
+import { useFormat } from '@/store/ui/locale';
 
-function useRestingMood(): 'morning' | 'afternoon' | 'evening' | 'underway' | 'full' {
-  const target = useSetting('bloomTarget');
-  const { day, time } = useClock();
-  const greeting = time < '05:00' || time >= '18:00' ? 'evening' : time < '12:00' ? 'morning' : 'afternoon';
-  return useRecords(({ data }) => {
-    const done = data.bloom[day] ?? 0;
-    return done >= target ? 'full' : done > 0 ? 'underway' : greeting;
-  });
-}
+const REMARK_MS = 5000;
 
-/** What the companion has to say. It is never sad, and never mentions time away. */
+/** What the companion has to say. It is never sad, and never mentions time away or what is undone. */
 export function Bubble(): ReactElement {
-  const t = useT();
   const styles = useStyles();
-  const celebration = useCelebration((state) => state.celebration);
-  const mood = useRestingMood();
-  const lines = celebration && t(`rewards.cheers.${celebration.kind}`, { returnObjects: true });
+  const lines = LINES[useFormat(({ language }) => language)]();
+  const id = useActiveCompanion();
+  const now = usePresentMinute();
+  const target = useSetting('bloomTarget');
+  const bloom = useRecords(({ data }) => {
+    const done = data.bloom[now.day] ?? 0;
+    return done >= target ? 'full' : done > 0 ? 'underway' : 'empty';
+  });
+  const remark = useRemark((state) => state.remark);
+  const inView = useIsFocused();
+
+  useEffect(() => greet(now.day), [now.day]);
+  useEffect(() => {
+    // News from another screen waits until it can be seen.
+    if (!remark || !inView) return;
+    const timer = setTimeout(hush, REMARK_MS);
+    return () => clearTimeout(timer);
+  }, [remark, inView]);
+
   return (
     <View style={styles.bubble}>
       <View style={styles.tail} />
-      <Text testID="bubble" variant="label" tone={celebration ? 'accent' : 'text'} maxFontSizeMultiplier={1.1}>
-        {celebration && lines ? lines[celebration.turn % lines.length] : t(`rewards.resting.${mood}`)}
+      <Text testID="bubble" variant="label" tone={remark ? 'accent' : 'text'} maxFontSizeMultiplier={1.1}>
+        {remark ? lineAbout(lines, id, remark.topic, remark.turn) : idleLine(lines, id, now, bloom)}
       </Text>
     </View>
   );

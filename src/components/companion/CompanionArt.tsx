@@ -2,21 +2,36 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Art } from '@/components/ui/Art';
-import { COMPANION_ART, OUTFIT_ART, outfitPlace, type Mood } from '@/constants/art';
+import { outfitPlace } from '@/constants/anchors';
+import { COMPANION_ART, type Mood, OUTFIT_ART } from '@/constants/art';
 import type { CompanionLook } from '@/hooks/useCompanion';
 
 interface Props {
   look: Pick<CompanionLook, 'id' | 'stage' | 'outfitId'>;
   mood?: Mood;
+  /** The faces that stay loaded, so that a change between them never flickers. */
+  moods?: Mood[];
   size: number;
 }
 
 /** A still companion in its outfit. */
-export function CompanionArt({ look: { id, stage, outfitId }, mood = 'calm', size }: Props): ReactElement {
+export function CompanionArt({
+  look: { id, stage, outfitId },
+  mood = 'calm',
+  moods = [mood],
+  size,
+}: Props): ReactElement {
   const place = outfitId && outfitPlace(id, stage, outfitId);
   return (
-    <View style={{ width: size, height: size }}>
-      <Art source={COMPANION_ART[id][stage][mood]} size={size} />
+    <View testID={`companion-${mood}`} style={{ width: size, height: size }}>
+      {moods.map((face, index) => (
+        <Art
+          key={index}
+          source={COMPANION_ART[id][stage][face]}
+          size={size}
+          style={{ position: 'absolute', opacity: face === mood ? 1 : 0 }}
+        />
+      ))}
       {place && (
         <Art
           source={OUTFIT_ART[outfitId]}

@@ -16,6 +16,7 @@ function Friend({ id }: { id: CompanionId }): ReactElement {
   const xp = useXp(id);
   const active = useActiveCompanion() === id;
   const locked = !usePlus() && id !== 'blossom';
+  const choose = (): void => setSetting('activeCompanion', id);
   return (
     <PictureChoice
       testID={`choose-${id}`}
@@ -24,7 +25,7 @@ function Friend({ id }: { id: CompanionId }): ReactElement {
       selected={active}
       locked={locked}
       // Without Plus the blossom only stands in, and tapping it must not forget who comes back.
-      onPress={() => (locked ? openPlus() : active || setSetting('activeCompanion', id))}
+      onPress={() => (locked ? openPlus('companions', choose) : active || choose())}
     >
       <CompanionArt look={look} mood={active ? 'glad' : 'calm'} size={84} />
     </PictureChoice>

@@ -5,7 +5,7 @@ import Animated, { useReducedMotion, type CSSAnimationKeyframes } from 'react-na
 import { Art } from '@/components/ui/Art';
 import { SPOT_ART, type SpotId } from '@/constants/art';
 
-export type Reaction = 'petted' | 'played';
+export type Reaction = 'petted' | 'played' | 'dressed';
 
 export const REACTION_MS = 1600;
 
@@ -40,6 +40,11 @@ const PIECES: Record<Reaction, { art: SpotId; x: number; y: number; side: number
     { art: 'heart', x: 0.04, y: 0.3, side: 0.15, moves: FLOAT },
     { art: 'heart', x: 0.78, y: 0.18, side: 0.19, moves: FLOAT },
     { art: 'heart', x: 0.2, y: 0.08, side: 0.11, moves: FLOAT },
+  ],
+  dressed: [
+    { art: 'xp', x: 0.04, y: 0.26, side: 0.15, moves: FLOAT },
+    { art: 'xp', x: 0.8, y: 0.14, side: 0.18, moves: FLOAT },
+    { art: 'petal', x: 0.82, y: 0.56, side: 0.12, moves: FLOAT },
   ],
   played: [
     { art: 'ball', x: 0.76, y: 0.74, side: 0.22, moves: BOUNCE },

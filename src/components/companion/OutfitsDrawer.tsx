@@ -5,31 +5,41 @@ import { Button } from '@/components/ui/Button';
 import { Grid } from '@/components/ui/Grid';
 import { PictureChoice } from '@/components/ui/PictureChoice';
 import { Sheet } from '@/components/ui/Sheet';
-import { OUTFITS, type OutfitId } from '@/constants/catalogue';
-import { changeCompanion } from '@/domain/profile/profile';
+import { Text } from '@/components/ui/Text';
+import { type OutfitId, OUTFITS } from '@/constants/catalogue';
+import { owns } from '@/domain/world/shop';
 import type { CompanionLook } from '@/hooks/useCompanion';
 import { useT } from '@/hooks/useT';
-import { haptic } from '@/services/platform/haptics';
-import { dispatch, usePlus } from '@/store/records/recordStore';
+import { dress } from '@/store/companion/dressing';
+import { usePlus, useProfile } from '@/store/records/recordStore';
 
 import { CompanionArt } from './CompanionArt';
 
-const outfitIds = (rare: boolean): OutfitId[] => OUTFITS.filter((outfit) => outfit.rare === rare).map(({ id }) => id);
+interface Props {
+  look: CompanionLook;
+  /** It stays below the companion, which is seen trying each outfit on. */
+  below: number;
+  onDressed(): void;
+  onClose(): void;
+}
 
-export function OutfitsDrawer({ look, onClose }: { look: CompanionLook; onClose(): void }): ReactElement {
+export function OutfitsDrawer({ look, below, onDressed, onClose }: Props): ReactElement {
   const t = useT();
   const plus = usePlus();
+  const profile = useProfile((whole) => whole);
+  const outfitIds = (rare: boolean): OutfitId[] =>
+    OUTFITS.filter((outfit) => outfit.rare === rare && owns(profile, outfit)).map(({ id }) => id);
 
   function wear(outfitId: OutfitId | null): void {
     // A rare outfit that waits for Plus shows as none, and tapping that must not take it off.
     if (outfitId === look.outfitId) return;
-    dispatch((context) => changeCompanion(context, look.id, { outfitId }));
-    haptic('light');
+    dress(look.id, outfitId);
+    onDressed();
   }
 
-  function offerPlus(): void {
+  function offerPlus(outfitId: OutfitId | null): void {
     onClose();
-    openPlus();
+    openPlus('outfits', () => wear(outfitId));
   }
 
   const choice = (outfitId: OutfitId | null, locked: boolean): ReactElement => (
@@ -39,17 +49,20 @@ export function OutfitsDrawer({ look, onClose }: { look: CompanionLook; onClose(
       name={outfitId ? t(`catalogue.outfits.${outfitId}`) : t('companion.noOutfit')}
       selected={outfitId === look.outfitId}
       locked={locked}
-      onPress={locked ? offerPlus : () => wear(outfitId)}
+      onPress={() => (locked ? offerPlus(outfitId) : wear(outfitId))}
     >
       <CompanionArt look={{ ...look, outfitId }} mood={outfitId === look.outfitId ? 'glad' : 'calm'} size={72} />
     </PictureChoice>
   );
 
   return (
-    <Sheet title={t('companion.outfits')} onClose={onClose}>
+    <Sheet below={below} title={t('companion.outfits')} onClose={onClose}>
       <Grid label={t('companion.freeOutfits')} columns={3}>
         {[null, ...outfitIds(false)].map((id) => choice(id, false))}
       </Grid>
+      <Text variant="detail" tone="muted" centred>
+        {t('companion.moreInShop')}
+      </Text>
       <Grid label={t('companion.rareOutfits')} columns={3}>
         {outfitIds(true).map((id) => choice(id, !plus))}
       </Grid>

@@ -1,80 +1,93 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withRepeat,
-  withSequence,
-  withTiming,
-} from 'react-native-reanimated';
+import { type ReactElement, use, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/Button';
+import { HEADER_HEIGHT } from '@/components/ui/Header';
 import { LiveText } from '@/components/ui/LiveText';
 import { Press } from '@/components/ui/Press';
 import { SideBySide } from '@/components/ui/SideBySide';
-import { RADIUS } from '@/constants/theme';
+import { RADIUS, SPACE } from '@/constants/theme';
+import { lineAbout } from '@/domain/companion/lines';
 import type { CompanionLook } from '@/hooks/useCompanion';
 import { useIsShort } from '@/hooks/useIsShort';
+import { ScrollerContext } from '@/hooks/useReveal';
 import { useT } from '@/hooks/useT';
 import { themedStyles } from '@/hooks/useTheme';
-import { haptic } from '@/services/platform/haptics';
+import { LINES } from '@/locales/lines';
+import { useFormat } from '@/store/ui/locale';
 
 import { Breathing } from './Breathing';
-import { CompanionArt } from './CompanionArt';
-import { Flourish, REACTION_MS, type Reaction } from './Flourish';
+import { LivingCompanion } from './LivingCompanion';
+import { OutfitsDrawer } from './OutfitsDrawer';
+import { useReaction } from './useReaction';
 
-const to = (value: number, duration: number): number => withTiming(value, { duration });
+/** The least that the outfits drawer is left with. */
+const DRAWER_HEIGHT = 240;
 
-/** The large companion, to pet and to play with. `children` stand beside the Play button. */
-export function Playground({ look, children }: { look: CompanionLook; children: ReactNode }): ReactElement {
+/** The large companion, to pet, play with and dress. */
+export function Playground({ look }: { look: CompanionLook }): ReactElement {
   const t = useT();
   const styles = useStyles();
   const size = useIsShort() ? 150 : 230;
-  const [happy, setHappy] = useState<{ reaction: Reaction; turn: number } | null>(null);
-  const tilt = useSharedValue(0);
-  const hop = useSharedValue(0);
-  const moving = useAnimatedStyle(() => ({ transform: [{ translateY: hop.get() }, { rotate: `${tilt.get()}deg` }] }));
+  const { height } = useWindowDimensions();
+  const lines = LINES[useFormat(({ language }) => language)]();
+  const scroller = use(ScrollerContext);
+  const { top } = useSafeAreaInsets();
+  const [happy, react] = useReaction();
+  const [discBottom, setDiscBottom] = useState(0);
+  const [dressing, setDressing] = useState(false);
+  const play = (): void => void react('played');
 
-  useEffect(() => {
-    if (!happy) return;
-    const timer = setTimeout(() => setHappy(null), REACTION_MS);
-    return () => clearTimeout(timer);
-  }, [happy]);
-
-  function react(reaction: Reaction): void {
-    setHappy({ reaction, turn: (happy?.turn ?? 0) + 1 });
-    haptic(reaction === 'petted' ? 'light' : 'firm');
-    if (reaction === 'petted') tilt.set(withSequence(to(-6, 120), to(6, 200), to(-3, 180), to(0, 160)));
-    else hop.set(withSequence(to(0, 40), withRepeat(withSequence(to(-size / 9, 200), to(0, 180)), 3)));
+  function openDrawer(): void {
+    scroller?.current?.scrollTo({ y: 0, animated: false });
+    setDressing(true);
   }
-  const play = (): void => react('played');
 
   return (
     <>
       <Press
         testID="pet"
+        repeatable
         aria-label={t('companion.pet', { name: look.label })}
+        onLayout={({ nativeEvent: { layout } }) => setDiscBottom(layout.y + layout.height)}
         onPress={() => react('petted')}
         onLongPress={play}
         pressedStyle={styles.pressed}
-        style={[styles.disc, { width: size * 1.14, height: size * 1.14 }]}
+        style={[styles.disc, { width: size * 1.14, height: size * 1.14, paddingBottom: size * 0.1 }]}
       >
-        <View style={[styles.untouched, { marginTop: -size * 0.1 }]}>
-          <Animated.View style={[styles.body, moving]}>
-            <Breathing>
-              <CompanionArt look={look} mood={happy ? 'glad' : 'calm'} size={size} />
-            </Breathing>
-          </Animated.View>
-          {happy && <Flourish key={happy.turn} reaction={happy.reaction} size={size} />}
-        </View>
+        <Breathing>
+          <LivingCompanion look={look} size={size} happy={happy} />
+        </Breathing>
       </Press>
       <LiveText testID="reaction" variant="detail" tone={happy ? 'accent' : 'muted'} centred>
-        {t(`companion.${happy?.reaction ?? 'invitation'}`, { name: look.name })}
+        {happy ? lineAbout(lines, look.id, happy.topic, happy.turn) : t('companion.invitation')}
       </LiveText>
       <SideBySide>
-        <Button testID="play" icon="tennisball-outline" label={t('companion.play')} onPress={play} onLongPress={play} />
-        {children}
+        <Button
+          testID="play"
+          repeatable
+          icon="tennisball-outline"
+          label={t('companion.play')}
+          onPress={play}
+          onLongPress={play}
+        />
+        <Button
+          testID="open-outfits"
+          kind="soft"
+          icon="shirt-outline"
+          label={t('companion.outfits')}
+          onPress={openDrawer}
+        />
       </SideBySide>
+      {dressing && (
+        <OutfitsDrawer
+          look={look}
+          below={Math.min(top + HEADER_HEIGHT + discBottom + SPACE.xs, height - DRAWER_HEIGHT)}
+          onDressed={() => react('dressed')}
+          onClose={() => setDressing(false)}
+        />
+      )}
     </>
   );
 }
@@ -88,7 +101,4 @@ const useStyles = themedStyles((colours) => ({
     backgroundColor: colours.accentSoft,
   },
   pressed: { transform: [{ scale: 0.98 }] },
-  // A long press on a picture would open the browser's menu.
-  untouched: { pointerEvents: 'none' },
-  body: { transformOrigin: '50% 90%' },
 }));

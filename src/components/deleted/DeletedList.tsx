@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Text } from '@/components/ui/Text';
-import { SPACE } from '@/constants/theme';
+import { SIZE, SPACE } from '@/constants/theme';
 import { eraseNow, recentlyDeleted } from '@/domain/records/erasure';
 import { groupIdOf } from '@/domain/records/groups';
 import { useT } from '@/hooks/useT';
@@ -59,4 +59,6 @@ export function DeletedList(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ list: { padding: SPACE.l, paddingTop: SPACE.xs, paddingBottom: 80, gap: SPACE.s } });
+const styles = StyleSheet.create({
+  list: { padding: SPACE.l, paddingTop: SPACE.xs, paddingBottom: SIZE.toast, gap: SPACE.s },
+});

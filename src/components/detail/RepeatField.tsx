@@ -42,7 +42,7 @@ export function RepeatField({ task: { id, repeat, dueDate } }: { task: Task }): 
     // The kind that is already chosen keeps its day and its interval.
     const apply = (): void => void (kind === repeat?.kind || save(repeatFrom(kind, day)));
     if (plus || !needsPlus(kind)) apply();
-    else openPlus();
+    else openPlus('repeats', apply);
   }
   function stop(): void {
     setChoosing(false);

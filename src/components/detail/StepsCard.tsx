@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, use, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 
@@ -9,11 +9,14 @@ import { Text } from '@/components/ui/Text';
 import { TEXT_LIMITS } from '@/constants/limits';
 import { SPACE } from '@/constants/theme';
 import type { StepView } from '@/domain/tasks/parts';
-import { addSteps, moveStep } from '@/domain/tasks/steps';
+import { moveStep } from '@/domain/tasks/steps';
+import { ScrollerContext } from '@/hooks/useReveal';
 import { useT } from '@/hooks/useT';
-import { speak } from '@/services/platform/screenReader';
 import { dispatch } from '@/store/records/recordStore';
+import { addTypedSteps } from '@/store/tasks/taskActions';
 
+import { HelpMeStart } from './HelpMeStart';
+import { StepOptions } from './StepOptions';
 import { StepRow } from './StepRow';
 
 /** How far a quick finger may get from the handle in the frame before its step lifts. */
@@ -23,6 +26,9 @@ const keyOfStep = ({ step }: StepView): string => step.id;
 
 export function StepsCard({ taskId, steps, done }: { taskId: string; steps: StepView[]; done: boolean }): ReactElement {
   const t = useT();
+  const scroller = use(ScrollerContext);
+  const [optionsFor, setOptionsFor] = useState<string | null>(null);
+  const place = steps.findIndex(({ step }) => step.id === optionsFor);
   return (
     <Card title={t('detail.steps.heading')}>
       {steps.length === 0 ? (
@@ -33,9 +39,12 @@ export function StepsCard({ taskId, steps, done }: { taskId: string; steps: Step
         <View style={styles.list}>
           <Sortable.Grid
             customHandle
+            scrollableRef={scroller}
             data={steps}
             keyExtractor={keyOfStep}
-            renderItem={({ item, index }) => <StepRow {...item} index={index} isLast={index === steps.length - 1} />}
+            renderItem={({ item, index }) => (
+              <StepRow {...item} index={index} onOptions={() => setOptionsFor(item.step.id)} />
+            )}
             dragActivationDelay={0}
             dragActivationFailOffset={QUICK_START}
             activeItemScale={1.02}
@@ -46,7 +55,12 @@ export function StepsCard({ taskId, steps, done }: { taskId: string; steps: Step
           />
         </View>
       )}
-      {!done && steps.length > 0 && steps.every((step) => step.done) && <FinishOffer taskId={taskId} />}
+      {!done && steps.length > 0 && steps.every((step) => step.done) && (
+        <View style={styles.list}>
+          <FinishOffer taskId={taskId} />
+        </View>
+      )}
+      {!done && <HelpMeStart taskId={taskId} offeredBelow={3} />}
       <AddField
         testID="step-add"
         draft={`steps:${taskId}`}
@@ -54,11 +68,11 @@ export function StepsCard({ taskId, steps, done }: { taskId: string; steps: Step
         placeholder={t('detail.steps.placeholder')}
         submitLabel={t('detail.steps.submit')}
         limit={TEXT_LIMITS.step}
-        onAdd={(titles) => {
-          dispatch((context) => addSteps(context, taskId, titles));
-          speak(t('tasks.said.stepsAdded'));
-        }}
+        onAdd={(list) => addTypedSteps(taskId, list)}
       />
+      {place >= 0 && (
+        <StepOptions step={steps[place].step} index={place} count={steps.length} onClose={() => setOptionsFor(null)} />
+      )}
     </Card>
   );
 }

@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { View } from 'react-native';
 
 import { AddField } from '@/components/ui/AddField';
@@ -8,6 +8,7 @@ import { SideBySide } from '@/components/ui/SideBySide';
 import { Text } from '@/components/ui/Text';
 import { TEXT_LIMITS } from '@/constants/limits';
 import { wholeTask } from '@/domain/tasks/finishing';
+import { titlesOf } from '@/domain/text/list';
 import type { CompanionLook } from '@/hooks/useCompanion';
 import { useLinkedTask } from '@/hooks/useLinkedTask';
 import { useT } from '@/hooks/useT';
@@ -66,7 +67,7 @@ function TaskQuestions({ task, completed }: { task: Task; completed: boolean }):
         placeholder={t('focus.leftOff.placeholder')}
         submitLabel={t('focus.leftOff.submit')}
         limit={TEXT_LIMITS.step}
-        onAdd={(titles) => keepNextSteps(id, titles)}
+        onAdd={(list) => keepNextSteps(id, titlesOf(list))}
       />
     </Card>
   );

@@ -86,5 +86,5 @@ export function WeekReport({ start, today }: { start: Day; today: Day }): ReactE
 const styles = StyleSheet.create({
   category: { gap: SPACE.xs, paddingBottom: SPACE.xs },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
 });

@@ -9,7 +9,7 @@ import { SEGMENTS } from '@/domain/lists/lists';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useT } from '@/hooks/useT';
 import { themedStyles } from '@/hooks/useTheme';
-import { useListView } from '@/store/lists/listView';
+import { showSegment, useListView } from '@/store/lists/listView';
 import { useProfile } from '@/store/records/recordStore';
 
 export function Segments(): ReactElement {
@@ -25,7 +25,7 @@ export function Segments(): ReactElement {
           testID={`segment-${segment}`}
           role="tab"
           aria-selected={segment === current}
-          onPress={() => useListView.setState({ segment })}
+          onPress={() => showSegment(segment)}
           style={[styles.segment, segment === current && styles.current]}
         >
           <Text

@@ -10,12 +10,9 @@ import { useColours } from '@/hooks/useTheme';
 import { TaskList } from './TaskList';
 import { isEmptyState } from './useClosingGaps';
 
-const HINT = <SwipeHint />;
-
 export function OpenTasks({ segment, categoryId }: { segment: OpenSegment; categoryId: string | null }): ReactElement {
-  const rows = useOpenRows(segment, categoryId);
-  const empty = rows.some(isEmptyState);
-  return <TaskList rows={rows} footer={empty ? null : HINT} />;
+  const { list, rows } = useOpenRows(segment, categoryId);
+  return <TaskList rows={rows} comingUp={list.comingUp} footer={rows.some(isEmptyState) ? null : <SwipeHint />} />;
 }
 
 export function FinishedTasks({ categoryId }: { categoryId: string | null }): ReactElement {

@@ -1,13 +1,14 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Welcome } from '@/components/today/Welcome';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Press } from '@/components/ui/Press';
 import { Text, type Tone } from '@/components/ui/Text';
 import type { SpotId } from '@/constants/art';
 import { SIZE, SPACE } from '@/constants/theme';
-import type { EmptyReason, CollapsibleSection, Section } from '@/domain/lists/rows';
+import type { EmptyReason, Fold, Section } from '@/domain/lists/rows';
 import { useT } from '@/hooks/useT';
 import { toggleSection, useListView } from '@/store/lists/listView';
 import { useClock } from '@/store/time/clock';
@@ -73,7 +74,7 @@ function StillAround({ ids }: { ids: string[] }): ReactElement {
   );
 }
 
-function CollapsibleHeader({ fold, count }: { fold: CollapsibleSection; count: number }): ReactElement {
+function CollapsibleHeader({ fold, count }: { fold: Fold; count: number }): ReactElement {
   const t = useT();
   const open = useListView(({ openSections }) => openSections[fold] ?? false);
   return (
@@ -99,6 +100,10 @@ export function SectionHeader({ section }: { section: Section }): ReactElement {
       return <Heading title={t(`tasks.priorities.${section.value}`)} {...PRIORITY_SIGNS[section.value]} />;
     case 'justAdded':
       return <Heading title={t('tasks.justAdded')} icon="sparkles" />;
+    case 'comingUp':
+      return <Heading testID="coming-up" title={t('lists.comingUp')} icon="time" tone="lilac" />;
+    case 'welcome':
+      return <Welcome />;
     case 'day':
       return <DayHeading day={section.value} />;
     case 'stillAround':

@@ -32,13 +32,13 @@ function withGaps(before: ListRow[], rows: ListRow[], heights: Map<string, numbe
   return result;
 }
 
-/** The rows, with a gap wherever a mounted one has just left. */
-export function useClosingGaps(rows: ListRow[], heights: Map<string, number>): RowOrGap[] {
-  const [last, setLast] = useState<{ rows: ListRow[]; result: RowOrGap[] }>({ rows, result: rows });
+/** The rows, with a gap wherever a mounted one has just left. With another `subject` they are simply replaced. */
+export function useClosingGaps(rows: ListRow[], heights: Map<string, number>, subject: string): RowOrGap[] {
+  const [last, setLast] = useState({ rows, subject, result: rows as RowOrGap[] });
   const isSame = (row: ListRow, index: number): boolean =>
     row === rows[index] || JSON.stringify(row) === JSON.stringify(rows[index]);
-  if (last.rows.length === rows.length && last.rows.every(isSame)) return last.result;
-  const result = withGaps(last.rows, rows, heights);
-  setLast({ rows, result });
+  if (last.subject === subject && last.rows.length === rows.length && last.rows.every(isSame)) return last.result;
+  const result = last.subject === subject ? withGaps(last.rows, rows, heights) : rows;
+  setLast({ rows, subject, result });
   return result;
 }

@@ -12,11 +12,17 @@ const BENEFITS = [
   { name: 'insights', icon: 'bar-chart-outline', tint: 'accent' },
 ] as const;
 
-export function Benefits(): ReactElement {
+export type Benefit = (typeof BENEFITS)[number]['name'];
+
+export const benefitNamed = (text: string | undefined): Benefit | undefined =>
+  BENEFITS.find(({ name }) => name === text)?.name;
+
+export function Benefits({ first }: { first?: Benefit }): ReactElement {
   const t = useT();
+  const ordered = [...BENEFITS].sort((a, b) => Number(b.name === first) - Number(a.name === first));
   return (
     <Card>
-      {BENEFITS.map(({ name, icon, tint }) => (
+      {ordered.map(({ name, icon, tint }) => (
         <Row
           key={name}
           icon={icon}

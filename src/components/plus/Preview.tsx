@@ -16,7 +16,7 @@ const FRIENDS = [
 ] as const;
 
 /** The real companions and worlds that come with Plus. */
-export function Preview(): ReactElement {
+export function Preview({ headline }: { headline: string }): ReactElement {
   const t = useT();
   const styles = useStyles();
   const width = Math.min(useWindowDimensions().width, 460) - 2 * (SPACE.l + SPACE.m);
@@ -39,8 +39,8 @@ export function Preview(): ReactElement {
           ))}
         </View>
       </View>
-      <Text variant="heading" centred>
-        {t('plus.headline')}
+      <Text testID="plus-headline" role="heading" aria-level={2} variant="heading" centred>
+        {headline}
       </Text>
     </View>
   );

@@ -1,13 +1,11 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
+import { Bar } from '@/components/ui/Bar';
 import { useKeyboardOpen } from '@/components/ui/keyboard';
-import { SPACE } from '@/constants/theme';
 import { useT } from '@/hooks/useT';
 import { useRecords } from '@/store/records/recordStore';
-import { acknowledgeSilent, useDeliveryProblem, useReminderState } from '@/store/reminders/reminders';
-
-import { PermissionNote } from './PermissionNote';
+import { acknowledgeSilent, askPermission, useDeliveryProblem, useReminderState } from '@/store/reminders/reminders';
 
 /** For reminders that came with no question about notifications, as by a restore, an import or sync. */
 export function SilentReminders(): ReactElement | null {
@@ -17,16 +15,21 @@ export function SilentReminders(): ReactElement | null {
   const problem = useDeliveryProblem();
   const typing = useKeyboardOpen();
   if (silent <= seen || !problem || typing) return null;
+  function mend(): void {
+    const { openSettings } = useReminderState.getState().service;
+    if (problem === 'undetermined') void askPermission();
+    else if (openSettings) void openSettings('notifications');
+    else router.navigate('/settings');
+  }
   return (
-    <View style={styles.note}>
-      <PermissionNote
-        testID="silent-reminders"
-        problem={problem}
-        text={t('reminders.silent')}
-        onDismiss={acknowledgeSilent}
-      />
-    </View>
+    <Bar
+      testID="silent-reminders"
+      icon="notifications-off"
+      tint="honey"
+      label={t('reminders.settings.title')}
+      text={t('reminders.silent')}
+      onPress={mend}
+      onDismiss={acknowledgeSilent}
+    />
   );
 }
-
-const styles = StyleSheet.create({ note: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.xs } });

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -9,7 +9,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { useCelebration } from '@/store/rewards/celebration';
+import { isSmall, useCelebration } from '@/store/rewards/celebration';
 
 import { FLIGHT_MS } from './Flight';
 
@@ -30,7 +30,7 @@ export function Pop({ swell, style, children }: Props): ReactElement {
     () =>
       useCelebration.subscribe(({ celebration }) => {
         if (!celebration) return;
-        const peak = withTiming(1 + (celebration.kind === 'step' ? swell / 2 : swell), { duration: 110 });
+        const peak = withTiming(1 + (isSmall(celebration.kind) ? swell / 2 : swell), { duration: 110 });
         scale.set(withDelay(FLIGHT_MS, withSequence(peak, withSpring(1, { duration: 380, dampingRatio: 0.45 }))));
       }),
     [scale, swell],

@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { SPOT_ART } from '@/constants/art';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
-import type { Celebration } from '@/store/rewards/celebration';
+import { type Celebration, isSmall } from '@/store/rewards/celebration';
 
 import { Flight, type Point } from './Flight';
 import type { Target } from './targets';
@@ -57,7 +57,7 @@ export const RewardBurst = memo(function RewardBurst({
 }: BurstProps): ReactElement {
   // After a swipe the tick is still on its way back, and the prizes must not open out past the screen's edge.
   const origin = { ...places.origin, x: Math.min(places.origin.x, places.coins.x - PRIZES_WIDTH) };
-  const small = kind === 'step';
+  const small = isSmall(kind);
   const beside = (x: number, y: number): Point => ({ x: origin.x + x, y: origin.y + y });
   return (
     <>
@@ -76,6 +76,7 @@ export const RewardBurst = memo(function RewardBurst({
         </Flight>
       )}
       {kind === 'bloom' && <Confetti centre={places.bloom} />}
+      {kind === 'proud' && <Confetti centre={beside(110, 0)} />}
       {kind === 'stage' && <Confetti centre={places.companion} />}
     </>
   );

@@ -1,32 +1,37 @@
 import { useIsFocused } from 'expo-router';
-import { createRef, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { useCelebration, type Celebration, type Origin } from '@/store/rewards/celebration';
+import { type Celebration, isLarge, type Origin, useCelebration } from '@/store/rewards/celebration';
 
 import { FLIGHT_MS, type Point } from './Flight';
-import { CELEBRATION_MS, RewardBurst, type BurstProps } from './RewardBurst';
-import { TargetsContext, type Targets } from './targets';
+import { type BurstProps, CELEBRATION_MS, RewardBurst } from './RewardBurst';
+import { type Targets, TargetsContext } from './targets';
 
-/** The centre of a view, or of the square at its start when it is wide, and its corner. */
-function locate(ref: Origin | undefined): Promise<{ centre: Point; corner: Point } | null> {
-  return new Promise((resolve) => {
-    if (!ref?.current) return resolve(null);
-    ref.current.measureInWindow((x, y, width, height) =>
-      resolve({ centre: { x: x + Math.min(width, height) / 2, y: y + height / 2 }, corner: { x, y } }),
-    );
-  });
-}
+type Frame = Point & { width: number; height: number };
+
+const measure = (view: View | null | undefined): Promise<Frame | null> =>
+  new Promise((resolve) =>
+    view ? view.measureInWindow((x, y, width, height) => resolve({ x, y, width, height })) : resolve(null),
+  );
 
 async function plan(celebration: Celebration, layer: Origin, targets: Targets): Promise<BurstProps | null> {
-  const refs = [layer, celebration.origin, targets.xp, targets.coins, targets.bloom, targets.companion];
-  const [frame, ...spots] = await Promise.all(refs.map(locate));
-  const points = spots.flatMap((spot) =>
-    frame && spot ? { x: spot.centre.x - frame.corner.x, y: spot.centre.y - frame.corner.y } : [],
+  const goals = [targets.xp, targets.coins, targets.bloom, targets.companion].map(
+    (views) => views.at(-1) ?? targets.bloom.at(-1),
   );
-  if (points.length < spots.length) return null;
-  const [origin, xp, coins, bloom, companion] = points;
+  const [frame, from, ...spots] = await Promise.all(
+    [layer.current, celebration.origin?.current, ...goals].map(measure),
+  );
+  if (!frame || !spots.every((spot) => spot !== null)) return null;
+  /** The centre of a view, or of the square at its start when it is wide. */
+  const centre = ({ x, y, width, height }: Frame): Point => ({
+    x: x - frame.x + Math.min(width, height) / 2,
+    y: y - frame.y + height / 2,
+  });
+  const [xp, coins, bloom, companion] = spots.map(centre);
+  // A button that finishes a task can be gone by now.
+  const origin = from ? centre(from) : { x: frame.width / 4, y: frame.height / 2 };
   return { celebration, places: { origin, xp, coins, bloom, companion } };
 }
 
@@ -42,7 +47,7 @@ function BurstLayer({ targets }: { targets: Targets }): ReactElement {
       const burst = celebration && (await plan(celebration, layer, targets));
       if (!burst) return;
       setBursts((others) => [...others, burst]);
-      const lasts = celebration.kind === 'bloom' || celebration.kind === 'stage' ? CELEBRATION_MS : FLIGHT_MS;
+      const lasts = isLarge(celebration.kind) ? CELEBRATION_MS : FLIGHT_MS;
       setTimeout(() => setBursts((all) => all.filter((other) => other !== burst)), lasts + 100);
     });
   }, [still, targets, wanted]);
@@ -58,12 +63,7 @@ function BurstLayer({ targets }: { targets: Targets }): ReactElement {
 
 /** A screen on which rewards fly from a tick to their counters. They pass over it and catch no touch. */
 export function RewardStage({ children }: { children: ReactNode }): ReactElement {
-  const [targets] = useState<Targets>(() => ({
-    xp: createRef(),
-    coins: createRef(),
-    bloom: createRef(),
-    companion: createRef(),
-  }));
+  const [targets] = useState<Targets>(() => ({ xp: [], coins: [], bloom: [], companion: [] }));
   return (
     <TargetsContext value={targets}>
       {children}

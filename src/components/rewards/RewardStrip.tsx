@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { HeaderCompanion } from '@/components/companion/HeaderCompanion';
+import { StripCompanion } from '@/components/companion/HeaderCompanion';
 import { SPACE } from '@/constants/theme';
 
 import { Bloom } from './Bloom';
 import { CoinCounter, XpCounter } from './Counters';
 
 /** Today's header in miniature, for the headers of the other screens where things get finished. */
-export function RewardStrip(): ReactElement {
+export function RewardStrip({ withCompanion = true }: { withCompanion?: boolean }): ReactElement {
   return (
     <View style={styles.strip}>
-      <HeaderCompanion testID="strip-companion" size={44} />
+      {withCompanion && <StripCompanion size={44} />}
       <Bloom size={34} />
       <View style={styles.counters}>
         <XpCounter testID="strip-xp" small />

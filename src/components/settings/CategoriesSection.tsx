@@ -13,14 +13,18 @@ import { isSameName } from '@/domain/profile/categoryNames';
 import { changeCategory } from '@/domain/tasks/categories';
 import { useT } from '@/hooks/useT';
 import { dispatch, useProfile } from '@/store/records/recordStore';
+import { undoably } from '@/store/ui/undoably';
 import type { Category } from '@/types/records';
 
 function CategoryLine({ category: { id, name, colour } }: { category: Category }): ReactElement {
   const t = useT();
   const [asking, setAsking] = useState<'rename' | 'delete' | null>(null);
   const close = (): void => setAsking(null);
-  const change = (changes: Parameters<typeof changeCategory>[2]): void =>
-    void dispatch((context) => changeCategory(context, id, changes));
+  const rename = (next: string): void => void dispatch((context) => changeCategory(context, id, { name: next }));
+  const remove = (): void =>
+    void undoably({ text: t('settings.categories.deleted'), subject: name }, (context) =>
+      changeCategory(context, id, { deleted: true }),
+    );
   const categories = useProfile((profile) => profile.categories);
 
   const refuse = (next: string): string | null =>
@@ -52,7 +56,7 @@ function CategoryLine({ category: { id, name, colour } }: { category: Category }
           initial={name}
           limit={TEXT_LIMITS.category}
           refuse={refuse}
-          onSave={(next) => change({ name: next })}
+          onSave={rename}
           onClose={close}
         />
       )}
@@ -62,7 +66,7 @@ function CategoryLine({ category: { id, name, colour } }: { category: Category }
           body={t('settings.categories.deleteBody')}
           onClose={close}
         >
-          <Button testID="confirm" label={t('common.delete')} onPress={() => change({ deleted: true })} />
+          <Button testID="confirm" label={t('common.delete')} onPress={remove} />
         </Dialog>
       )}
     </View>

@@ -21,7 +21,7 @@ export function PlusSection(): ReactElement {
         tint="honey"
         title={t('settings.manage')}
         subtitle={plus ? until : t('settings.free')}
-        onPress={openPlus}
+        onPress={() => openPlus()}
       />
       <Row
         testID="settings-insights"

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { TargetChoice } from '@/components/onboarding/TargetChoice';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
+import { ToggleRow } from '@/components/ui/ToggleRow';
 import { timeOfDayStart } from '@/domain/time/calendar';
 import { useT } from '@/hooks/useT';
 import { LANGUAGE_NAMES, LANGUAGES } from '@/locales/languages';
@@ -52,6 +53,15 @@ export function LookSection(): ReactElement {
         title={t('settings.theme')}
         choices={THEME_CHOICES}
         nameOf={(theme) => (theme === 'system' ? t('settings.system') : t(`settings.themes.${theme}`))}
+      />
+      <ToggleRow
+        testID="setting-sound"
+        icon="musical-notes-outline"
+        tint="lilac"
+        title={t('settings.sound')}
+        subtitle={t('settings.soundBody')}
+        on={useSetting('sound')}
+        onChange={(on) => setSetting('sound', on)}
       />
       <ChoiceRow
         setting="language"

@@ -7,6 +7,7 @@ import { useRollover } from '@/hooks/root/useRollover';
 import { useSync } from '@/hooks/root/useSync';
 import { useWidgets } from '@/hooks/root/useWidgets';
 import { keepFocus } from '@/services/platform/keyboardFocus';
+import { loadDrafts } from '@/store/capture/drafts';
 
 /** Runs the clock, billing, reminders, widgets and sync. Mounted once, when the data has loaded. */
 export function BackgroundServices(): null {
@@ -16,6 +17,7 @@ export function BackgroundServices(): null {
   useReminders();
   useWidgets();
   useSync();
+  useEffect(() => void loadDrafts(), []);
   useEffect(() => keepFocus(), []);
   return null;
 }

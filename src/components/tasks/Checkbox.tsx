@@ -1,15 +1,14 @@
-import { useRef, type ReactElement, type RefObject } from 'react';
+import { type ReactElement, type RefObject, useRef } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Press } from '@/components/ui/Press';
 import { RADIUS, SIZE } from '@/constants/theme';
 import type { ItemRef } from '@/domain/rewards/rewards';
-import { isSwiping } from '@/hooks/useSwipe';
+import { isDone } from '@/domain/tasks/finishing';
 import { themedStyles } from '@/hooks/useTheme';
+import { useListSnapshot } from '@/store/lists/listSnapshot';
 import { finishItem, reopenItem } from '@/store/tasks/finishing';
-
-const DOUBLE_TAP_MS = 450;
 
 interface Props extends ItemRef {
   testID: string;
@@ -24,14 +23,11 @@ export function Checkbox({ testID, label, done, itemId, ownerId, originRef }: Pr
   const styles = useStyles();
   const ownRef = useRef<View>(null);
   const origin = originRef ?? ownRef;
-  const justMade = useRef<boolean | null>(null);
   const small = itemId !== ownerId;
 
   function toggle(): void {
-    // The second half of a double tap must not take back the first.
-    if (isSwiping() || justMade.current === done) return;
-    justMade.current = !done;
-    setTimeout(() => (justMade.current = null), DOUBLE_TAP_MS);
+    // While the lists hold still after a tick, another tap on it must not take it back.
+    if (isDone(useListSnapshot.getState().groups, { itemId, ownerId }) !== done) return;
     if (done) reopenItem({ itemId, ownerId });
     else finishItem({ itemId, ownerId }, origin);
   }

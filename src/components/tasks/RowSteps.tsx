@@ -7,7 +7,6 @@ import { Text } from '@/components/ui/Text';
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
 import type { StepView } from '@/domain/tasks/parts';
 import { taskView } from '@/domain/tasks/taskView';
-import { isSwiping } from '@/hooks/useSwipe';
 import { useT } from '@/hooks/useT';
 import { themedStyles } from '@/hooks/useTheme';
 import { toggleSteps, useListView } from '@/store/lists/listView';
@@ -52,7 +51,7 @@ export function RowSteps({ taskId, nextId }: Props): ReactElement {
         testID="row-steps"
         aria-expanded={expanded}
         aria-label={t('tasks.row.steps', { done, total: steps.length })}
-        onPress={() => isSwiping() || toggleSteps(taskId)}
+        onPress={() => toggleSteps(taskId)}
         style={styles.progress}
       >
         <Text variant="label" tone={done > 0 ? 'leaf' : 'muted'}>

@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { type GestureResponderEvent, View } from 'react-native';
+import { View } from 'react-native';
 
+import { MatchLine } from '@/components/search/MatchLine';
 import { IconButton } from '@/components/ui/IconButton';
 import { Press } from '@/components/ui/Press';
 import { Text } from '@/components/ui/Text';
@@ -9,10 +10,9 @@ import { RADIUS, SIZE, SPACE } from '@/constants/theme';
 import { isSnoozed } from '@/domain/lists/lists';
 import type { TaskView } from '@/domain/tasks/parts';
 import { taskView } from '@/domain/tasks/taskView';
-import { isSwiping, type Side } from '@/hooks/useSwipe';
+import { HOLD_MS, type Side } from '@/hooks/useSwipe';
 import { useT } from '@/hooks/useT';
 import { themedStyles } from '@/hooks/useTheme';
-import { usePostponing } from '@/store/lists/listView';
 import { useProfile, useRecords } from '@/store/records/recordStore';
 import type { Origin } from '@/store/rewards/celebration';
 import { wakeTask } from '@/store/tasks/taskActions';
@@ -25,16 +25,12 @@ import { RowSteps } from './RowSteps';
 interface CardProps {
   /** The task in the list's snapshot, which decides the row's shape. Only its checkboxes follow the live data. */
   held: TaskView;
-  checkbox: Origin;
+  checkbox?: Origin;
   act(side: Side): void;
+  onHold?(): void;
 }
 
-/** A browser would turn the end of a long press into a click on the sheet that it opened. */
-function keepFromSheet(event: GestureResponderEvent): void {
-  if (event.cancelable && usePostponing.getState().task) event.preventDefault();
-}
-
-export function TaskCard({ held, checkbox, act }: CardProps): ReactElement {
+export function TaskCard({ held, checkbox, act, onHold }: CardProps): ReactElement {
   const t = useT();
   const styles = useStyles();
   const { task, steps } = held;
@@ -44,7 +40,7 @@ export function TaskCard({ held, checkbox, act }: CardProps): ReactElement {
   const category = useProfile(({ categoryById }) => categoryById.get(task.categoryId));
   const snoozed = useClock((now) => !listedAsDone && isSnoozed(task, now));
 
-  const askLater = (): void => void (isSwiping() || listedAsDone || act('left'));
+  const askLater = (): void => act('left');
   const actions = [
     { name: 'right', label: t(listedAsDone ? 'tasks.row.reopen' : 'tasks.row.finish') },
     ...(listedAsDone ? [] : [{ name: 'left', label: t('tasks.row.later') }]),
@@ -60,21 +56,23 @@ export function TaskCard({ held, checkbox, act }: CardProps): ReactElement {
           accessibilityHint={t('tasks.row.openHint')}
           accessibilityActions={actions}
           onAccessibilityAction={({ nativeEvent }) => act(nativeEvent.actionName as Side)}
-          onPress={() => isSwiping() || router.navigate(`/task/${id}`)}
-          onLongPress={askLater}
-          onTouchEnd={keepFromSheet}
+          onPress={() => router.navigate(`/task/${id}`)}
+          delayLongPress={HOLD_MS}
+          onLongPress={listedAsDone ? undefined : onHold}
           style={styles.words}
         >
           <Text testID="task-title" variant="strong" tone={done ? 'muted' : 'text'} style={done && styles.struck}>
             {title}
           </Text>
           <RowDetail view={held} categoryName={category?.name} />
+          <MatchLine view={held} />
         </Press>
+
         {snoozed && (
           <Press
             testID="wake"
             aria-label={t('tasks.row.wakeFor', { title })}
-            onPress={() => isSwiping() || wakeTask(id)}
+            onPress={() => wakeTask(id)}
             style={styles.wake}
           >
             <Text variant="label" tone="lilac">

@@ -1,6 +1,7 @@
-import { memo, useRef, type ReactElement } from 'react';
+import { memo, type ReactElement, use, useRef } from 'react';
 import type { View } from 'react-native';
 
+import { HoldContext } from '@/components/lists/holdContext';
 import { wholeTask } from '@/domain/tasks/finishing';
 import { taskView } from '@/domain/tasks/taskView';
 import type { Side } from '@/hooks/useSwipe';
@@ -15,6 +16,7 @@ import { TaskCard } from './TaskCard';
 /** A task in any list: its card, and what a swipe on it does. */
 export const TaskRow = memo(function TaskRow({ id }: { id: string }): ReactElement | null {
   const held = useListSnapshot(({ groups }) => taskView(groups, id));
+  const hold = use(HoldContext);
   const checkbox = useRef<View>(null);
 
   function act(side: Side): void {
@@ -31,7 +33,7 @@ export const TaskRow = memo(function TaskRow({ id }: { id: string }): ReactEleme
   if (!held) return null;
   return (
     <SwipeRow finished={held.finish !== null} onSwipe={swiped}>
-      <TaskCard held={held} checkbox={checkbox} act={act} />
+      <TaskCard held={held} checkbox={checkbox} act={act} onHold={() => hold(id, () => act('left'))} />
     </SwipeRow>
   );
 });

@@ -3,6 +3,8 @@ import { View } from 'react-native';
 
 import { Bubble } from '@/components/companion/Bubble';
 import { HeaderCompanion } from '@/components/companion/HeaderCompanion';
+import { Errand } from '@/components/finds/Errand';
+import { FindParcel } from '@/components/finds/FindParcel';
 import { Bloom } from '@/components/rewards/Bloom';
 import { useKeyboardOpen } from '@/components/ui/keyboard';
 import { Meter } from '@/components/ui/Meter';
@@ -16,6 +18,7 @@ import { useIsShort } from '@/hooks/useIsShort';
 import { useT } from '@/hooks/useT';
 import { themedStyles, useColours } from '@/hooks/useTheme';
 import { useActiveCompanion } from '@/store/records/recordStore';
+import { useHeaderFolded } from '@/store/today/headerFold';
 
 function XpMeter({ id }: { id: CompanionId }): ReactElement {
   return <Meter share={growthOf(useXp(id)).progress} colour={useColours().lilac} style={useStyles().meter} />;
@@ -35,15 +38,21 @@ function Growth(): ReactElement {
   );
 }
 
-/** The top of Today. It never scrolls away, so every reward is seen, and it has room for any line, so the list holds still. */
+/** The top of Today's list. It has room for any line, so the rows hold still. */
 export function TodayHeader(): ReactElement {
   const styles = useStyles();
   const narrow = useIsNarrow();
   const short = useIsShort();
+  const folded = useHeaderFolded();
   const compact = useKeyboardOpen() || short || narrow;
   return (
     <View style={[styles.header, compact && styles.compact]}>
-      <HeaderCompanion testID="companion" size={compact ? 68 : 104} />
+      <View>
+        <Errand>
+          <HeaderCompanion unseen={folded} size={compact ? 68 : 104} />
+        </Errand>
+        <FindParcel style={styles.parcel} />
+      </View>
       <View style={styles.middle}>
         <View style={styles.speech}>
           <Bubble />
@@ -68,6 +77,7 @@ const useStyles = themedStyles((colours) => ({
     backgroundColor: colours.accentSoft,
   },
   compact: { minHeight: 78, marginBottom: SPACE.xs },
+  parcel: { position: 'absolute', left: -SPACE.s, bottom: -SPACE.s },
   speech: { flexGrow: 1, justifyContent: 'center' },
   middle: { flex: 1, alignSelf: 'stretch', paddingVertical: SPACE.xs, paddingRight: SPACE.xs },
   growth: { gap: 3, paddingBottom: SPACE.m, paddingHorizontal: 2 },

@@ -1,15 +1,19 @@
-import { useRef, useState, type ReactElement } from 'react';
-import type { TextInput } from 'react-native';
+import { type ReactElement, type RefObject, useRef, useState } from 'react';
+import { type TextInput, useWindowDimensions } from 'react-native';
 
 import { RADIUS, SIZE } from '@/constants/theme';
-import { isProblem, readLines } from '@/domain/text/text';
+import { type List, readList } from '@/domain/text/list';
+import { isProblem } from '@/domain/text/text';
 import { themedStyles } from '@/hooks/useTheme';
-import { readDraft, setDraft, useDraft } from '@/store/capture/drafts';
+import { changeDraft, readDraft, useDraft } from '@/store/capture/drafts';
 import { hintFor } from '@/store/ui/textHints';
 
 import { Field } from './Field';
 import { Icon } from './Icon';
 import { Press } from './Press';
+
+/** An empty Return this soon after an add is the second half of a double press. */
+const DOUBLE_RETURN_MS = 600;
 
 interface Props {
   testID: string;
@@ -19,25 +23,43 @@ interface Props {
   placeholder: string;
   submitLabel: string;
   limit: number;
-  onAdd(titles: string[]): void;
+  onAdd(list: List): void;
+  onFocus?(): void;
+  inputRef?: RefObject<TextInput | null>;
 }
 
 /** Takes one title after another, or a pasted list, and keeps the keyboard up for the next. */
-export function AddField({ testID, draft, label, placeholder, submitLabel, limit, onAdd }: Props): ReactElement {
+export function AddField({
+  testID,
+  draft,
+  label,
+  placeholder,
+  submitLabel,
+  limit,
+  onAdd,
+  onFocus,
+  inputRef,
+}: Props): ReactElement {
   const styles = useStyles();
-  const input = useRef<TextInput>(null);
-  const text = useDraft(draft) ?? '';
+  const { fontScale } = useWindowDimensions();
+  const ownRef = useRef<TextInput>(null);
+  const input = inputRef ?? ownRef;
+  const addedAt = useRef(0);
+  const { text = '' } = useDraft(draft);
   const [hint, setHint] = useState<string | null>(null);
 
-  function submit(): void {
+  function submit(by: 'return' | 'button'): void {
     if (!input.current?.isFocused()) input.current?.focus();
-    const typed = readDraft(draft);
-    // Nothing was typed since the last add, so this is a second Return, or a tap that asks for the keyboard.
-    if (typed === undefined) return;
-    const titles = readLines(typed, limit);
-    if (isProblem(titles)) return setHint(hintFor(titles));
-    setDraft(draft, undefined);
-    onAdd(titles);
+    const typed = readDraft(draft).text;
+    if (typed === undefined) {
+      if (by === 'return' && Date.now() - addedAt.current > DOUBLE_RETURN_MS) input.current?.blur();
+      return;
+    }
+    const list = readList(typed, limit);
+    if (isProblem(list)) return setHint(hintFor(list));
+    addedAt.current = Date.now();
+    changeDraft(draft, { text: undefined });
+    onAdd(list);
   }
 
   return (
@@ -50,13 +72,21 @@ export function AddField({ testID, draft, label, placeholder, submitLabel, limit
       value={text}
       hint={hint}
       onChangeText={(typed) => {
-        setDraft(draft, typed);
+        changeDraft(draft, typed ? { text: typed } : { text: undefined, plain: false });
         setHint(null);
       }}
-      onReturn={submit}
-      style={styles.input}
+      onFocus={onFocus}
+      onReturn={() => submit('return')}
+      // An iPhone keeps the height of text that the app has cleared.
+      style={{ maxHeight: text ? 3 * SIZE.target : SIZE.button * fontScale }}
       end={
-        <Press testID={`${testID}-submit`} aria-label={submitLabel} onPress={submit} style={styles.button}>
+        <Press
+          testID={`${testID}-submit`}
+          aria-label={submitLabel}
+          repeatable
+          onPress={() => submit('button')}
+          style={styles.button}
+        >
           <Icon name="add" size={30} tone="onFill" />
         </Press>
       }
@@ -65,7 +95,6 @@ export function AddField({ testID, draft, label, placeholder, submitLabel, limit
 }
 
 const useStyles = themedStyles((colours) => ({
-  input: { maxHeight: 3 * SIZE.target },
   button: {
     width: SIZE.button,
     height: SIZE.button,

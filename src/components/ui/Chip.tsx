@@ -64,6 +64,6 @@ const useStyles = themedStyles((colours) => ({
     backgroundColor: colours.card,
   },
   selected: { backgroundColor: colours.accentSoft, borderColor: colours.accent },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
   dot: { width: 10, height: 10, borderRadius: RADIUS.round },
 }));

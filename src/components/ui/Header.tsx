@@ -12,6 +12,8 @@ import { Text } from './Text';
 /** A screen that was opened by a link has nothing behind it. */
 export const goBack = (): void => (router.canGoBack() ? router.back() : router.replace('/'));
 
+export const HEADER_HEIGHT = SIZE.target + SPACE.m;
+
 interface Props {
   title?: string;
   /** The way out of a pushed screen, or of a modal. */
@@ -55,7 +57,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
     columnGap: SPACE.xs,
-    minHeight: SIZE.target + SPACE.m,
+    minHeight: HEADER_HEIGHT,
     paddingTop: SPACE.s,
     paddingBottom: SPACE.xs,
     paddingLeft: SPACE.l,

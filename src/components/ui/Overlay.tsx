@@ -1,20 +1,24 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, Platform, Pressable, StyleSheet } from 'react-native';
+import { Modal, Platform, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { useT } from '@/hooks/useT';
 import { useColours } from '@/hooks/useTheme';
 
+import { Press } from './Press';
+
 export interface OverlayProps {
   title: string;
   /** Another modal that was opened from this one, such as a picker, and takes over while it is there. */
   next?: ReactElement | false;
+  /** The screen behind is not dimmed, because the choices show there. */
+  clear?: boolean;
   onClose(): void;
   children: ReactNode;
 }
 
 /** The modal behind every sheet and dialog. It keeps focus inside, and closes on Escape and on Android's Back. */
-export function Overlay({ title, next, onClose, children }: OverlayProps): ReactElement {
+export function Overlay({ title, next, clear, onClose, children }: OverlayProps): ReactElement {
   const t = useT();
   const { scrim } = useColours();
   // iOS cannot show one modal while it dismisses another, so there the next one opens over this one.
@@ -29,12 +33,12 @@ export function Overlay({ title, next, onClose, children }: OverlayProps): React
       onRequestClose={onClose}
     >
       <GestureHandlerRootView onAccessibilityEscape={onClose}>
-        <Pressable
+        <Press
           testID="scrim"
-          role="button"
+          pressedStyle={null}
           aria-label={t('common.close')}
           onPress={onClose}
-          style={[StyleSheet.absoluteFill, styles.scrim, { backgroundColor: scrim }]}
+          style={[StyleSheet.absoluteFill, styles.scrim, clear ? null : { backgroundColor: scrim }]}
         />
         {children}
         {next}

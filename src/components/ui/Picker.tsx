@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 import ModalPicker from 'react-native-modal-datetime-picker';
 
@@ -8,6 +8,8 @@ import { useColours } from '@/hooks/useTheme';
 import { useClock } from '@/store/time/clock';
 import { useFormat } from '@/store/ui/locale';
 import type { Day, Time } from '@/types/time';
+
+import { guardWholeScreen } from './tapGuard';
 
 export interface PickerProps {
   mode: 'date' | 'time';
@@ -27,6 +29,7 @@ export function Picker({ mode, value, onPick, onClose }: PickerProps): ReactElem
   const answer = useRef<Day | Time | null>(null);
 
   function finish(): void {
+    guardWholeScreen();
     onClose();
     if (answer.current) onPick(answer.current);
   }

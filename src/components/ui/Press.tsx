@@ -1,9 +1,18 @@
 import type { ReactElement, Ref } from 'react';
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native';
+import {
+  type GestureResponderEvent,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type View,
+  type ViewStyle,
+} from 'react-native';
 
 import { pressHandlers } from './pressing';
+import { admitPress, notePressIn } from './tapGuard';
 
-export interface PressProps extends Omit<PressableProps, 'style'> {
+export interface PressProps extends Omit<PressableProps, 'style' | 'onPressIn'> {
   style?: StyleProp<ViewStyle>;
   /** Replaces the usual dimming. */
   pressedStyle?: StyleProp<ViewStyle>;
@@ -17,14 +26,18 @@ export function Press({
   style,
   pressedStyle = styles.dimmed,
   role = 'button',
-  repeatable,
+  repeatable = false,
+  onPress,
   ...props
 }: PressProps): ReactElement {
+  const press = (event: GestureResponderEvent): void => void (admitPress(event, repeatable) && onPress?.(event));
   return (
     <Pressable
       role={role}
-      {...pressHandlers({ ...props, role })}
+      {...pressHandlers({ ...props, role, onPress: press })}
       {...props}
+      onPressIn={notePressIn}
+      onPress={press}
       style={({ pressed }) => [style, pressed && pressedStyle, props.disabled && styles.disabled]}
     />
   );

@@ -1,12 +1,14 @@
-import { useIsFocused, useNavigation } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useNavigation } from 'expo-router';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useAnimatedRef } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SIZE, SPACE } from '@/constants/theme';
+import { ScrollerContext } from '@/hooks/useReveal';
 import { themedStyles } from '@/hooks/useTheme';
 
-import { KeyboardAvoidingView, KeyboardAwareScrollView } from './keyboard';
+import { KeyboardAvoidingView, KeyboardAwareScrollView, useKeyboardHeight } from './keyboard';
 import { StorageBanner } from './StorageBanner';
 import { Toast } from './Toast';
 
@@ -38,7 +40,7 @@ export function Screen({ testID, header, dock, children }: Props): ReactElement 
         <StorageBanner />
         <View style={styles.body}>
           {children}
-          <FocusedToast />
+          <Toast />
         </View>
         {dock}
       </KeyboardAvoidingView>
@@ -46,19 +48,20 @@ export function Screen({ testID, header, dock, children }: Props): ReactElement 
   );
 }
 
-function FocusedToast(): ReactElement | null {
-  return useIsFocused() ? <Toast /> : null;
-}
-
 /** A screen's scrolling content: a padded column of cards, with room at its end for the toast. */
 export function Scroll({ children }: { children: ReactNode }): ReactElement {
+  const scroller = useAnimatedRef<ScrollView>();
+  // The screen already makes room for the keyboard, so this only has to bring the field into view.
+  const keyboardHeight = useKeyboardHeight();
   return (
     <KeyboardAwareScrollView
+      ref={scroller as Ref<never>}
       bottomOffset={ROOM_FOR_A_HINT}
+      extraKeyboardSpace={-keyboardHeight}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={useStyles().scroll}
     >
-      {children}
+      <ScrollerContext value={scroller}>{children}</ScrollerContext>
     </KeyboardAwareScrollView>
   );
 }
@@ -67,5 +70,5 @@ const useStyles = themedStyles((colours) => ({
   screen: { flex: 1, backgroundColor: colours.ground },
   column: { flex: 1, width: '100%', maxWidth: SIZE.content, alignSelf: 'center' },
   body: { flex: 1 },
-  scroll: { flexGrow: 1, padding: SPACE.l, paddingTop: SPACE.xs, paddingBottom: 80, gap: SPACE.m },
+  scroll: { flexGrow: 1, padding: SPACE.l, paddingTop: SPACE.xs, paddingBottom: SIZE.toast, gap: SPACE.m },
 }));

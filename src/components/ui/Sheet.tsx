@@ -10,8 +10,10 @@ import { themedStyles } from '@/hooks/useTheme';
 import { Overlay, type OverlayProps } from './Overlay';
 import { Text } from './Text';
 
-interface Props extends OverlayProps {
+interface Props extends Omit<OverlayProps, 'clear'> {
   subtitle?: string;
+  /** It rises no higher than this far from the top of the window, and what is above stays undimmed. */
+  below?: number;
 }
 
 const RISE = { duration: 180 };
@@ -26,12 +28,17 @@ function Ground({ style }: BottomSheetBackgroundProps): ReactElement {
 }
 
 /** Open for as long as it is mounted. Text is typed in a `Dialog`, which stays clear of the keyboard. */
-export function Sheet({ title, subtitle, next, onClose, children }: Props): ReactElement {
+export function Sheet({ title, subtitle, next, below, onClose, children }: Props): ReactElement {
   const t = useT();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Overlay title={subtitle ? title + t('common.listSeparator') + subtitle : title} next={next} onClose={onClose}>
+    <Overlay
+      title={subtitle ? title + t('common.listSeparator') + subtitle : title}
+      next={next}
+      clear={below !== undefined}
+      onClose={onClose}
+    >
       <View style={styles.column}>
         <BottomSheet
           enablePanDownToClose
@@ -42,7 +49,7 @@ export function Sheet({ title, subtitle, next, onClose, children }: Props): Reac
           accessibilityRole={null}
           accessibilityLabel={null}
           animationConfigs={RISE}
-          topInset={top + SPACE.xxl}
+          topInset={below ?? top + SPACE.xxl}
           handleComponent={Handle}
           backgroundComponent={Ground}
           onClose={onClose}
@@ -70,7 +77,12 @@ export function Sheet({ title, subtitle, next, onClose, children }: Props): Reac
 
 const useStyles = themedStyles((colours) => ({
   column: { flex: 1, width: '100%', maxWidth: SIZE.content, alignSelf: 'center', pointerEvents: 'box-none' },
-  ground: { backgroundColor: colours.card, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
+  ground: {
+    boxShadow: `0 -4px 16px ${colours.shadow}`,
+    backgroundColor: colours.card,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+  },
   handle: {
     alignSelf: 'center',
     width: 40,

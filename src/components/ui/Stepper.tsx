@@ -36,6 +36,8 @@ export function Stepper({ label, value, max, onChange }: Props): ReactElement {
           {label}
         </Text>
         <IconButton
+          repeatable
+          testID="stepper-less"
           icon="remove"
           label={t('detail.stepper.less')}
           disabled={value <= 1}
@@ -54,6 +56,8 @@ export function Stepper({ label, value, max, onChange }: Props): ReactElement {
           />
         </View>
         <IconButton
+          repeatable
+          testID="stepper-more"
           icon="add"
           label={t('detail.stepper.more')}
           disabled={value >= max}

@@ -6,7 +6,7 @@ import { useSharedValue } from 'react-native-reanimated';
 import { Art } from '@/components/ui/Art';
 import { Press, type PressProps } from '@/components/ui/Press';
 import { DECORATION_ART } from '@/constants/art';
-import type { Decoration } from '@/constants/catalogue';
+import type { Decoration } from '@/constants/decorations';
 import { LIGHT, RADIUS, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
 

@@ -1,82 +1,73 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Art } from '@/components/ui/Art';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { DECORATION_ART, SPOT_ART } from '@/constants/art';
-import type { Decoration } from '@/constants/catalogue';
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
+import { coinsShort, owns, type Ware } from '@/domain/world/shop';
 import { useT } from '@/hooks/useT';
 import { themedStyles } from '@/hooks/useTheme';
-import { buyDecoration, placeDecoration } from '@/store/world/world';
+import { useProfile, useRecords } from '@/store/records/recordStore';
+import { buyWare } from '@/store/world/world';
 
-const DOUBLE_TAP_MS = 400;
-
-/** Place appears where Buy was, and must not take the second half of a double tap. */
-function useJustBought(owned: boolean): boolean {
-  const [settled, setSettled] = useState(owned);
-  useEffect(() => {
-    if (!owned || settled) return;
-    const timer = setTimeout(() => setSettled(true), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, [owned, settled]);
-  return owned && !settled;
-}
+import { Price } from './Price';
 
 interface Props {
-  decoration: Decoration;
-  owned: boolean;
-  placed: boolean;
+  ware: Ware;
+  name: string;
+  /** What is done with it once it is owned. */
+  use: 'place' | 'wear' | 'apply';
+  inUse: boolean;
+  onUse(): void;
+  children: ReactNode;
 }
 
-export function ShopItem({ decoration, owned, placed }: Props): ReactElement {
+export function ShopItem({ ware, name, use, inUse, onUse, children }: Props): ReactElement {
   const t = useT();
   const styles = useStyles();
-  const justBought = useJustBought(owned);
-  const name = t(`catalogue.decorations.${decoration.id}`);
-  const price = t('common.coins', { count: decoration.price });
+  const owned = useProfile((profile) => owns(profile, ware));
+  const affordable = useRecords(({ data }) => coinsShort(data, ware) === 0);
   return (
-    <Card testID={`shop-item-${decoration.id}`} style={styles.item}>
-      <View style={styles.picture}>
-        <Art source={DECORATION_ART[decoration.id]} size={84} />
-      </View>
+    <Card testID={`shop-item-${ware.id}`} style={styles.item}>
+      <View style={styles.picture}>{children}</View>
       <View style={styles.words}>
         <Text variant="label" centred>
           {name}
         </Text>
-        <View style={styles.line}>
-          {!owned && <Art source={SPOT_ART.coin} size={16} />}
-          <Text variant="detail" tone={owned ? 'muted' : 'honey'}>
-            {owned ? t(decoration.included ? 'world.shop.included' : 'world.shop.owned') : price}
+        {owned ? (
+          <Text variant="detail" tone="muted" centred>
+            {t(ware.included ? 'world.shop.included' : 'world.shop.owned')}
           </Text>
-        </View>
+        ) : (
+          <Price price={ware.price} />
+        )}
       </View>
-      {placed ? (
-        <View testID="shop-placed" style={[styles.line, styles.placed]}>
+      {inUse ? (
+        <View testID="shop-placed" style={styles.placed}>
           <Icon name="checkmark-circle" tone="leaf" />
           <Text variant="label" tone="leaf">
-            {t('world.shop.placed')}
+            {t(use === 'place' ? 'world.shop.placed' : 'world.shop.inUse')}
           </Text>
         </View>
       ) : owned ? (
         <Button
           testID="shop-place"
           kind="leaf"
-          label={t('world.shop.place')}
-          aria-label={t('world.shop.placeLabel', { name })}
-          disabled={justBought}
-          onPress={() => placeDecoration(decoration)}
+          label={t(`world.shop.${use}`)}
+          aria-label={t(`world.shop.${use}Label`, { name })}
+          onPress={onUse}
+          style={styles.button}
         />
       ) : (
         <Button
           testID="shop-buy"
-          kind="soft"
+          kind={affordable ? 'primary' : 'soft'}
           label={t('world.shop.buy')}
-          aria-label={t('world.shop.buyLabel', { name, price })}
-          onPress={() => buyDecoration(decoration)}
+          aria-label={t('world.shop.buyLabel', { name, price: t('common.coins', { count: ware.price }) })}
+          onPress={() => buyWare(ware, name)}
+          style={styles.button}
         />
       )}
     </Card>
@@ -85,8 +76,16 @@ export function ShopItem({ decoration, owned, placed }: Props): ReactElement {
 
 const useStyles = themedStyles((colours) => ({
   item: { flexGrow: 1, padding: SPACE.s },
-  picture: { alignItems: 'center', paddingBottom: SPACE.xs, borderRadius: RADIUS.m, backgroundColor: colours.sunken },
+  picture: { alignItems: 'center', paddingVertical: SPACE.xs, borderRadius: RADIUS.m, backgroundColor: colours.sunken },
   words: { flexGrow: 1 },
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center', gap: SPACE.xs },
-  placed: { minHeight: SIZE.button, alignContent: 'center' },
+  button: { paddingHorizontal: SPACE.xs },
+  placed: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'center',
+    gap: SPACE.xs,
+    minHeight: SIZE.button,
+  },
 }));

@@ -1,9 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import type { Decoration } from '@/constants/catalogue';
+import type { Decoration } from '@/constants/decorations';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { useIsShort } from '@/hooks/useIsShort';
 import { useT } from '@/hooks/useT';

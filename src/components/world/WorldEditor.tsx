@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
@@ -6,17 +6,18 @@ import { Art } from '@/components/ui/Art';
 import { Chip } from '@/components/ui/Chip';
 import { LiveText } from '@/components/ui/LiveText';
 import { DECORATION_ART } from '@/constants/art';
-import { SLOT_SIZE, type Decoration, type World } from '@/constants/catalogue';
+import { SLOT_SIZE, type World } from '@/constants/catalogue';
+import type { Decoration } from '@/constants/decorations';
 import { SIZE, SPACE } from '@/constants/theme';
-import { ownedIn, type Layout } from '@/domain/world/world';
+import { type Layout, ownedIn, rugUnder } from '@/domain/world/world';
 import { useT } from '@/hooks/useT';
 import { useProfile } from '@/store/records/recordStore';
 import { moveDecoration } from '@/store/world/world';
 
 import { Draggable } from './Draggable';
-import { around, Scene, useSceneSide } from './Scene';
+import { around, Placed, Scene, useSceneSide } from './Scene';
 import { Tray } from './Tray';
-import { useDecorationDrag, type Carrying } from './useDecorationDrag';
+import { type Carrying, useDecorationDrag } from './useDecorationDrag';
 
 const LEAST_TRAY_WIDTH = 280;
 
@@ -46,11 +47,30 @@ export function WorldEditor({ world, layout }: { world: World; layout: Layout })
     setChosen(null);
   }
 
+  /** A second tap on a chosen thing reaches the rug under it. */
+  function tapSpot(slot: number, decoration: Decoration | null, rug: Decoration | null): void {
+    if (!chosen) setChosen(decoration);
+    else if (chosen === decoration && rug && rug !== chosen) setChosen(rug);
+    else send(chosen, slot);
+  }
+
+  const spots = world.slots
+    .filter(({ kind }) => kind !== 'rug')
+    .map((_, slot) => {
+      const [top, rug] = [layout[slot], rugUnder(world, layout, slot)];
+      return { top, rug, decoration: top ?? rug };
+    });
+
   return (
     <ScrollView scrollEnabled={!carrying.carried} contentContainerStyle={styles.editor}>
       <View ref={scene} collapsable={false} style={styles.scene}>
         <Scene world={world} side={side}>
-          {layout.map((decoration, slot) => (
+          {spots.map(
+            ({ top, rug }, slot) =>
+              top &&
+              rug && <Placed key={rug.id} decoration={rug} slot={{ ...world.slots[slot], kind: 'rug' }} side={side} />,
+          )}
+          {spots.map(({ decoration, rug }, slot) => (
             <Draggable
               key={slot}
               testID={`slot-${slot}`}
@@ -64,7 +84,7 @@ export function WorldEditor({ world, layout }: { world: World; layout: Layout })
               chosen={decoration !== null && decoration === chosen}
               carrying={carrying}
               style={around(world.slots[slot], SLOT_SIZE, side)}
-              onPress={() => (chosen ? send(chosen, slot) : setChosen(decoration))}
+              onPress={() => tapSpot(slot, decoration, rug)}
             />
           ))}
         </Scene>

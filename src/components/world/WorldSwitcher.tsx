@@ -18,13 +18,14 @@ function WorldChoice({ id }: { id: WorldId }): ReactElement {
   const hadPlus = useRecords(({ device }) => device.entitlement.productId !== null);
   // Plus is never synced, so on another device only the decorations tell that this world was lived in.
   const decorated = useProfile((profile) => layoutOf(profile, id).some(Boolean));
+  const visit = (): void => visitWorld(id);
   return (
     <PictureChoice
       testID={`world-${id}`}
       name={t(`catalogue.worlds.${id}`)}
       selected={selected}
       locked={locked}
-      onPress={locked && !hadPlus && !decorated ? openPlus : () => visitWorld(id)}
+      onPress={locked && !hadPlus && !decorated ? () => openPlus('worlds', visit) : visit}
     >
       <WorldThumb id={id} size={72} />
     </PictureChoice>

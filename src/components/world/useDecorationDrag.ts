@@ -1,8 +1,9 @@
-import { useState, type RefObject } from 'react';
+import { type RefObject, useState } from 'react';
 import type { View } from 'react-native';
-import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 
-import type { Decoration, ScenePoint, World } from '@/constants/catalogue';
+import type { ScenePoint, World } from '@/constants/catalogue';
+import type { Decoration } from '@/constants/decorations';
 import { slotNear } from '@/domain/world/world';
 import { haptic } from '@/services/platform/haptics';
 import { moveDecoration } from '@/store/world/world';

@@ -1,5 +1,5 @@
 import type { Groups } from '@/domain/records/data';
-import { byGroup, groupIdOf, ownerOf, PROFILE } from '@/domain/records/groups';
+import { byGroup, ownerOf, PROFILE } from '@/domain/records/groups';
 import { mergeRecord } from '@/domain/records/merge';
 import { edited, setUpStamp } from '@/domain/records/versions';
 import { splitId } from '@/domain/routines/ids';

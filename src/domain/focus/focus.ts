@@ -1,8 +1,9 @@
 import type { CompanionId } from '@/constants/catalogue';
+import { noteFocus } from '@/domain/album/proud';
 import type { Context } from '@/domain/records/data';
 import { newId } from '@/domain/records/ids';
 import { userStamp } from '@/domain/records/versions';
-import { grantReward, type Amount } from '@/domain/rewards/rewards';
+import { type Amount, grantReward } from '@/domain/rewards/rewards';
 import { MINUTE, momentOf } from '@/domain/time/calendar';
 import type { FocusPlan, RunningFocus } from '@/types/focus';
 import type { AnyRecord, FocusSession, Reward } from '@/types/records';
@@ -90,7 +91,7 @@ export function endFocus(context: Context, focus: RunningFocus): [FocusSession, 
   const endedAt = Math.min(now.at, lastMinute?.endedAt ?? startedAt + actualMin * MINUTE);
   // A minute that ends on the stroke of midnight belongs to the day before.
   const then = { ...momentOf(endedAt - 1, now), at: endedAt };
-  const [reward, ...rest] = grantReward(
+  const [reward] = grantReward(
     { ...context, now: then, companionId: lastMinute?.companionId ?? context.companionId },
     'focus',
     { itemId: id, ownerId: id },
@@ -109,5 +110,5 @@ export function endFocus(context: Context, focus: RunningFocus): [FocusSession, 
     endedAt,
     state: completed ? 'completed' : 'stopped',
   };
-  return [session, reward, ...rest];
+  return [session, reward, ...noteFocus(context, taskId)];
 }

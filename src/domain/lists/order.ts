@@ -15,10 +15,19 @@ const compare = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);
  * A task's fractional-indexing key. Until it is moved by hand, the key follows from its time, or else from when it was
  * typed. A key's first letter says how many digits follow, and also sorts timed tasks (d) before untimed ones (p).
  */
-function orderKey({ order, dueTime, createdAt }: Placed): string {
+function keyFrom({ order, dueTime, createdAt }: Placed): string {
   if (order) return order;
   // What follows the time is a fraction, which may not end in 0.
   return dueTime ? `d${dueTime.replace(':', '')}${sixteenDigits(createdAt)}V` : `p${sixteenDigits(createdAt)}`;
+}
+
+/** A sort asks for each key many times, and a task never changes in place. */
+const keys = new WeakMap<Placed, string>();
+
+function orderKey(task: Placed): string {
+  let key = keys.get(task);
+  if (key === undefined) keys.set(task, (key = keyFrom(task)));
+  return key;
 }
 
 /** The order of one day's tasks: by priority, then by place. */
@@ -58,6 +67,6 @@ export function keysForMove(group: readonly Placed[], id: string, toIndex: numbe
   const above = toIndex > 0 ? orderKey(others[toIndex - 1]) : null;
   const tied = others.slice(toIndex).filter((task) => orderKey(task) === above);
   const below = others[toIndex + tied.length];
-  const keys = generateNKeysBetween(above, below ? orderKey(below) : null, 1 + tied.length);
-  return [group[from], ...tied].map((task, index) => ({ id: task.id, order: keys[index] }));
+  const made = generateNKeysBetween(above, below ? orderKey(below) : null, 1 + tied.length);
+  return [group[from], ...tied].map((task, index) => ({ id: task.id, order: made[index] }));
 }

@@ -1,17 +1,19 @@
+import type { TodayList } from '@/domain/today/todayList';
 import type { Priority, Task } from '@/types/records';
 import type { Day } from '@/types/time';
 
 import type { FinishedTask, OpenList, OpenSegment, Segment } from './lists';
 
-export type CollapsibleSection = 'snoozed' | 'finished';
+export type CollapsibleSection = 'snoozed' | 'finished' | 'stillAround';
+export type Fold = Exclude<CollapsibleSection, 'stillAround'>;
 export type EmptyReason = Segment | 'allDone' | 'allSnoozed' | 'filtered';
 
 export type Section =
   | { kind: 'priority'; value: Priority }
   | { kind: 'day'; value: Day }
-  | { kind: 'justAdded'; value: '' }
+  | { kind: 'justAdded' | 'comingUp' | 'welcome'; value: '' }
   | { kind: 'stillAround'; value: ''; ids: string[] }
-  | { kind: 'fold'; value: CollapsibleSection; count: number }
+  | { kind: 'fold'; value: Fold; count: number }
   | { kind: 'empty'; value: EmptyReason };
 
 /** A row of a list: a task's id, or a section's header. */
@@ -20,7 +22,8 @@ export type ListRow = string | Section;
 export const keyOfRow = (row: string | { kind: string; value: string }): string =>
   typeof row === 'string' ? row : `${row.kind}:${row.value}`;
 
-const JUST_ADDED: Section = { kind: 'justAdded', value: '' };
+/** Past this many, the end of the list is out of sight, and a pile from earlier days is too much to be greeted with. */
+const SCREENFUL = 6;
 
 const idsOf = (tasks: Task[]): string[] => tasks.map(({ id }) => id);
 
@@ -37,20 +40,26 @@ function underHeadings<T>(tasks: T[], idOf: (task: T) => string, headingOf: (tas
   return rows;
 }
 
-function dueRows(due: Task[], segment: OpenSegment, justAdded: string[]): ListRow[] {
+function dueRows(due: Task[], { segment, justAdded }: Layout, followsHeading: boolean): ListRow[] {
   const idOf = ({ id }: Task): string => id;
   if (segment === 'upcoming') return underHeadings(due, idOf, ({ dueDate }) => ({ kind: 'day', value: dueDate ?? '' }));
-  if (due.every(({ priority, dueTime }) => priority === 'none' && !dueTime)) return idsOf(due);
 
   const recent = new Set(justAdded);
   const isFresh = ({ id, priority, dueTime }: Task): boolean => recent.has(id) && priority === 'none' && !dueTime;
-  const fresh = idsOf(due.filter(isFresh));
-  const rest = fresh.length > 0 ? due.filter((task) => !isFresh(task)) : due;
-  const heading = fresh.length > 0 ? [JUST_ADDED] : [];
-  const plain = fresh.length === 0 && due[0].priority === 'none';
-  return plain
-    ? idsOf(due)
-    : [...heading, ...fresh, ...underHeadings(rest, idOf, ({ priority }) => ({ kind: 'priority', value: priority }))];
+  const rest = due.filter((task) => !isFresh(task));
+  const fresh = rest.length > SCREENFUL ? idsOf(due.filter(isFresh)) : [];
+  const grouped = fresh.length > 0 ? rest : due;
+  if (fresh.length === 0 && !followsHeading && due[0]?.priority === 'none') return idsOf(due);
+  const rows = underHeadings(grouped, idOf, ({ priority }) => ({ kind: 'priority', value: priority }));
+  return fresh.length > 0 ? [{ kind: 'justAdded', value: '' }, ...fresh, ...rows] : rows;
+}
+
+function stillAroundRows(ids: string[], unfolded = false): ListRow[] {
+  if (ids.length === 0) return [];
+  const heading: Section = { kind: 'stillAround', value: '', ids };
+  return ids.length > SCREENFUL
+    ? [heading, { kind: 'welcome', value: '' }, ...(unfolded ? ids : [])]
+    : [heading, ...ids];
 }
 
 interface Layout {
@@ -66,13 +75,15 @@ function emptyReasonOf({ snoozed }: OpenList, { segment, filtered, finishedToday
   return finishedToday.length > 0 ? 'allDone' : filtered ? 'filtered' : segment;
 }
 
-export function openRows(list: OpenList, layout: Layout): ListRow[] {
-  const folded = (value: CollapsibleSection, ids: string[]): ListRow[] =>
+export function openRows(list: TodayList, layout: Layout): ListRow[] {
+  const folded = (value: Fold, ids: string[]): ListRow[] =>
     ids.length > 0 ? [{ kind: 'fold', value, count: ids.length }, ...(layout.openSections[value] ? ids : [])] : [];
-  const earlier = idsOf(list.stillAround);
-  const open = dueRows(list.due, layout.segment, layout.justAdded).concat(
-    earlier.length > 0 ? [{ kind: 'stillAround', value: '', ids: earlier }, ...earlier] : [],
-  );
+  const soon = list.comingUp.map(({ task }) => task.id);
+  const open: ListRow[] = [
+    ...(soon.length > 0 ? [{ kind: 'comingUp', value: '' } as const, ...soon] : []),
+    ...dueRows(list.due, layout, soon.length > 0),
+    ...stillAroundRows(idsOf(list.stillAround), layout.openSections.stillAround),
+  ];
   if (open.length === 0) open.push({ kind: 'empty', value: emptyReasonOf(list, layout) });
   const finished = layout.finishedToday.map(({ task }) => task.id);
   return open.concat(folded('snoozed', idsOf(list.snoozed)), folded('finished', finished));

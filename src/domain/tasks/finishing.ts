@@ -1,4 +1,5 @@
-import type { Context } from '@/domain/records/data';
+import { bringFind } from '@/domain/finds/finds';
+import type { Context, Groups } from '@/domain/records/data';
 import { grantReward, type ItemRef, revokeReward, STEP_REWARD, TASK_REWARD } from '@/domain/rewards/rewards';
 import { finishOccurrence, reopenOccurrence } from '@/domain/routines/closing';
 import { splitId } from '@/domain/routines/ids';
@@ -14,6 +15,11 @@ const isTask = ({ itemId, ownerId }: ItemRef): boolean => itemId === ownerId;
 
 const stepOf = ({ steps }: TaskView, { itemId }: ItemRef): StepView | undefined =>
   steps.find(({ step }) => step.id === itemId || splitId(step.id)[0] === itemId);
+
+export function isDone(groups: Groups, item: ItemRef): boolean {
+  const view = taskView(groups, item.ownerId);
+  return Boolean(view && (isTask(item) ? view.finish : stepOf(view, item)?.done));
+}
 
 function finishTask(context: Context, { task, finish: earlier }: TaskView): AnyRecord[] {
   const { groups } = context.data;
@@ -32,13 +38,14 @@ export function finish(context: Context, item: ItemRef): AnyRecord[] {
   const view = taskView(context.data.groups, item.ownerId);
   if (!view) return [];
   const step = stepOf(view, item);
-  return isTask(item) ? finishTask(context, view) : step ? finishStep(context, step) : [];
+  const records = isTask(item) ? finishTask(context, view) : step ? finishStep(context, step) : [];
+  return records[0]?.type === 'reward' ? [...records, ...bringFind(context, records[0])] : records;
 }
 
 export function reopen(context: Context, item: ItemRef): AnyRecord[] {
   const view = taskView(context.data.groups, item.ownerId);
   const step = view && stepOf(view, item);
-  if (!view || !(isTask(item) ? view.finish : step?.done)) return [];
+  if (!view || !isDone(context.data.groups, item)) return [];
   const [itemId, ownerId] = [step?.step.id ?? view.task.id, view.task.id];
   // What was ticked before the task became a routine is stored with no date.
   const [reward = revokeReward(context, { itemId: splitId(itemId)[0], ownerId: splitId(ownerId)[0] })[0]] =

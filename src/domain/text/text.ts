@@ -1,7 +1,5 @@
-import { MAX_PASTED_LINES } from '@/constants/limits';
-
 export type TextProblem =
-  | { problem: 'blank' }
+  | { problem: 'blank' | 'allTicked' }
   | { problem: 'tooLong'; limit: number }
   | { problem: 'lineTooLong'; limit: number; line: number }
   | { problem: 'tooManyLines'; limit: number };
@@ -9,8 +7,6 @@ export type TextProblem =
 /** White space, with the characters that draw nothing: zero-width ones, direction marks and fillers. */
 const INVISIBLE = /[\s\u0085\u00AD\u180E\u200B-\u200F\u202A-\u202E\u2060-\u2069\u115F\u1160\u2800\u3164\uFFA0]/;
 const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
-const BULLET = /^(?:[-*+–—](?:\s|$)|[•◦▪▫‣⁃·・●○■]|\(?\d{1,3}[.)](?:\s|$)|[\d０-９]{1,3}[、．）](?![\d０-９]))/;
-const BOX = /^(?:\[[ xX]?\]|[☐☑☒□✓✔]\uFE0F?)/;
 
 export function trimmed(text: string): string {
   let start = 0;
@@ -35,19 +31,5 @@ export function readName(text: string, limit: number): string | TextProblem {
   return exceeds(name, limit) ? { problem: 'tooLong', limit } : name;
 }
 
-const withoutMarkers = (line: string): string => trimmed(trimmed(trimmed(line).replace(BULLET, '')).replace(BOX, ''));
-
-/** A typed title, or a pasted list of them. One typed line is taken as it is, even when it starts like a list item. */
-export function readLines(text: string, limit: number): string[] | TextProblem {
-  const lines = text.split(LINE_BREAK);
-  const cleaned = lines.map(lines.length > 1 ? withoutMarkers : trimmed);
-  const titles = cleaned.filter(Boolean);
-  if (titles.length === 0) return { problem: 'blank' };
-  if (titles.length > MAX_PASTED_LINES) return { problem: 'tooManyLines', limit: MAX_PASTED_LINES };
-  const long = cleaned.findIndex((title) => exceeds(title, limit));
-  if (long < 0) return titles;
-  return titles.length > 1 ? { problem: 'lineTooLong', limit, line: long + 1 } : { problem: 'tooLong', limit };
-}
-
-export const isProblem = (result: string | string[] | TextProblem): result is TextProblem =>
+export const isProblem = (result: string | object): result is TextProblem =>
   typeof result === 'object' && 'problem' in result;

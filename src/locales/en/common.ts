@@ -25,12 +25,13 @@ export const common = {
   kinds: { blossom: 'Cherry blossom', cat: 'Cat', capybara: 'Capybara', bunny: 'Bunny' },
   stages: { baby: 'Baby', young: 'Young', grown: 'Grown', special: 'Special' },
   companionLabel: '{{name}}, {{kind}}, {{stage}}',
-  snoozes: { hour: '1 hour', evening: 'This evening', tomorrow: 'Tomorrow', morning: 'This morning' },
+  snoozes: { hour: '1 hour', evening: 'This evening', tomorrow: 'Tomorrow morning', morning: 'This morning' },
   text: {
     blank: 'A word or two is all it needs.',
     tooLong: 'That’s a little long. Up to {{limit, number}} characters fit.',
     lineTooLong: 'Line {{line}} is a little long. Up to {{limit, number}} characters fit.',
-    tooManyLines: 'That’s a big list. Up to {{limit, number}} lines fit at a time.',
+    tooManyLines: 'That’s a big list. Up to {{limit, number}} lines fit here, and Import in Settings takes more.',
+    allTicked: 'Every line there is ticked already.',
   },
   trouble: {
     saveFailing: 'Your latest changes aren’t saved yet. This device may be full. We’ll keep trying.',

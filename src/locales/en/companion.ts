@@ -2,8 +2,6 @@ export const companion = {
   pet: 'Pet {{name}}',
   play: 'Play',
   invitation: 'Tap to pet, hold to play.',
-  petted: '{{name}} loves that.',
-  played: '{{name}} is having the best time!',
   rename: 'Change the name',
   growth: 'Growth',
   toNext: '{{count, number}} XP to {{stage}}',
@@ -16,4 +14,5 @@ export const companion = {
   freeOutfits: 'Everyday',
   rareOutfits: 'Rare',
   noOutfit: 'Just me',
+  moreInShop: 'There are more in the Shop.',
 } as const;

@@ -6,7 +6,7 @@ export const detail = {
     heading: 'Small steps',
     invite: 'Feels big? What’s the very first tiny move?',
     add: 'New step',
-    placeholder: 'Add a step, or paste a list',
+    placeholder: 'Add or paste steps',
     submit: 'Add step',
     name: 'Step {{number}}',
     options: 'Move or remove: {{title}}',
@@ -62,4 +62,10 @@ export const detail = {
     lapsed: 'This repeat keeps running. With Plus you can change it again.',
   },
   stepper: { less: 'Less', more: 'More', range: 'Any number from 1 to {{max}} works.' },
+  help: {
+    title: 'Help me start',
+    pick: 'Tap any that would help.',
+    from: 'These helped with “{{title}}”.',
+    all: 'Add all',
+  },
 } as const;

@@ -30,6 +30,14 @@ export const plus = {
     nothingToRestore: 'There’s no running plan to restore on this device.',
     failed: 'That didn’t go through, and nothing has changed. Try again whenever you like.',
     ended: 'Plus has ended. Everything is kept safe.',
+    alreadyOn: 'Plus is already on. You’re all set.',
   },
   noPrices: 'The plans didn’t load.',
+  headlines: {
+    companions: 'Meet three more companions',
+    outfits: 'Dress up in rare outfits',
+    worlds: 'Five more worlds to decorate',
+    repeats: 'Repeats that fit your life',
+    insights: 'Insights: a kind look at your week',
+  },
 } as const;

@@ -9,7 +9,7 @@ export const reminders = {
   offsets: { min0: 'At the time', min10: '10 min before', min30: '30 min before', min60: '1 hour before' },
   nudge: 'Nudge me again',
   nudgeAbout: 'At the time, then 10 and 20 minutes after, until it’s done or put off',
-  silent: 'Some of your tasks have reminders. They’ll stay quiet until notifications are on.',
+  silent: 'Reminders stay quiet until notifications are on.',
   mark: 'Has a reminder',
   markQuiet: 'Has a reminder, but notifications are off',
   notes: {

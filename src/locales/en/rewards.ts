@@ -7,32 +7,5 @@ export const rewards = {
   bloomFull: 'Your bloom is full!',
   grew: 'Your companion grew: {{stage}}!',
   reopened: 'Back on your list.',
-  resting: {
-    morning: 'Good morning. We can start small.',
-    afternoon: 'Hello! I’m glad you’re here.',
-    evening: 'Good evening. Easy does it.',
-    underway: 'One thing at a time is plenty.',
-    full: 'We’re in full bloom. The rest is extra.',
-  },
-  cheers: {
-    task: [
-      'Yum! Thank you!',
-      'You did it! I felt that.',
-      'Ooh, I’m a tiny bit taller.',
-      'That one counts. They all do.',
-      'One less thing to carry.',
-      'Look at you go!',
-      'That tasted like sunshine.',
-      'I’m so glad we’re a team.',
-    ],
-    step: [
-      'A little sip. Lovely!',
-      'Small step, real progress.',
-      'Starting is the big part.',
-      'Bit by bit, just like that.',
-      'That’s a little lighter now.',
-    ],
-    bloom: ['Every petal is open. Look!', 'What a beautiful bloom!'],
-    stage: ['I grew! You did this!', 'Look how much I’ve grown!'],
-  },
+  proud: 'That was a big one!',
 } as const;

@@ -1,1 +1,38 @@
-export const today = {} as const;
+export const today = {
+  oneThing: {
+    title: 'One thing',
+    hint: 'Shows a single task',
+    says: 'Just this one. The rest can wait.',
+    soon: 'By the way: “{{title}}”, {{when}}.',
+    nextStep: 'Next step',
+    start: 'Just five minutes',
+    other: 'Something else',
+    emptyTitle: 'Nothing more for today',
+    emptyBody: 'Let’s just sit for a bit.',
+  },
+  lighten: {
+    title: 'Lighten today',
+    body: 'Tap the few you’d like to keep.',
+    staying: 'These stay, unless you tap them',
+    send_one: 'Keep {{kept}}, and send {{count}} to…',
+    send_other: 'Keep {{kept}}, and send {{count}} to…',
+    allKept: 'Everything stays today.',
+    done: 'Today is lighter.',
+  },
+  welcome: {
+    title: 'So glad you’re here',
+    body: 'These are tucked away until you want them.',
+    review: 'One at a time',
+    show: 'Show all',
+    hide: 'Tuck away',
+  },
+  review: {
+    says: 'Any answer is a good one.',
+    did: 'Already did it',
+    letGo: 'Let it go',
+    gone: 'Let go. It waits in Recently deleted.',
+    emptyTitle: 'All sorted',
+    emptyBody: 'That feels roomier.',
+  },
+  someday: { offer: 'From Someday, only if you feel like it.', accept: 'Do it today', decline: 'Not today' },
+} as const;

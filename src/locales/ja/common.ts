@@ -24,12 +24,14 @@ export const common = {
   kinds: { blossom: 'さくら', cat: 'ねこ', capybara: 'カピバラ', bunny: 'うさぎ' },
   stages: { baby: 'あかちゃん', young: 'こども', grown: 'おとな', special: 'とくべつ' },
   companionLabel: '{{name}}、{{kind}}、{{stage}}',
-  snoozes: { hour: '1時間', evening: '今晩', tomorrow: '明日', morning: '今朝' },
+  snoozes: { hour: '1時間', evening: '今晩', tomorrow: '明日の朝', morning: '今朝' },
   text: {
     blank: 'ひとことだけで大丈夫です。',
     tooLong: '少し長いようです。{{limit, number}}文字まで入ります。',
     lineTooLong: '{{line}}行目が少し長いようです。{{limit, number}}文字まで入ります。',
-    tooManyLines: '大きなリストですね。一度に{{limit, number}}行まで入ります。',
+    tooManyLines:
+      '大きなリストですね。ここには{{limit, number}}行まで入ります。それ以上は設定の「読み込む」からどうぞ。',
+    allTicked: 'すべての行がチェック済みです。',
   },
   trouble: {
     saveFailing:

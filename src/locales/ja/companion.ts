@@ -2,8 +2,6 @@ export const companion = {
   pet: '{{name}}をなでる',
   play: 'あそぶ',
   invitation: 'タップでなでる、長押しであそぶ。',
-  petted: '{{name}}はうれしそう。',
-  played: '{{name}}はとっても楽しそう！',
   rename: '名前を変える',
   growth: '成長',
   toNext: '「{{stage}}」まであと{{count, number}} XP',
@@ -15,4 +13,5 @@ export const companion = {
   freeOutfits: 'ふだん着',
   rareOutfits: 'レア',
   noOutfit: 'そのまま',
+  moreInShop: 'ショップにはもっとあります。',
 };

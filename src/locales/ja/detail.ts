@@ -6,7 +6,7 @@ export const detail = {
     heading: '小さなステップ',
     invite: '大きく感じたら、最初のほんの一歩は何でしょう？',
     add: '新しいステップ',
-    placeholder: 'ステップを追加、貼り付けもOK',
+    placeholder: 'ステップを追加・貼り付け',
     submit: 'ステップを追加',
     name: 'ステップ{{number}}',
     options: '移動または削除：{{title}}',
@@ -60,4 +60,10 @@ export const detail = {
     lapsed: 'このくり返しは続きます。Plusなら、また変更できます。',
   },
   stepper: { less: '減らす', more: '増やす', range: '1から{{max}}までの数が使えます。' },
+  help: {
+    title: 'はじめ方のヒント',
+    pick: '役に立ちそうなものをタップ。',
+    from: '「{{title}}」のときのステップです。',
+    all: 'すべて追加',
+  },
 };

@@ -27,6 +27,14 @@ export const plus = {
     nothingToRestore: 'この端末に復元できる有効なプランはありません。',
     failed: '手続きを完了できませんでした。何も変わっていません。いつでもまたお試しください。',
     ended: 'Plusが終了しました。すべて大切に残してあります。',
+    alreadyOn: 'Plusはすでに利用中です。',
   },
   noPrices: 'プランを読み込めませんでした。',
+  headlines: {
+    companions: 'あと3びきのなかまに会おう',
+    outfits: 'レアなきせかえでおしゃれしよう',
+    worlds: 'かざれるせかいが、あと5つ',
+    repeats: 'くらしに合わせたくり返し',
+    insights: '一週間をやさしくふりかえろう',
+  },
 };

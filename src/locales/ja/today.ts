@@ -1,1 +1,37 @@
-export const today = {};
+export const today = {
+  oneThing: {
+    title: 'ひとつだけ',
+    hint: 'タスクをひとつだけ表示します',
+    says: 'これだけ。ほかはあとで大丈夫。',
+    soon: 'そういえば「{{title}}」は{{when}}。',
+    nextStep: '次のステップ',
+    start: '5分だけやる',
+    other: 'ほかのにする',
+    emptyTitle: '今日はもうありません',
+    emptyBody: 'ちょっとひと休みしましょう。',
+  },
+  lighten: {
+    title: '今日を軽くする',
+    body: '残したいものを少しだけタップ。',
+    staying: 'タップしなければ残ります',
+    send_other: '{{kept}}件を残して、{{count}}件の行き先は…',
+    allKept: 'すべて今日に残ります。',
+    done: '今日が軽くなりました。',
+  },
+  welcome: {
+    title: '来てくれてうれしいです',
+    body: '見たくなるまで、しまっておきますね。',
+    review: 'ひとつずつ見る',
+    show: 'すべて表示',
+    hide: 'しまう',
+  },
+  review: {
+    says: 'どれを選んでも正解です。',
+    did: 'もうやった',
+    letGo: '手放す',
+    gone: '手放しました。「最近削除した項目」にあります。',
+    emptyTitle: 'すっきりしました',
+    emptyBody: '広々しましたね。',
+  },
+  someday: { offer: '「いつか」から。気が向いたらどうぞ。', accept: '今日やる', decline: '今日はいい' },
+};

@@ -24,12 +24,13 @@ export const common = {
   kinds: { blossom: '벚꽃', cat: '고양이', capybara: '카피바라', bunny: '토끼' },
   stages: { baby: '아기', young: '어린이', grown: '어른', special: '특별' },
   companionLabel: '{{name}}, {{kind}}, {{stage}}',
-  snoozes: { hour: '1시간', evening: '오늘 저녁', tomorrow: '내일', morning: '오늘 아침' },
+  snoozes: { hour: '1시간', evening: '오늘 저녁', tomorrow: '내일 아침', morning: '오늘 아침' },
   text: {
     blank: '한두 단어면 충분해요.',
     tooLong: '조금 길어요. {{limit, number}}자까지 쓸 수 있어요.',
     lineTooLong: '{{line}}번째 줄이 조금 길어요. {{limit, number}}자까지 쓸 수 있어요.',
-    tooManyLines: '목록이 꽤 기네요. 한 번에 {{limit, number}}줄까지 넣을 수 있어요.',
+    tooManyLines: '목록이 크네요. 여기엔 {{limit, number}}줄까지 들어가요. 더 많으면 설정의 가져오기를 써 보세요.',
+    allTicked: '모든 줄이 이미 체크되어 있어요.',
   },
   trouble: {
     saveFailing: '최근 변경 내용이 아직 저장되지 않았어요. 기기 저장 공간이 부족할 수 있어요. 계속 시도할게요.',

@@ -2,8 +2,6 @@ export const companion = {
   pet: '{{name}} 쓰다듬기',
   play: '놀기',
   invitation: '톡 누르면 쓰다듬고, 꾹 누르면 놀아요.',
-  petted: '{{name}}, 기분이 좋대요.',
-  played: '{{name}}, 정말 신났어요!',
   rename: '이름 바꾸기',
   growth: '성장',
   toNext: '{{stage}} 단계까지 {{count, number}} XP',
@@ -15,4 +13,5 @@ export const companion = {
   freeOutfits: '평상복',
   rareOutfits: '희귀',
   noOutfit: '그냥 나',
+  moreInShop: '상점에 더 있어요.',
 };

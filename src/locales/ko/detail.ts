@@ -6,7 +6,7 @@ export const detail = {
     heading: '작은 단계',
     invite: '크게 느껴지나요? 아주 작은 첫걸음은 뭘까요?',
     add: '새 단계',
-    placeholder: '단계 추가 또는 목록 붙여넣기',
+    placeholder: '단계 추가 또는 붙여넣기',
     submit: '단계 추가',
     name: '{{number}}단계',
     options: '옮기기 또는 지우기: {{title}}',
@@ -60,4 +60,10 @@ export const detail = {
     lapsed: '이 반복은 계속돼요. Plus가 있으면 다시 바꿀 수 있어요.',
   },
   stepper: { less: '줄이기', more: '늘리기', range: '1부터 {{max}}까지 쓸 수 있어요.' },
+  help: {
+    title: '시작 도와주기',
+    pick: '도움이 될 것을 눌러 보세요.',
+    from: '“{{title}}” 때 썼던 단계예요.',
+    all: '모두 추가',
+  },
 };

@@ -27,6 +27,14 @@ export const plus = {
     nothingToRestore: '이 기기에는 복원할 이용 중인 요금제가 없어요.',
     failed: '완료되지 않았고, 바뀐 것은 없어요. 편할 때 다시 해 보세요.',
     ended: 'Plus가 끝났어요. 모두 안전하게 보관돼 있어요.',
+    alreadyOn: 'Plus를 이미 이용 중이에요.',
   },
   noPrices: '요금제를 불러오지 못했어요.',
+  headlines: {
+    companions: '친구 셋을 더 만나 보세요',
+    outfits: '희귀한 옷으로 꾸며 보세요',
+    worlds: '꾸밀 수 있는 세상이 다섯 곳 더',
+    repeats: '내 생활에 맞는 반복',
+    insights: '한 주를 다정하게 돌아봐요',
+  },
 };

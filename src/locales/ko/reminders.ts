@@ -9,7 +9,7 @@ export const reminders = {
   offsets: { min0: '제시간에', min10: '10분 전', min30: '30분 전', min60: '1시간 전' },
   nudge: '한 번 더 알려 주기',
   nudgeAbout: '끝내거나 미룰 때까지 정해 둔 시간, 10분 뒤, 20분 뒤에',
-  silent: '알림을 설정한 할 일이 있어요. 알림을 켜기 전까지는 울리지 않아요.',
+  silent: '알림을 켜기 전에는 미리 알림이 울리지 않아요.',
   mark: '알림 있음',
   markQuiet: '알림이 있지만 알림 권한이 꺼져 있음',
   notes: {

@@ -1,1 +1,37 @@
-export const today = {};
+export const today = {
+  oneThing: {
+    title: '하나만',
+    hint: '할 일 하나만 보여 줘요',
+    says: '이것 하나만. 나머지는 기다려 줄 거예요.',
+    soon: '참, “{{title}}”: {{when}}.',
+    nextStep: '다음 단계',
+    start: '딱 5분만',
+    other: '다른 거 할래요',
+    emptyTitle: '오늘은 더 없어요',
+    emptyBody: '잠깐 같이 쉬어요.',
+  },
+  lighten: {
+    title: '오늘 가볍게',
+    body: '남기고 싶은 몇 개만 눌러 보세요.',
+    staying: '누르지 않으면 그대로 남아요',
+    send_other: '{{kept}}개는 남기고 {{count}}개는…',
+    allKept: '모두 오늘에 남아요.',
+    done: '오늘이 가벼워졌어요.',
+  },
+  welcome: {
+    title: '와 줘서 기뻐요',
+    body: '보고 싶을 때까지 넣어 둘게요.',
+    review: '하나씩 보기',
+    show: '모두 보기',
+    hide: '넣어 두기',
+  },
+  review: {
+    says: '어떤 답이든 좋아요.',
+    did: '이미 했어요',
+    letGo: '놓아주기',
+    gone: '놓아줬어요. 최근 삭제한 항목에 있어요.',
+    emptyTitle: '모두 정리됐어요',
+    emptyBody: '한결 여유로워요.',
+  },
+  someday: { offer: '‘언젠가’에서 가져왔어요. 내키면요.', accept: '오늘 할래요', decline: '오늘은 괜찮아요' },
+};

@@ -25,12 +25,13 @@ export const common = {
   kinds: { blossom: 'Kiraz çiçeği', cat: 'Kedi', capybara: 'Kapibara', bunny: 'Tavşan' },
   stages: { baby: 'Bebek', young: 'Genç', grown: 'Yetişkin', special: 'Özel' },
   companionLabel: '{{name}}, {{kind}}, {{stage}}',
-  snoozes: { hour: '1 saat', evening: 'Bu akşam', tomorrow: 'Yarın', morning: 'Bu sabah' },
+  snoozes: { hour: '1 saat', evening: 'Bu akşam', tomorrow: 'Yarın sabah', morning: 'Bu sabah' },
   text: {
     blank: 'Bir iki kelime yeter.',
     tooLong: 'Biraz uzun oldu. En fazla {{limit, number}} karakter sığıyor.',
     lineTooLong: '{{line}}. satır biraz uzun. En fazla {{limit, number}} karakter sığıyor.',
-    tooManyLines: 'Epey uzun bir liste. Tek seferde en fazla {{limit, number}} satır sığıyor.',
+    tooManyLines: 'Bu büyük bir liste. Buraya {{limit, number}} satır sığar; fazlası için Ayarlar’da İçe aktar var.',
+    allTicked: 'Oradaki her satır zaten işaretli.',
   },
   trouble: {
     saveFailing: 'Son değişikliklerin henüz kaydedilmedi. Cihaz dolu olabilir. Denemeye devam ediyoruz.',

@@ -2,8 +2,6 @@ export const companion = {
   pet: 'Sev: {{name}}',
   play: 'Oyna',
   invitation: 'Sevmek için dokun, oynamak için basılı tut.',
-  petted: '{{name}} buna bayılıyor.',
-  played: '{{name}} çok eğleniyor!',
   rename: 'Adını değiştir',
   growth: 'Büyüme',
   toNext: '{{stage}} olmasına {{count, number}} XP kaldı',
@@ -16,4 +14,5 @@ export const companion = {
   freeOutfits: 'Günlük',
   rareOutfits: 'Nadir',
   noOutfit: 'Sade halim',
+  moreInShop: 'Dükkânda daha fazlası var.',
 };

@@ -6,7 +6,7 @@ export const detail = {
     heading: 'Küçük adımlar',
     invite: 'Gözünde mi büyüyor? İlk minicik adım ne olabilir?',
     add: 'Yeni adım',
-    placeholder: 'Adım ekle ya da liste yapıştır',
+    placeholder: 'Adım ekle ya da yapıştır',
     submit: 'Adım ekle',
     name: '{{number}}. adım',
     options: 'Taşı ya da kaldır: {{title}}',
@@ -62,4 +62,10 @@ export const detail = {
     lapsed: 'Bu tekrar sürüyor. Plus ile yeniden değiştirebilirsin.',
   },
   stepper: { less: 'Azalt', more: 'Artır', range: '1 ile {{max}} arasında her sayı olur.' },
+  help: {
+    title: 'Başlamama yardım et',
+    pick: 'İşine yarayacaklara dokun.',
+    from: 'Bunlar “{{title}}” için işe yaramıştı.',
+    all: 'Hepsini ekle',
+  },
 };

@@ -27,6 +27,14 @@ export const plus = {
     nothingToRestore: 'Bu cihazda geri yüklenecek etkin bir plan yok.',
     failed: 'İşlem tamamlanamadı, hiçbir şey değişmedi. İstediğin zaman yeniden dene.',
     ended: 'Plus sona erdi. Her şey güvende.',
+    alreadyOn: 'Plus zaten açık. Her şey yolunda.',
   },
   noPrices: 'Planlar yüklenemedi.',
+  headlines: {
+    companions: 'Üç yeni dostla tanış',
+    outfits: 'Nadir kıyafetlerle süslen',
+    worlds: 'Süsleyecek beş dünya daha',
+    repeats: 'Hayatına uyan tekrarlar',
+    insights: 'Haftana nazik bir bakış',
+  },
 };

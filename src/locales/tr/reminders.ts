@@ -9,7 +9,7 @@ export const reminders = {
   offsets: { min0: 'Tam vaktinde', min10: '10 dk önce', min30: '30 dk önce', min60: '1 saat önce' },
   nudge: 'Beni yeniden dürt',
   nudgeAbout: 'Bitene ya da ertelenene kadar tam saatinde, 10 ve 20 dakika sonra',
-  silent: 'Bazı görevlerinde hatırlatıcı var. Bildirimler açılana kadar sessiz kalacaklar.',
+  silent: 'Bildirimler açılana dek hatırlatıcılar sessiz kalır.',
   mark: 'Hatırlatıcısı var',
   markQuiet: 'Hatırlatıcısı var ama bildirimler kapalı',
   notes: {

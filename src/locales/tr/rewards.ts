@@ -7,32 +7,5 @@ export const rewards = {
   bloomFull: 'Çiçeğin tamamen açtı!',
   grew: 'Dostun büyüdü: {{stage}}!',
   reopened: 'Yeniden listende.',
-  resting: {
-    morning: 'Günaydın. Küçükten başlayabiliriz.',
-    afternoon: 'Merhaba! İyi ki geldin.',
-    evening: 'İyi akşamlar. Acelemiz yok.',
-    underway: 'Tek tek yapmak yeter de artar.',
-    full: 'Çiçeğimiz açtı. Gerisi fazladan.',
-  },
-  cheers: {
-    task: [
-      'Mmm! Teşekkürler!',
-      'Başardın! Hissettim.',
-      'Aa, azıcık uzadım.',
-      'Bu da sayılır. Hepsi sayılır.',
-      'Bir yük daha eksildi.',
-      'Ne güzel gidiyorsun!',
-      'Tadı güneş gibiydi.',
-      'İyi ki bir ekibiz.',
-    ],
-    step: [
-      'Küçük bir yudum. Mis!',
-      'Küçük adım, gerçek ilerleme.',
-      'Asıl iş başlamaktı.',
-      'Azar azar, işte böyle.',
-      'Şimdi biraz daha hafif.',
-    ],
-    bloom: ['Bütün yapraklar açtı. Bak!', 'Ne güzel bir çiçek!'],
-    stage: ['Büyüdüm! Senin sayende!', 'Bak, ne kadar büyüdüm!'],
-  },
+  proud: 'Bu büyük bir işti!',
 };

@@ -1,1 +1,38 @@
-export const today = {};
+export const today = {
+  oneThing: {
+    title: 'Tek bir şey',
+    hint: 'Tek bir görev gösterir',
+    says: 'Yalnızca bu. Gerisi bekleyebilir.',
+    soon: 'Bu arada: “{{title}}”, {{when}}.',
+    nextStep: 'Sıradaki adım',
+    start: 'Sadece beş dakika',
+    other: 'Başka bir şey',
+    emptyTitle: 'Bugünlük başka bir şey yok',
+    emptyBody: 'Biraz oturalım mı?',
+  },
+  lighten: {
+    title: 'Günü hafiflet',
+    body: 'Kalmasını istediğin birkaçına dokun.',
+    staying: 'Dokunmazsan bunlar kalır',
+    send_one: '{{kept}} kalsın, {{count}} görev nereye gitsin?',
+    send_other: '{{kept}} kalsın, {{count}} görev nereye gitsin?',
+    allKept: 'Hepsi bugün kalıyor.',
+    done: 'Bugün hafifledi.',
+  },
+  welcome: {
+    title: 'İyi ki buradasın',
+    body: 'Bunlar sen isteyene kadar kenarda duruyor.',
+    review: 'Tek tek bak',
+    show: 'Hepsini göster',
+    hide: 'Kenara kaldır',
+  },
+  review: {
+    says: 'Her cevap iyi bir cevap.',
+    did: 'Zaten yaptım',
+    letGo: 'Bırak gitsin',
+    gone: 'Bıraktın. Son silinenlerde bekliyor.',
+    emptyTitle: 'Hepsi yerini buldu',
+    emptyBody: 'Şimdi daha ferah.',
+  },
+  someday: { offer: '“Bir gün” listesinden, canın isterse.', accept: 'Bugün yap', decline: 'Bugün değil' },
+};

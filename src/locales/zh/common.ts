@@ -24,12 +24,13 @@ export const common = {
   kinds: { blossom: '樱花', cat: '猫咪', capybara: '水豚', bunny: '兔子' },
   stages: { baby: '宝宝', young: '少年', grown: '成年', special: '特别' },
   companionLabel: '{{name}}，{{kind}}，{{stage}}',
-  snoozes: { hour: '1 小时', evening: '今晚', tomorrow: '明天', morning: '今天早上' },
+  snoozes: { hour: '1 小时', evening: '今晚', tomorrow: '明天早上', morning: '今天早上' },
   text: {
     blank: '写一两个词就够了。',
     tooLong: '有点长了，最多可以写 {{limit, number}} 个字。',
     lineTooLong: '第 {{line}} 行有点长，最多可以写 {{limit, number}} 个字。',
-    tooManyLines: '清单好长呀，一次最多可以加 {{limit, number}} 行。',
+    tooManyLines: '清单好长。这里最多放 {{limit, number}} 行，更多的请用设置里的“导入”。',
+    allTicked: '每一行都已经勾选了。',
   },
   trouble: {
     saveFailing: '最近的改动还没保存，设备空间可能满了。我们会继续尝试。',

@@ -2,8 +2,6 @@ export const companion = {
   pet: '摸摸{{name}}',
   play: '玩耍',
   invitation: '轻点摸一摸，长按一起玩。',
-  petted: '{{name}}很喜欢这样。',
-  played: '{{name}}玩得好开心！',
   rename: '改名字',
   growth: '成长',
   toNext: '距“{{stage}}”还有 {{count, number}} XP',
@@ -15,4 +13,5 @@ export const companion = {
   freeOutfits: '日常',
   rareOutfits: '稀有',
   noOutfit: '本来的我',
+  moreInShop: '商店里还有更多。',
 };

@@ -6,7 +6,7 @@ export const detail = {
     heading: '小步骤',
     invite: '觉得太大了？最小的第一步是什么？',
     add: '新步骤',
-    placeholder: '添加步骤，或粘贴清单',
+    placeholder: '添加或粘贴步骤',
     submit: '添加步骤',
     name: '第 {{number}} 步',
     options: '移动或移除：{{title}}',
@@ -59,4 +59,5 @@ export const detail = {
     lapsed: '这个重复会继续。有了 Plus 就能再次修改。',
   },
   stepper: { less: '减少', more: '增加', range: '1 到 {{max}} 之间的数字都可以。' },
+  help: { title: '帮我起个头', pick: '点选有用的就好。', from: '这些曾帮你做“{{title}}”。', all: '全部添加' },
 };

@@ -27,6 +27,14 @@ export const plus = {
     nothingToRestore: '这台设备上没有可恢复的有效方案。',
     failed: '这次没有成功，一切都没有改动。随时可以再试。',
     ended: 'Plus 已结束，一切都好好保存着。',
+    alreadyOn: 'Plus 已经开通，一切就绪。',
   },
   noPrices: '方案没能加载。',
+  headlines: {
+    companions: '认识另外三位伙伴',
+    outfits: '换上稀有装扮',
+    worlds: '还有五个世界等你布置',
+    repeats: '贴合生活的重复方式',
+    insights: '温柔地回顾你的一周',
+  },
 };

@@ -9,7 +9,7 @@ export const reminders = {
   offsets: { min0: '准时', min10: '提前 10 分钟', min30: '提前 30 分钟', min60: '提前 1 小时' },
   nudge: '再轻轻提醒我',
   nudgeAbout: '到点时及 10 分钟、20 分钟后各一次，完成或推迟后就停',
-  silent: '有些任务设了提醒。开启通知之前，它们不会响。',
+  silent: '开启通知前，提醒不会响。',
   mark: '有提醒',
   markQuiet: '有提醒，但通知已关闭',
   notes: {

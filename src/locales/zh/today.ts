@@ -1,1 +1,37 @@
-export const today = {};
+export const today = {
+  oneThing: {
+    title: '只做一件',
+    hint: '只显示一个任务',
+    says: '就这一件，别的可以等等。',
+    soon: '对了：“{{title}}”，{{when}}。',
+    nextStep: '下一步',
+    start: '就五分钟',
+    other: '换一件',
+    emptyTitle: '今天没有别的事了',
+    emptyBody: '我们歇一会儿吧。',
+  },
+  lighten: {
+    title: '给今天减负',
+    body: '点选想留下的几件。',
+    staying: '这些会留下，除非你点掉',
+    send_other: '留下 {{kept}} 件，其余 {{count}} 件移到…',
+    allKept: '全都留在今天。',
+    done: '今天轻松些了。',
+  },
+  welcome: {
+    title: '见到你真好',
+    body: '这些先收着，想看的时候再看。',
+    review: '一件件看',
+    show: '全部显示',
+    hide: '收起',
+  },
+  review: {
+    says: '怎么选都好。',
+    did: '已经做了',
+    letGo: '放下吧',
+    gone: '放下了。它在“最近删除”里。',
+    emptyTitle: '都理好了',
+    emptyBody: '宽敞多了。',
+  },
+  someday: { offer: '来自“改天”，想做再做。', accept: '今天做', decline: '今天不了' },
+};

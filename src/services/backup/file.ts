@@ -6,6 +6,7 @@ import { Platform } from 'react-native';
 import { isBackupName } from '@/domain/backup/format';
 
 export interface ChosenFile {
+  name: string;
   size: number;
   bytes(): Promise<ArrayBuffer | Uint8Array>;
   /** Removes the copy that the picker made. */
@@ -40,5 +41,5 @@ export async function chooseFile(): Promise<ChosenFile | null> {
   const { assets } = await getDocumentAsync({ copyToCacheDirectory: true });
   if (!assets) return null;
   const file = new File(assets[0].uri);
-  return { size: file.size, bytes: () => file.bytes(), release: () => file.delete() };
+  return { name: assets[0].name, size: file.size, bytes: () => file.bytes(), release: () => file.delete() };
 }

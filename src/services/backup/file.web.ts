@@ -19,5 +19,5 @@ export async function offerFile(name: string, text: string): Promise<OfferedFile
 export async function chooseFile(): Promise<ChosenFile | null> {
   const { file, uri } = (await getDocumentAsync({ base64: false })).assets?.[0] ?? {};
   if (!file || !uri) return null;
-  return { size: file.size, bytes: () => file.arrayBuffer(), release: () => URL.revokeObjectURL(uri) };
+  return { name: file.name, size: file.size, bytes: () => file.arrayBuffer(), release: () => URL.revokeObjectURL(uri) };
 }

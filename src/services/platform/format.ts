@@ -20,6 +20,8 @@ export interface Format extends Locale {
   dateAndTime(date: Day, time: Time, now: Moment): string;
   /** "Every Friday". */
   repeat(repeat: Repeat): string;
+  /** Whether 3/4 is the third of April here. */
+  dayFirst(): boolean;
   weekday(weekday: number, width: 'short' | 'long'): string;
   /** The seven weekdays in the locale's order, where 0 is Sunday. */
   week(): number[];
@@ -65,6 +67,7 @@ export function createFormat(locale: Locale): Format {
     time: (time) => show(clockOptions(locale), A_SUNDAY, time),
     longDate: (day) => show({ weekday: 'long', month: 'long', day: 'numeric' }, day),
     weekday: (weekday, width) => show({ weekday: width }, shiftDay(A_SUNDAY, weekday)),
+    dayFirst: () => /^\D*25/.test(show({ day: 'numeric', month: 'numeric' }, '2023-03-25')),
     week() {
       const first = firstWeekday(locale.tag);
       return Array.from({ length: 7 }, (_, index) => (first + index) % 7);

@@ -1,9 +1,10 @@
 import { endFocus, extended, newFocus, paused, remainingMs, resumed } from '@/domain/focus/focus';
-import { milestoneOf } from '@/domain/rewards/milestones';
+import { milestonesOf } from '@/domain/rewards/milestones';
 import { paidBy } from '@/domain/rewards/rewards';
 import { t } from '@/locales';
 import { haptic } from '@/services/platform/haptics';
 import { dispatch, recordStore } from '@/store/records/recordStore';
+import { playSound } from '@/store/sound/sound';
 import { grewInto } from '@/store/tasks/finishing';
 import { showToast } from '@/store/ui/toast';
 import type { FocusResult, RunningFocus } from '@/types/focus';
@@ -46,7 +47,7 @@ export const resultHeadline = ({ minutes, completed }: FocusResult): string =>
 
 function endSession(focus: RunningFocus): void {
   const [session, reward] = dispatch((context) => endFocus(context, focus), { focus: null });
-  const milestone = reward && milestoneOf(recordStore.store.getState().data, reward);
+  const milestone = reward && milestonesOf(recordStore.store.getState().data, reward).at(0);
   const result: FocusResult = {
     minutes: session?.actualMin ?? 0,
     completed: session?.state === 'completed',
@@ -61,6 +62,7 @@ function endSession(focus: RunningFocus): void {
 
   if (result.completed && witnessedId !== focus.id) return;
   if (session) haptic('success');
+  if (result.completed) playSound('focus');
   showToast({
     text: result.grewInto ? grewInto(result.grewInto) : resultHeadline(result),
     paid: result.paid.xp > 0 ? result.paid : undefined,

@@ -2,6 +2,7 @@ import { create } from 'zustand';
 
 import type { Segment } from '@/domain/lists/lists';
 import type { CollapsibleSection } from '@/domain/lists/rows';
+import { changeDraft, TASKS_DRAFT } from '@/store/capture/drafts';
 import type { Task } from '@/types/records';
 
 interface ListView {
@@ -28,3 +29,9 @@ export const toggleSteps = (taskId: string): void =>
 
 /** The task whose snooze and reschedule sheet is open. */
 export const usePostponing = create<{ task: Task | null }>(() => ({ task: null }));
+
+/** The add bar on Tasks follows the segment again. */
+export function showSegment(segment: Segment): void {
+  useListView.setState({ segment });
+  changeDraft(TASKS_DRAFT, { bucket: undefined });
+}

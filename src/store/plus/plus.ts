@@ -2,7 +2,7 @@ import { shallow } from 'zustand/shallow';
 
 import { t } from '@/locales';
 import { createLocalBilling } from '@/services/billing/local';
-import { recordStore } from '@/store/records/recordStore';
+import { readPlus, recordStore } from '@/store/records/recordStore';
 import { advanceClock } from '@/store/time/clock';
 import { useFormat } from '@/store/ui/locale';
 import { showToast } from '@/store/ui/toast';
@@ -17,17 +17,17 @@ export const billing = createLocalBilling({
   locale: () => useFormat.getState(),
 });
 
-/** The device keeps the shop's last word, so that Plus is known in the first frame and lapses with no network. */
-function remember(entitlement: Entitlement): void {
+/** The device keeps billing's last answer, so that Plus is known in the first frame and lapses with no network. */
+function storeEntitlement(entitlement: Entitlement): void {
   if (shallow(entitlement, recordStore.store.getState().device.entitlement)) return;
   recordStore.commit([], { entitlement });
   advanceClock();
 }
 
-billing.on('entitlementChanged', remember);
+billing.on('entitlementChanged', storeEntitlement);
 
-/** A shop that does not answer leaves the last word standing. */
-export const refreshEntitlement = (): Promise<void> => billing.getEntitlement().then(remember, () => {});
+/** When billing cannot be reached, the stored entitlement stays. */
+export const refreshEntitlement = (): Promise<void> => billing.getEntitlement().then(storeEntitlement, () => {});
 
 let asking = false;
 
@@ -54,9 +54,10 @@ export const subscribe = (productId: string): Promise<boolean> =>
 
 export const restorePlus = (): Promise<boolean> =>
   ask(async () => {
+    const success = readPlus() ? 'plus.notices.alreadyOn' : 'plus.notices.restored';
     const entitlement = await billing.restore();
-    remember(entitlement);
-    showToast({ text: t(entitlement.plusActive ? 'plus.notices.restored' : 'plus.notices.nothingToRestore') });
+    storeEntitlement(entitlement);
+    showToast({ text: t(entitlement.plusActive ? success : 'plus.notices.nothingToRestore') });
     return entitlement.plusActive;
   });
 

@@ -188,6 +188,14 @@ export function createRecordStore(storage: KeyValues, today: () => Day, beforeCl
         setState({ data: withStoredGroups(getState().data, groups), historyFrom: from, hasOlder });
       }),
 
+    loadWhere: (before, reach, isWanted) =>
+      enqueue(async () => {
+        const { groups, ...reached } = await db.readHistory(before, reach);
+        const wanted = groups.filter(isWanted);
+        if (wanted.length > 0) setState({ data: withStoredGroups(getState().data, wanted) });
+        return reached;
+      }),
+
     loadTasks: (ids) =>
       enqueue(async () => {
         const missing = ids.filter((id) => !getState().data.groups.has(id));

@@ -1,10 +1,11 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { Database } from '@/db/database';
+import type { History } from '@/db/reading';
 import type { Saved } from '@/db/saving';
 import type { Data } from '@/domain/records/data';
 import type { DeviceState } from '@/types/device';
-import type { AnyRecord, Patch } from '@/types/records';
+import type { AnyRecord, Group, Patch } from '@/types/records';
 import type { Day, Instant } from '@/types/time';
 
 export interface RecordState {
@@ -39,6 +40,8 @@ export interface RecordStore extends DirectCalls {
   everything(): Promise<AnyRecord[]>;
   /** Brings history into memory: back to a day, or by about a number of tasks. */
   loadHistory(reach: Day | number): Promise<void>;
+  /** Reads about `reach` archived groups from before a day, and brings those that are wanted into memory. */
+  loadWhere(before: Day, reach: number, isWanted: (group: Group) => boolean): Promise<Omit<History, 'groups'>>;
   /** Brings these tasks into memory if they are stored. */
   loadTasks(ids: string[]): Promise<void>;
   /** Moves what closed on earlier days to the archive. */

@@ -1,15 +1,26 @@
-import { withRecords, type Context } from '@/domain/records/data';
+import { type Context, withRecords } from '@/domain/records/data';
 import { listDayOf } from '@/domain/tasks/dates';
-import { moveMany, reschedule, setDueDate, skipOccurrence, snooze, snoozeEnd, wake } from '@/domain/tasks/postponing';
-import type { SnoozeChoice } from '@/domain/tasks/postponing';
-import { changeStep } from '@/domain/tasks/steps';
+import {
+  moveMany,
+  reschedule,
+  setDueDate,
+  skipOccurrence,
+  snooze,
+  type SnoozeChoice,
+  snoozeEnd,
+  wake,
+} from '@/domain/tasks/postponing';
+import { addSteps, changeStep } from '@/domain/tasks/steps';
 import { discardTask, setRepeat } from '@/domain/tasks/tasks';
 import { taskView } from '@/domain/tasks/taskView';
+import { type List, titlesOf } from '@/domain/text/list';
 import { t } from '@/locales';
-import { currentContext, recordStore } from '@/store/records/recordStore';
+import { speak } from '@/services/platform/screenReader';
+import { currentContext, dispatch, recordStore } from '@/store/records/recordStore';
 import { nextTimeText } from '@/store/routines/nextTime';
 import { readNow } from '@/store/time/clock';
 import { useFormat } from '@/store/ui/locale';
+import { withTicked } from '@/store/ui/textHints';
 import { undoably } from '@/store/ui/undoably';
 import type { AnyRecord, Step, Task } from '@/types/records';
 import type { Day } from '@/types/time';
@@ -43,9 +54,6 @@ export function rescheduleTask(id: string, day: Day | null): void {
   act(id, text, (context) => reschedule(context, [id], day));
 }
 
-export const rescheduleTasks = (ids: string[], day: Day | null): void =>
-  ids.length === 1 ? rescheduleTask(ids[0], day) : moveTasks(ids, day);
-
 /** For a date picked on the calendar. */
 export function moveTaskToDate(id: string, dueDate: Day): void {
   const day = listDayOf({ dueDate, dueTime: taskOf(id)?.dueTime ?? null }, readNow());
@@ -74,4 +82,13 @@ export const removeTask = (id: string): void => act(id, t('tasks.said.deleted'),
 export function removeStep({ taskId, id, title }: Step): void {
   const message = { text: t('tasks.said.stepDeleted'), subject: title };
   undoably(message, (context) => changeStep(context, taskId, id, { deleted: true }));
+}
+
+/** A typed step only needs to be heard. A pasted list gets a message, with one Undo for the lot. */
+export function addTypedSteps(taskId: string, list: List): void {
+  const titles = titlesOf(list);
+  const rule = (context: Context): AnyRecord[] => addSteps(context, taskId, titles);
+  if (titles.length + list.ticked > 1) return void undoably(withTicked(t('tasks.said.stepsAdded'), list), rule);
+  dispatch(rule);
+  speak(t('tasks.said.stepsAdded'));
 }

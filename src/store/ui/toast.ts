@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 
+import type { Milestone } from '@/domain/rewards/milestones';
 import type { Amount } from '@/domain/rewards/rewards';
 import { needsMoreTime } from '@/services/platform/keyboardFocus';
 
@@ -9,6 +10,7 @@ export interface ToastMessage {
   subject?: string;
   /** Shown under the text, and spoken with it. */
   paid?: Amount;
+  milestones?: Milestone[];
   /** Only spoken, after the rest. */
   next?: string;
   undo?: () => void;
@@ -40,6 +42,6 @@ async function expire(toast: ToastMessage): Promise<void> {
 /** The toast. A new one replaces the last, and its Undo with it. */
 export function showToast(toast: ToastMessage): void {
   clearTimeout(timer);
-  timer = setTimeout(() => expire(toast), toast.undo || toast.paid ? SHOWN_MS : BRIEF_MS);
+  timer = setTimeout(() => expire(toast), toast.undo || toast.paid || toast.action ? SHOWN_MS : BRIEF_MS);
   useToast.setState({ toast });
 }

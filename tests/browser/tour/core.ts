@@ -1,5 +1,12 @@
 import type { Stop } from '../touring';
 
+async function wideCategory(app) {
+  await app.titles().first().tap();
+  await app.tap('category-new');
+  await app.id('name-field').fill('W'.repeat(30));
+  await app.tap('confirm');
+}
+
 export const stops: Stop[] = [
   { name: 'welcome', user: 'new' },
   { name: 'naming', user: 'new', steps: ['onboarding-next'] },
@@ -14,6 +21,7 @@ export const stops: Stop[] = [
     user: 'empty',
     steps: [(app) => app.add('Tea'), 'task-later', 'snooze-hour', 'fold-snoozed'],
   },
+  { name: 'delete from later', steps: ['task-later', 'delete'] },
   { name: 'tasks', path: '/tasks' },
   { name: 'done', path: '/tasks', steps: ['segment-done'] },
   { name: 'detail', steps: ['task-title', (app) => app.addSteps(['Find the address', 'Write one line'])] },
@@ -22,9 +30,20 @@ export const stops: Stop[] = [
     steps: ['task-title', (app) => app.addSteps(['Find the address', 'Write one line']), 'step-options'],
   },
   { name: 'new category', steps: ['task-title', 'category-new'] },
+  { name: 'wide category', steps: [wideCategory] },
+  { name: 'wide category in a row', steps: [wideCategory, 'back'] },
+  {
+    name: 'wide category in insights',
+    path: '/plus',
+    steps: ['plus-subscribe', wideCategory, 'detail-check', 'back', 'tab-tasks', 'open-insights'],
+  },
   { name: 'delete', steps: ['task-title', 'delete'] },
   { name: 'settings', path: '/settings' },
-  ...['defaultSnooze', 'theme', 'language'].map((name) => ({ name, path: '/settings', steps: [`setting-${name}`] })),
+  ...['defaultSnooze', 'dayStart', 'theme', 'language'].map((name) => ({
+    name,
+    path: '/settings',
+    steps: [`setting-${name}`],
+  })),
   { name: 'delete category', path: '/settings', steps: ['category-delete'] },
   { name: 'insights', path: '/insights', steps: ['plus-subscribe', (app) => app.id('insights').waitFor()] },
   { name: 'not found', path: '/no/such/page' },

@@ -5,6 +5,8 @@ export const stops: Stop[] = [
   { name: 'focus', path: '/focus' },
   { name: 'task picker', path: '/focus', steps: ['focus-task'] },
   { name: 'focus running', path: '/focus', steps: ['focus-task', 'focus-option', 'focus-start'] },
+  { name: 'focus elsewhere', steps: ['task-later', 'start-focus', 'tab-today'] },
+  { name: 'focus stopped', steps: ['task-later', 'start-focus', 'focus-stop'] },
   {
     name: 'focus result',
     path: '/focus',

@@ -8,6 +8,9 @@ export const stops: Stop[] = [
   { name: 'world', path: '/world' },
   { name: 'decorating', path: '/world', steps: ['world-edit'] },
   { name: 'shop', path: '/shop' },
+  { name: 'new treat', path: '/shop', steps: ['treat-new'] },
+  { name: 'a treat', path: '/shop', steps: ['treat-new', (app) => app.id('treat-name').fill('An episode'), 'confirm'] },
+  { name: 'wallpapers', path: '/shop', steps: [(app) => app.id('shop-item-wallpaper-dots').scrollIntoViewIfNeeded()] },
   { name: 'membership', path: '/plus', steps: ['plus-subscribe', 'open-settings', 'manage-plus'] },
   { name: 'end plus', path: '/plus', steps: ['plus-subscribe', 'open-settings', 'manage-plus', 'plus-end'] },
 ];

@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 
+import { ProudToggle } from '@/components/album/ProudToggle';
 import { CategoryCard } from '@/components/detail/CategoryCard';
 import { DeleteButton } from '@/components/detail/DeleteButton';
 import { NotesCard } from '@/components/detail/NotesCard';
@@ -20,6 +21,7 @@ import { useFollowedId } from '@/hooks/useFollowedId';
 import { useT } from '@/hooks/useT';
 import { useTaskView } from '@/hooks/useTaskView';
 import { useRecords } from '@/store/records/recordStore';
+import { clearToast, useToast } from '@/store/ui/toast';
 
 export default function TaskDetail(): ReactElement {
   const t = useT();
@@ -29,6 +31,8 @@ export default function TaskDetail(): ReactElement {
   // What is left of a deleted routine's finished day has no steps, time or priority to edit.
   const editable = useRecords(({ data }) => storedParts(data.groups, id).task !== undefined);
   const [leaving, setLeaving] = useState(false);
+  // A new task's toast only offers to open it, which has now happened.
+  useEffect(() => void (useToast.getState().toast?.action && clearToast()), []);
   if (view === null && !leaving) return <NotFound />;
 
   function leave(): void {
@@ -49,6 +53,7 @@ export default function TaskDetail(): ReactElement {
           <Scroll key={params.id}>
             <TitleCard id={id} title={view.task.title} done={done} />
             <StatusCard view={view} />
+            <ProudToggle taskId={id} />
             {editable && <StepsCard taskId={id} steps={view.steps} done={done} />}
             {!done && (
               <Button
