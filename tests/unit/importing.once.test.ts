@@ -75,6 +75,17 @@ test.each([
     expect(await read(name, save(sample(name)))).toEqual(await read(name));
 });
 
+test('a spreadsheet’s serial dates, full-width digits and a closing code fence are read as meant', async () => {
+  const text = '```csv\nTYPE,CONTENT,PRIORITY,DATE\ntask,Tea,１,46479.6041666667\ntask,Toast,4,46479\n```';
+  expect(await read('a.csv', text)).toMatchObject({
+    untitled: 0,
+    tasks: [
+      { title: 'Tea', priority: 'high', dueDate: '2027-04-02', dueTime: '14:30' },
+      { title: 'Toast', dueDate: '2027-04-02', dueTime: null },
+    ],
+  });
+});
+
 test('what does not fit goes into the notes', async () => {
   const title = 'word '.repeat(60).trim();
   const [task] = (await read('a.csv', `Title,Due,Room\n${title},after the holidays,Attic`)).tasks;

@@ -1,7 +1,7 @@
 import { parseSchedule } from '@/domain/capture/parseTitle';
 import { dayFrom, type Schedule } from '@/domain/capture/schedule';
 import { folded } from '@/domain/capture/terms';
-import { MINUTE, momentAt, shiftDay, wallAsUtc } from '@/domain/time/calendar';
+import { MINUTE, momentAt, wallAsUtc } from '@/domain/time/calendar';
 import type { Language } from '@/locales/languages';
 import type { Day } from '@/types/time';
 
@@ -26,8 +26,13 @@ export interface DateReader {
 const YEAR_FIRST = /^(\d{4})(?:[-/.] ?(\d\d?)[-/.] ?(\d\d?)\.?|(\d\d)(\d\d))(?![\d/-])/;
 const YEAR_LAST = /^(\d\d?)([-/.]) ?(\d\d?)(?:\2 ?(\d{4}|\d\d))?(?=$|,| (?![ap]\.?m))/;
 const TIME = /^[t, ]+(\d\d?):(\d\d)(?::\d\d(?:[.,]\d+)?)? ?(?:([ap])\.?m\.?)? ?(z|utc|([+-]\d\d):?(\d\d)?)?$/;
-/** A spreadsheet's cell that has lost its date format counts days from here. */
-const SERIAL = { pattern: /^[45]\d{4}$/, origin: '1899-12-30' };
+/** A spreadsheet's cell that has lost its date format counts days from here. Its fraction is the time. */
+const SERIAL = { pattern: /^[45]\d{4}(?:[.,]\d+)?$/, origin: '1899-12-30' };
+
+function serialInFigures(serial: string): string {
+  const minutes = Math.round(Number(serial.replace(',', '.')) * 24 * 60);
+  return new Date(wallAsUtc(SERIAL.origin, '00:00') + minutes * MINUTE).toISOString().slice(0, 16).replace('T', ' ');
+}
 
 const onDay = (dueDate: Day): Schedule => ({ dueDate, dueTime: null, repeat: null });
 
@@ -81,8 +86,7 @@ export function dateReader(cells: string[], options: ImportOptions): DateReader 
       parseSchedule(words, { ...options, dayFirst, language }) ??
       (language === 'en' ? null : parseSchedule(words, { ...options, dayFirst, language: 'en' }));
     const text = folded(written);
-    if (SERIAL.pattern.test(text)) return onDay(shiftDay(SERIAL.origin, +text));
-    const figures = inFigures(text);
+    const figures = inFigures(SERIAL.pattern.test(text) ? serialInFigures(text) : text);
     if (!figures) return inWords(text);
     const [day, rest] = figures;
     if (!day || !rest) return day ? onDay(day) : null;

@@ -1,5 +1,6 @@
 import { parse } from 'papaparse';
 
+import { folded } from '@/domain/capture/terms';
 import { trimmed } from '@/domain/text/text';
 import { yieldToUi } from '@/utils/yielding';
 
@@ -20,6 +21,8 @@ export interface TableHeader {
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_WITHIN = { rows: 30, characters: 20_000, name: 40 };
+/** It closes a table that was copied from a chat. */
+const CODE_FENCE = '```';
 const ROWS_AT_A_TIME = 250;
 /** An export also holds finished rows, comments and blank rows, so it may be far longer than its open tasks. */
 const MAX_ROWS = 20 * MAX_IMPORT_TASKS;
@@ -56,7 +59,8 @@ export async function readRows(text: string, { delimiter, index, names }: TableH
     for (const cells of data) {
       // With one column there is nothing for a comma to separate.
       const row = (names.length === 1 ? [cells.join(delimiter)] : cells).map(trimmed);
-      if (count++ > index && row.some(Boolean) && names.some((name, column) => name !== row[column])) rows.push(row);
+      const blank = row.every((cell) => !cell || cell === CODE_FENCE);
+      if (count++ > index && !blank && names.some((name, column) => name !== row[column])) rows.push(row);
     }
     if (count > MAX_ROWS) throw new RefusedImport({ cause: 'tooMany' });
     cursor = data.length < ROWS_AT_A_TIME ? end : cursor + meta.cursor;
@@ -76,3 +80,6 @@ export const cellReader =
 /** A cell under its column's name, as it goes into the notes. */
 export const labelled = ({ names }: TableHeader, row: Row, column: number): string =>
   names[column] ? `${names[column]}: ${row[column]}` : row[column];
+
+/** Full-width digits count as digits. */
+export const numberIn = (cell: string): number => Number(folded(cell));

@@ -1,12 +1,12 @@
 import { firstDateFrom } from '@/domain/routines/repeats';
 import { trimmed } from '@/domain/text/text';
-import { REMINDER_OFFSETS, type Priority, type ReminderOffset } from '@/types/records';
+import { type Priority, REMINDER_OFFSETS, type ReminderOffset } from '@/types/records';
 
 import { keyOf, keysOf } from './columns';
 import type { DateReader } from './dates';
 import { readRrule } from './rrule';
-import { addAsStep, sourceTask, type Source, type SourceTask } from './source';
-import { cellReader, labelled, type TableHeader, type Row } from './table';
+import { addAsStep, type Source, type SourceTask, sourceTask } from './source';
+import { cellReader, labelled, numberIn, type Row, type TableHeader } from './table';
 import type { TableFormat } from './tableFormat';
 
 const PRIORITY: Record<number, Priority | undefined> = { 1: 'low', 3: 'medium', 5: 'high' };
@@ -35,7 +35,7 @@ function taskOf(header: TableHeader, row: Row, dates: DateReader): SourceTask {
   const task = sourceTask(cell('title'), {
     notes: [isChecklist ? trimmed(cell('content').replace(CHECKLIST_ITEM, '')) : cell('content')],
     steps: items.filter((item) => item.startsWith(OPEN_ITEM)).map((item) => item.replace(/^.\uFE0F?/, '')),
-    priority: PRIORITY[Number(cell('priority'))] ?? 'none',
+    priority: PRIORITY[numberIn(cell('priority'))] ?? 'none',
     category: INBOX.includes(keyOf(cell('listname'))) ? '' : cell('listname'),
     // Something that lasts from two to three is due at two.
     schedule: start?.dueDate === due?.dueDate ? start : due,
@@ -77,7 +77,7 @@ export const ticktick: TableFormat = {
 
     await walk(rows, (row) => {
       const cell = cellReader(header, row);
-      if (Number(cell('status'))) source.finished++;
+      if (numberIn(cell('status'))) source.finished++;
       else if (!cell('title')) source.untitled++;
       else {
         const entry = { task: taskOf(header, row, dates), parentId: cell('parentid') };

@@ -2,8 +2,8 @@ import { LANGUAGES } from '@/locales/languages';
 import { PRIORITIES } from '@/types/records';
 
 import type { DateReader } from './dates';
-import { addAsStep, sourceTask, type Source, type SourceTask } from './source';
-import { cellReader, labelled, type TableHeader, type Row } from './table';
+import { addAsStep, type Source, type SourceTask, sourceTask } from './source';
+import { cellReader, labelled, numberIn, type Row, type TableHeader } from './table';
 import type { TableFormat } from './tableFormat';
 
 const LABELS = /(?:\s+@[^\s\d@][^\s@]*)+$/;
@@ -17,7 +17,7 @@ function taskOf(header: TableHeader, row: Row, dates: DateReader): SourceTask {
   const task = sourceTask(content.slice(0, content.length - labels.length), {
     notes: [cell('description')],
     // 1 is the highest, and 4 is none.
-    priority: PRIORITIES[Number(cell('priority')) - 1] ?? 'none',
+    priority: PRIORITIES[numberIn(cell('priority')) - 1] ?? 'none',
     // "every!" counts from the day of finishing, and here every routine counts from its date.
     schedule: dates.read(written.replace(/^ev(?:ery)?!? /i, 'every '), { language }),
     written,
@@ -51,7 +51,7 @@ export const todoist: TableFormat = {
       else if (type === 'note' && above) above.notes.push(cell('content'));
       else {
         above = { ...taskOf(header, row, dates), category: section };
-        if (parent && Number(cell('indent')) > 1) subTasks.push([parent, above]);
+        if (parent && numberIn(cell('indent')) > 1) subTasks.push([parent, above]);
         else source.tasks.push((parent = above));
       }
     });
