@@ -97,8 +97,7 @@ test('a widget’s link opens its task, and its tick is paid on the next start',
     await coldStart().widgetEvent({
       widgetAction: 'WIDGET_CLICK',
       clickAction: require('@/widgets/AndroidWidgets').TICK,
-      clickActionData: tick,
-      widgetInfo: {},
+      clickActionData: JSON.stringify(tick),
     });
   else phone.timeline[0].props.ticks = [tick];
   await launch();
