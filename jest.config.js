@@ -21,6 +21,7 @@ const project = (platform) => ({
     '^chrono-node/(.+)$': '<rootDir>/node_modules/chrono-node/dist/cjs/locales/$1/index.js',
   },
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/support/mocks.js'],
+  setupFilesAfterEnv: ['<rootDir>/tests/support/timers.js'],
   transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join('|')})`],
 });
 

@@ -79,7 +79,8 @@ test('the companion blinks, answers each tap with another line, and dozes at nig
 test('an outfit is tried on in full view above the drawer', async ({ app, page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   for (const id of ['tab-companion', 'open-outfits']) await app.tap(id);
-  await app.centreOf(app.id('outfit-none'));
+  await app.settle();
+  await expect(app.id('outfit-none')).toBeInViewport({ ratio: 1 });
   const [pet, drawer] = [
     await app.id('pet').boundingBox(),
     await page.getByRole('heading', { name: 'Outfits' }).boundingBox(),

@@ -78,7 +78,9 @@ export function Sheet({ title, subtitle, next, below, onClose, children }: Props
 const useStyles = themedStyles((colours) => ({
   column: { flex: 1, width: '100%', maxWidth: SIZE.content, alignSelf: 'center', pointerEvents: 'box-none' },
   ground: {
-    boxShadow: `0 -4px 16px ${colours.shadow}`,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colours.line,
     backgroundColor: colours.card,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
