@@ -57,6 +57,9 @@ const LITERAL_WORDS = [SHOWN, BRACES, `${BRACES} > ${BRANCH}`].flatMap((parent) 
   `${parent} > TemplateLiteral > TemplateElement[value.raw=/[A-Za-z]/]`,
 ]);
 
+const NOT_TEXT = 'JSXElement[openingElement.name.name!=/Text$/]';
+const LOOSE_TEXT = [`${NOT_TEXT} > JSXExpressionContainer > Literal`, `${NOT_TEXT} > JSXText[value=/\\S|^ +$/]`];
+
 module.exports = defineConfig([
   { ignores: ['dist/', 'build/', '.expo/', 'ios/', 'android/', 'test-results/'] },
   expo,
@@ -81,6 +84,7 @@ module.exports = defineConfig([
           selector,
           message: 'Words that are shown or spoken go through i18next.',
         })),
+        ...LOOSE_TEXT.map((selector) => ({ selector, message: 'A phone throws on text, even a space, outside Text.' })),
       ],
     },
   },

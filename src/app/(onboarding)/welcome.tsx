@@ -53,7 +53,6 @@ export default function Welcome(): ReactElement {
   const header = (
     <View style={styles.header}>
       <View style={styles.dots}>
-        {' '}
         <PageDots
           page={index}
           pages={PAGES.length}

@@ -76,9 +76,8 @@ export function SetCard({ set, onShow, onUnwrap }: Props): ReactElement {
           </View>
         ))}
       </View>
-      {opened === FINDS_PER_SET ? (
-        <SetGift set={set} />
-      ) : (
+      {opened === FINDS_PER_SET && <SetGift set={set} />}
+      {brought < FINDS_PER_SET && (
         <Text variant="detail" tone="muted" centred>
           {t('album.how')}
         </Text>
