@@ -7,7 +7,7 @@ import { serve } from '../bench/server';
 import { App, START } from '../tests/browser/app';
 
 const PHONE = { width: 390, height: 844 };
-const STRIP_HEIGHT = 470;
+const STRIP_HEIGHT = 550;
 const SCALE = 1.5;
 const GAP = 16;
 
