@@ -19,7 +19,11 @@ const LOOKS = {
   off: { icon: 'cloud-offline-outline', tint: 'lilac' },
 } as const;
 
-const PROBLEMS = { otherAccount: 'sync.otherAccount', newer: 'sync.needsUpdate', unavailable: 'sync.unavailable' } as const;
+const PROBLEMS = {
+  otherAccount: 'sync.otherAccount',
+  newer: 'sync.needsUpdate',
+  unavailable: 'sync.unavailable',
+} as const;
 
 function Note({ children }: { children: string }): ReactElement {
   return (

@@ -78,7 +78,12 @@ export function* inBatches(records: readonly Patch[]): Generator<{ batch: Patch[
   yield { batch, isLast: true };
 }
 
-export function encodeChunk(writer: string, seq: number, header: Header, records: Patch[]): [name: string, text: string] {
+export function encodeChunk(
+  writer: string,
+  seq: number,
+  header: Header,
+  records: Patch[],
+): [name: string, text: string] {
   const text = asciiJson({ format: FORMAT, ...header, records });
   return [`${writer}.${seq}-${seq}.${text.length}.${checksumOf(text)}.json`, text];
 }

@@ -22,7 +22,9 @@ async function readChanges(round: Round, since: number, ownOnly: boolean): Promi
 function overdueIds({ progress: { cursor }, at }: Round): string[] {
   const knownIds = chunksNamed(Object.keys(cursor.known)).map(({ id }) => id);
   return Object.entries(cursor.missing)
-    .filter(([id, since]) => since !== null && Math.abs(at - since) >= (knownIds.includes(id) ? ARRIVAL_MS : GIVE_UP_MS))
+    .filter(
+      ([id, since]) => since !== null && Math.abs(at - since) >= (knownIds.includes(id) ? ARRIVAL_MS : GIVE_UP_MS),
+    )
     .map(([id]) => id);
 }
 
