@@ -203,14 +203,16 @@ test('a step renamed past its limit keeps its old name, and one dragged to the e
   await page.reload();
   await expect(app.id('step-title').first()).toHaveValue('Task 1');
 
+  // Steps can be dragged once they have been measured, and a held one grows a little.
+  await app.settle();
+  const widthOfStep = async () => (await app.id('step-row').first().boundingBox()).width;
+  const atRest = await widthOfStep();
   const { x, y } = await app.centreOf(app.id('step-handle').first());
   await page.mouse.move(x, y);
   await page.mouse.down();
-  await page.mouse.move(x, y + 10, { steps: 3 });
-  await expect(async () => {
-    for (const to of [800, 835]) await page.mouse.move(x, to, { steps: 10 });
-    await expect(app.id('detail-title')).not.toBeInViewport({ timeout: 1000 });
-  }).toPass();
+  await expect.poll(widthOfStep).toBeGreaterThan(atRest);
+  for (const to of [800, 835]) await page.mouse.move(x, to, { steps: 10 });
+  await expect(app.id('detail-title')).not.toBeInViewport();
   await page.mouse.up();
 });
 
